@@ -1,0 +1,7 @@
+export * from "./bars";
+export * from "./cpf";
+export * from "./exchange";
+export * from "./market";
+export * from "./time";
+export * from "./trading";
+export * from "./units";

@@ -1,0 +1,3 @@
+export * from "./order";
+export * from "./order-rules";
+export * from "./position";
