@@ -1,0 +1,9 @@
+import { Loading, Screen } from "../src/ui";
+
+export default function Start() {
+  return (
+    <Screen>
+      <Loading />
+    </Screen>
+  );
+}

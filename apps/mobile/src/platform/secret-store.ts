@@ -1,0 +1,10 @@
+import * as SecureStore from "expo-secure-store";
+
+const options = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+/** Small secrets, in the Keychain or the Keystore. */
+export const secretStore = {
+  read: (key: string): Promise<string | null> => SecureStore.getItemAsync(key, options),
+  write: (key: string, value: string): Promise<void> => SecureStore.setItemAsync(key, value, options),
+  remove: (key: string): Promise<void> => SecureStore.deleteItemAsync(key, options),
+};

@@ -1,0 +1,42 @@
+import { View } from "react-native";
+import { Icon, type IconName } from "./icon";
+import { Text } from "./text";
+import { makeStyles, radii, TOUCH_SIZE } from "./theme";
+import { Touchable, type TouchableProps } from "./touchable";
+
+interface ChipProps extends Omit<TouchableProps, "children"> {
+  label: string;
+  selected?: boolean;
+  /** Drawn after the label: `down` for a chip that opens a picker. */
+  icon?: IconName;
+}
+
+/** Looks 32 points tall and takes touches over 44. */
+export function Chip({ label, selected, icon, style, ...rest }: ChipProps) {
+  const styles = useStyles();
+  return (
+    <Touchable aria-label={label} aria-selected={selected} style={[styles.target, style]} {...rest}>
+      <View style={[styles.chip, selected && styles.selected]}>
+        <Text size="table" weight="semibold" colour={selected === false ? "muted" : "text"} numberOfLines={1}>
+          {label}
+        </Text>
+        {icon && <Icon name={icon} size={14} />}
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles(({ colours }) => ({
+  target: { minHeight: TOUCH_SIZE, minWidth: TOUCH_SIZE, justifyContent: "center" },
+  chip: {
+    minHeight: 32,
+    paddingHorizontal: 12,
+    borderRadius: radii.control,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 4,
+    backgroundColor: colours.surface,
+  },
+  selected: { backgroundColor: colours.selected },
+}));

@@ -1,0 +1,68 @@
+import { type ReactNode, useState } from "react";
+import { type StyleProp, View, type ViewStyle } from "react-native";
+import { Input, type InputProps } from "./input";
+import { Text } from "./text";
+import { makeStyles, radii } from "./theme";
+
+interface FieldProps extends Omit<InputProps, "style"> {
+  label: string;
+  /** Keeps the label for screen readers only, as in a search box. */
+  hideLabel?: boolean;
+  error?: string;
+  /** Shown under the field while there is no error. */
+  hint?: string;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Field({ label, hideLabel, error, hint, leading, trailing, style, ...input }: FieldProps) {
+  const styles = useStyles();
+  const [focused, setFocused] = useState(false);
+  return (
+    <View style={[styles.field, style]}>
+      {!hideLabel && (
+        <Text size="table" colour="muted">
+          {label}
+        </Text>
+      )}
+      <View style={[styles.box, focused && styles.focused, Boolean(error) && styles.invalid]}>
+        {leading}
+        <Input
+          aria-label={label}
+          {...input}
+          style={styles.input}
+          onFocus={(event) => {
+            setFocused(true);
+            input.onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            input.onBlur?.(event);
+          }}
+        />
+        {trailing}
+      </View>
+      {error || hint ? (
+        <Text size="table" colour={error ? "sell" : "muted"} role={error ? "alert" : undefined}>
+          {error || hint}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colours }) => ({
+  field: { gap: 4 },
+  box: {
+    flexDirection: "row",
+    alignItems: "center",
+    borderRadius: radii.control,
+    borderWidth: 1,
+    borderColor: colours.line,
+    backgroundColor: colours.surface,
+  },
+  input: { paddingHorizontal: 12 },
+  focused: { borderColor: colours.accent },
+  invalid: { borderColor: colours.sell },
+}));

@@ -1,0 +1,85 @@
+import { router } from "expo-router";
+import { createContext, type ReactNode, use } from "react";
+import { KeyboardAvoidingView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useTexts } from "../i18n";
+import { IconButton } from "./button";
+import { Text } from "./text";
+import { texts } from "./texts";
+import { COLUMN_WIDTH, makeStyles, margins } from "./theme";
+
+/** What the signed-in layout adds to every screen: the mode switch, its strip and connection banners. */
+export const ScreenChrome = createContext<{ action?: ReactNode; strip?: ReactNode; overlay?: ReactNode }>({});
+
+/** True above the tab bar, which already keeps clear of the home indicator. */
+export const AboveTabBar = createContext(false);
+
+interface ScreenProps {
+  /** Without one there is no header. */
+  title?: ReactNode;
+  back?: boolean;
+  /** Tabs or a search box. Connection banners lie over the content below it and leave it readable. */
+  toolbar?: ReactNode;
+  children: ReactNode;
+}
+
+// A screen opened by its address has nothing behind it.
+const goBack = () => (router.canGoBack() ? router.back() : router.replace("/"));
+
+export function Screen({ title, back, toolbar, children }: ScreenProps) {
+  const t = useTexts(texts);
+  const styles = useStyles();
+  const { action, strip, overlay } = use(ScreenChrome);
+  const insets = useSafeAreaInsets();
+  const safeArea = {
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: use(AboveTabBar) ? 0 : insets.bottom,
+  };
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <View style={[styles.column, safeArea]}>
+        {title !== undefined && (
+          <>
+            <View style={[styles.header, back && styles.headerWithBack]}>
+              {back && <IconButton icon="back" label={t("back")} onPress={goBack} />}
+              <View style={styles.title}>
+                {typeof title === "string" ? (
+                  <Text role="heading" size={back ? "price" : "title"} weight="bold" numberOfLines={1}>
+                    {title}
+                  </Text>
+                ) : (
+                  title
+                )}
+              </View>
+              {action}
+            </View>
+            {strip}
+          </>
+        )}
+        {toolbar}
+        <View style={styles.content}>
+          {children}
+          <View style={styles.overlay}>{overlay}</View>
+        </View>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = makeStyles(({ colours }) => ({
+  screen: { flex: 1, backgroundColor: colours.background },
+  column: { flex: 1, width: "100%", maxWidth: COLUMN_WIDTH, alignSelf: "center" },
+  header: {
+    minHeight: 56,
+    flexDirection: "row",
+    alignItems: "center",
+    paddingLeft: margins.list,
+    paddingRight: margins.instrument,
+  },
+  headerWithBack: { paddingLeft: 0 },
+  title: { flex: 1, marginRight: 8, justifyContent: "center" },
+  content: { flex: 1 },
+  overlay: { position: "absolute", top: 0, left: 0, right: 0, pointerEvents: "none" },
+}));
