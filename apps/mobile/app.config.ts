@@ -20,5 +20,12 @@ export default {
     ],
   },
   web: { output: "single", lang: "pt-BR", themeColor: "#0B0E14" },
-  plugins: ["expo-router", "expo-secure-store", "expo-localization", "expo-notifications", "expo-iap"],
+  plugins: [
+    // Screens are not fetched on demand, since they must still open once the network is gone.
+    ["expo-router", { asyncRoutes: false }],
+    "expo-secure-store",
+    "expo-localization",
+    "expo-notifications",
+    "expo-iap",
+  ],
 } satisfies ExpoConfig;
