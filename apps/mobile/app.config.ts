@@ -19,7 +19,7 @@ export default {
       "android.permission.WRITE_EXTERNAL_STORAGE",
     ],
   },
-  web: { output: "single", lang: "pt-BR", themeColor: "#0B0E14" },
+  web: { output: "single", themeColor: "#0B0E14" },
   plugins: [
     // Screens are not fetched on demand, since they must still open once the network is gone.
     ["expo-router", { asyncRoutes: false }],
