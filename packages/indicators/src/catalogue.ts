@@ -2,10 +2,28 @@ import { foldText } from "@pregao/core";
 import type { IndicatorDefinition } from "./definition";
 import { averages } from "./families/averages";
 import { channels } from "./families/channels";
+import { flow } from "./families/flow";
+import { levels } from "./families/levels";
 import { oscillators } from "./families/oscillators";
+import { stochastics } from "./families/stochastics";
+import { stops } from "./families/stops";
+import { trend } from "./families/trend";
+import { volatility } from "./families/volatility";
+import { volume } from "./families/volume";
 
 /** Every indicator, family by family. */
-export const INDICATORS: readonly IndicatorDefinition[] = [...averages, ...channels, ...oscillators];
+export const INDICATORS: readonly IndicatorDefinition[] = [
+  ...averages,
+  ...stops,
+  ...trend,
+  ...channels,
+  ...volatility,
+  ...oscillators,
+  ...stochastics,
+  ...volume,
+  ...levels,
+  ...flow,
+];
 
 export const findIndicator = (code: string): IndicatorDefinition | undefined =>
   INDICATORS.find((definition) => definition.code === code);

@@ -35,6 +35,22 @@ export const deviations = (value: number): ParamSpec => decimal(value, ["Desvios
 export const multiplier = (value: number): ParamSpec =>
   decimal(value, ["Multiplicador", "Multiplier"], 0.1, 20);
 
+const AVERAGE_NAMES: readonly Wording[] = [
+  ["Aritmética", "Simple"],
+  ["Exponencial", "Exponential"],
+  ["Ponderada", "Weighted"],
+  "Welles Wilder",
+];
+
+export const averageType = (name: "simple" | "exponential"): ParamSpec => ({
+  name: localized(["Tipo de média", "Average type"]),
+  default: name === "simple" ? 0 : 1,
+  min: 0,
+  max: AVERAGE_NAMES.length - 1,
+  integer: true,
+  choices: AVERAGE_NAMES.map(localized),
+});
+
 const drawnAs =
   (style: OutputSpec["style"], colorBy?: OutputSpec["colorBy"]) =>
   (color: IndicatorColor = BLUE, name?: Wording): OutputSpec => ({
@@ -63,3 +79,8 @@ export const channel = (color: IndicatorColor) =>
     },
     fills: [{ between: ["upper", "lower"], color }],
   }) as const;
+
+export const BUY: Wording = ["Compra", "Buy"];
+export const SELL: Wording = ["Venda", "Sell"];
+export const RISING: Wording = ["Alta", "Up"];
+export const FALLING: Wording = ["Baixa", "Down"];

@@ -10,10 +10,10 @@ export function total(values: Float64Array, from: number, to: number): number {
 export function sma(source: Series, period: number): Series {
   const back = period - 1;
   const start = source.start + back;
-  const average = source.graph.series(start);
+  const averages = source.graph.series(start);
   source.graph.step(start, { sum: 0 }, (from, to, state) => {
     const x = source.values;
-    const out = average.values;
+    const out = averages.values;
     const count = period;
     let sum = from === start ? total(x, from - back, from) : state.sum;
     for (let i = from, oldest = from - back; i < to; i++, oldest++) {
@@ -23,7 +23,7 @@ export function sma(source: Series, period: number): Series {
     }
     state.sum = sum;
   });
-  return average;
+  return averages;
 }
 
 /** Starts from the simple average of the first `period` values. */
@@ -34,8 +34,8 @@ export function ema(source: Series, period: number, smoothing = 2 / (period + 1)
     const weight = smoothing;
     let i = from;
     if (i === start) out[i++] = total(x, source.start, start + 1) / period;
-    let average = out[i - 1] as number;
-    for (; i < to; i++) out[i] = average = ((x[i] as number) - average) * weight + average;
+    let mean = out[i - 1] as number;
+    for (; i < to; i++) out[i] = mean = ((x[i] as number) - mean) * weight + mean;
   });
 }
 
@@ -77,11 +77,11 @@ export function weighted(source: Series, weights: readonly number[]): Series {
 
 export function wma(source: Series, period: number): Series {
   const start = source.start + period - 1;
-  const average = source.graph.series(start);
+  const averages = source.graph.series(start);
   const totalWeight = (period * (period + 1)) / 2;
   source.graph.step(start, { sum: 0, weightedSum: 0 }, (from, to, state) => {
     const x = source.values;
-    const out = average.values;
+    const out = averages.values;
     let { sum, weightedSum } = state;
     for (let i = from; i < to; i++) {
       const oldest = i - period + 1;
@@ -101,9 +101,21 @@ export function wma(source: Series, period: number): Series {
     state.sum = sum;
     state.weightedSum = weightedSum;
   });
-  return average;
+  return averages;
 }
 
 /** The end of the least-squares line through the window. */
 export const regression = (source: Series, period: number): Series =>
   zip(wma(source, period), sma(source, period), (weightedMean, mean) => 3 * weightedMean - 2 * mean);
+
+/** Starts from the first value, for the indicators that are defined that way. */
+export const emaFromFirst = (source: Series, period: number): Series =>
+  formula(source.graph, source.start, (i, mean) =>
+    i === source.start ? source.at(i) : mean + ((source.at(i) - mean) * 2) / (period + 1),
+  );
+
+/** In the order of the choices that `averageType` offers. */
+const AVERAGES = [sma, ema, wma, wilder] as const;
+
+export const average = (type: number, source: Series, period: number): Series =>
+  (AVERAGES[type] ?? sma)(source, period);

@@ -1,4 +1,5 @@
 import type { Series } from "../graph";
+import { minus } from "./formulas";
 
 const RECENTRE_BARS = 256;
 
@@ -47,4 +48,9 @@ export function deviationBands(source: Series, period: number, factor: number) {
     Object.assign(state, { origin, sum, squares, recentreAt });
   });
   return bands;
+}
+
+export function standardDeviation(source: Series, period: number, factor = 1): Series {
+  const { upper, middle } = deviationBands(source, period, factor);
+  return minus(upper, middle);
 }

@@ -2,8 +2,8 @@ import type { Series } from "../graph";
 import { total } from "./averages";
 import { startingAt } from "./formulas";
 
-/** Wilder's relative strength. It is 0 until the source first moves, as in TA-Lib. */
-export function rsi(source: Series, period: number): Series {
+/** Wilder's relative strength. It is `whenFlat` until the source first moves. */
+export function rsi(source: Series, period: number, whenFlat = 0): Series {
   const { graph } = source;
   const start = source.start + period;
   const strength = graph.series(start);
@@ -31,7 +31,7 @@ export function rsi(source: Series, period: number): Series {
         gains *= decay;
         moves = moves * decay - move;
       }
-      out[i] = moves > 0 ? (gains / moves) * 100 : 0;
+      out[i] = moves > 0 ? (gains / moves) * 100 : whenFlat;
     }
     state.gains = gains;
     state.moves = moves;
