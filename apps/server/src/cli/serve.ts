@@ -1,0 +1,90 @@
+import { existsSync } from "node:fs";
+import { fileURLToPath } from "node:url";
+import { defaultRules, maskCpf } from "@pregao/core";
+import type { Command } from "commander";
+import { z } from "zod";
+import type { ServerOptions } from "../options";
+import type { RunningServer } from "../server";
+import { dataFlag, flag } from "./flags";
+import { readRules } from "./rules-file";
+
+type Flags = Omit<ServerOptions, "dataDir" | "rules" | "env" | "clock" | "webRoot"> & {
+  data: string;
+  rules?: string;
+  web: string;
+};
+
+const LOG_LEVELS = ["debug", "info", "warn", "error", "silent"];
+/** The build puts the web app beside the server's bundle. */
+const BUILT_WEB_APP = fileURLToPath(new URL("../web", import.meta.url));
+
+function announce({ url, services }: RunningServer) {
+  console.log(`Pregão is at ${url} on the ${services.market.source.kind} feed.`);
+  const { demo } = services.identity;
+  if (!demo) return;
+  console.log(`Demo sign-in: CPF ${maskCpf(demo.licensedCpf)}, password ${demo.password}`);
+  console.log(`With no licence, to try subscribing: CPF ${maskCpf(demo.unlicensedCpf)}, same password`);
+}
+
+async function serve({ data, rules, web, ...flags }: Flags) {
+  // Loaded here so that the other commands start quickly.
+  const { startServer } = await import("../server");
+  const server = await startServer({
+    ...flags,
+    dataDir: data,
+    rules: rules ? await readRules(rules) : defaultRules,
+    webRoot: existsSync(web) ? web : undefined,
+    env: process.env,
+    clock: { nowMs: Date.now },
+  }).catch((error: NodeJS.ErrnoException) => {
+    throw error.code === "EADDRINUSE"
+      ? new Error(`Port ${flags.port} is in use. Choose another with --port.`)
+      : error;
+  });
+  for (const signal of ["SIGINT", "SIGTERM"])
+    process.once(signal, () => server.stop().then(() => process.exit()));
+  announce(server);
+}
+
+export function addServeCommand(program: Command): void {
+  const number = z.coerce.number("Expected a number");
+  program
+    .command("serve")
+    .description("serve the API, the stream and the web app on one port")
+    .addOption(dataFlag())
+    .addOption(flag("--host <host>", "the address to listen on").default("127.0.0.1"))
+    .addOption(flag("--port <port>", "the port to listen on", number.int().min(0).max(65_535)).default(8080))
+    .addOption(
+      flag("--feed <feed>", "demo, replay:FILE, tcp://HOST:PORT, cedro://HOST:PORT or delayed").default(
+        "demo",
+      ),
+    )
+    .addOption(flag("--speed <n>", "how many times faster a replay runs", number.positive()).default(1))
+    .addOption(flag("--broker <url>", "fix://HOST:PORT?sender=ID&target=ID, for real orders"))
+    .addOption(
+      flag(
+        "--licence-gateway <url>",
+        "the service that checks passwords and licences",
+        z.url({ protocol: /^https?$/ }),
+      ),
+    )
+    .addOption(
+      flag("--online [yes|no]", "use public sources for news, currencies, indices and events", z.stringbool())
+        .preset("yes")
+        .default(false),
+    )
+    .addOption(
+      flag("--max-streams-per-user <n>", "streams that one user may hold open", number.int().min(1)).default(
+        8,
+      ),
+    )
+    .addOption(
+      flag("--trust-proxy <addresses>", "proxies whose X-Forwarded-For is believed, separated by commas"),
+    )
+    .addOption(flag("--rules <file>", "a JSON file that overrides hours, fees, size caps or brokers"))
+    .addOption(flag("--web <dir>", "the app's web build").default(BUILT_WEB_APP, "the bundled one"))
+    .addOption(
+      flag("--log-level <level>", "the least severe log line to write").choices(LOG_LEVELS).default("warn"),
+    )
+    .action(serve);
+}

@@ -1,0 +1,100 @@
+import { STATUS_CODES } from "node:http";
+import { constants } from "node:zlib";
+import compress from "@fastify/compress";
+import helmet from "@fastify/helmet";
+import serveStatic from "@fastify/static";
+import swagger from "@fastify/swagger";
+import Fastify, {
+  type FastifyBaseLogger,
+  type FastifyError,
+  type FastifyInstance,
+  type FastifyReply,
+  type FastifyRequest,
+} from "fastify";
+import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from "fastify-type-provider-zod";
+import type { ServerOptions } from "../options";
+import { HttpError, notFound } from "./http-error";
+
+const MAX_BODY_BYTES = 1024 * 1024;
+
+function explain(error: FastifyError | HttpError): HttpError {
+  if (error instanceof HttpError) return error;
+  const [issue] = error.validation ?? [];
+  if (issue) {
+    const field = issue.instancePath.slice(1).replaceAll("/", ".") || error.validationContext;
+    return new HttpError(422, "invalid_request", `${field}: ${issue.message}`);
+  }
+  const status = error.statusCode ?? 500;
+  if (status >= 500) return new HttpError(500, "internal", "The server failed. Try again.");
+  const code = (STATUS_CODES[status] ?? "Bad Request").toLowerCase().replaceAll(" ", "_");
+  return new HttpError(status, code, error.message);
+}
+
+function sendError(error: FastifyError | HttpError, request: FastifyRequest, reply: FastifyReply) {
+  const { status, code, message, retryAfterSeconds } = explain(error);
+  if (code === "internal") request.log.error(error);
+  if (retryAfterSeconds) reply.header("retry-after", retryAfterSeconds);
+  return reply.status(status).send({ code, message });
+}
+
+/** Many clients label a DELETE as JSON and send nothing, which Fastify's own parser refuses. */
+function acceptEmptyJson(app: FastifyInstance) {
+  const parseJson = app.getDefaultJsonParser("error", "error");
+  app.addContentTypeParser<string>("application/json", { parseAs: "string" }, (request, text, done) =>
+    text === "" ? done(null, undefined) : parseJson(request, text, done),
+  );
+}
+
+async function serveWebApp(app: FastifyInstance, root: string) {
+  await app.register(async (web) => {
+    await web.register(helmet, {
+      contentSecurityPolicy: {
+        directives: {
+          scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+          // A phone on the local network reaches the server over plain HTTP.
+          upgradeInsecureRequests: null,
+        },
+      },
+    });
+    await web.register(serveStatic, { root, wildcard: false, preCompressed: true });
+    // The app routes its own addresses, so every other page is the same file.
+    web.get("/*", { schema: { hide: true } }, (request, reply) => {
+      const isPage = !request.url.startsWith("/api/") && !/\.\w+$/.test(request.url.replace(/\?.*/, ""));
+      return isPage ? reply.sendFile("index.html") : reply.callNotFound();
+    });
+  });
+}
+
+export async function createApp(options: ServerOptions, log: FastifyBaseLogger): Promise<FastifyInstance> {
+  const app = Fastify({
+    loggerInstance: log,
+    disableRequestLogging: true,
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: 30_000,
+    trustProxy: options.trustProxy ?? false,
+    frameworkErrors: sendError,
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler((request, reply) => sendError(notFound("address"), request, reply));
+  acceptEmptyJson(app);
+
+  await app.register(compress, {
+    encodings: ["gzip"],
+    threshold: 4096,
+    globalDecompression: false,
+    zlibOptions: { level: constants.Z_BEST_SPEED },
+  });
+  await app.register(swagger, {
+    openapi: {
+      openapi: "3.1.0",
+      info: { title: "Pregão", version: "1" },
+      components: { securitySchemes: { token: { type: "http", scheme: "bearer", bearerFormat: "JWT" } } },
+    },
+    transform: jsonSchemaTransform,
+  });
+  app.get("/api/openapi.json", { schema: { hide: true } }, async () => app.swagger());
+  if (options.webRoot) await serveWebApp(app, options.webRoot);
+  return app;
+}

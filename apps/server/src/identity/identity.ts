@@ -1,0 +1,56 @@
+import { cpfDigits } from "@pregao/core";
+import type { User } from "@pregao/protocol";
+import type { Logger } from "pino";
+import { HttpError } from "../http/http-error";
+import type { ServerOptions } from "../options";
+import type { Database } from "../storage/database";
+import { type DemoSignIn, demoSignInFor, prepareDemoUsers } from "./demo-accounts";
+import { LicenceGateway } from "./licence-gateway";
+import { verifyPassword } from "./passwords";
+import { loadSigningKey, Sessions } from "./sessions";
+import { SignInLimit } from "./sign-in-limit";
+import type { UserRow } from "./tables";
+import { describeUser, findUserByCpf } from "./users";
+
+export interface Identity {
+  sessions: Sessions;
+  demo?: DemoSignIn;
+  signIn(cpf: string, password: string, address: string): Promise<{ token: string; user: User }>;
+}
+
+export async function createIdentity(
+  db: Database,
+  options: ServerOptions,
+  log: Logger,
+  isSandbox: boolean,
+): Promise<Identity> {
+  const { clock, licenceGateway, env } = options;
+  const demo = isSandbox ? demoSignInFor(options.host, options.trustProxy !== undefined) : undefined;
+  if (demo) await prepareDemoUsers(db, demo, clock.nowMs());
+
+  const gateway =
+    licenceGateway && new LicenceGateway(licenceGateway, env.PREGAO_LICENCE_GATEWAY_KEY, db, log);
+  const key = await loadSigningKey(db);
+  const sessions = new Sessions(db, clock, key, gateway ? ["gateway"] : demo ? ["local", "demo"] : ["local"]);
+  const limit = new SignInLimit(db, clock, key);
+
+  async function verifyLocally(cpf: string, password: string): Promise<UserRow | undefined> {
+    const user = await findUserByCpf(db, cpf);
+    if (demo && user?.origin === "demo") return password === demo.password ? user : undefined;
+    const hash = user?.origin === "local" ? user.passwordHash : undefined;
+    return (await verifyPassword(password, hash)) ? user : undefined;
+  }
+
+  return {
+    sessions,
+    demo,
+    async signIn(maskedCpf, password, address) {
+      const cpf = cpfDigits(maskedCpf);
+      const user = await limit.attempt(cpf, address, () =>
+        gateway ? gateway.verify(cpf, password) : verifyLocally(cpf, password),
+      );
+      if (!user) throw new HttpError(401, "invalid_credentials", "Wrong CPF or password.");
+      return { token: await sessions.open(user, address), user: describeUser(user, clock.nowMs()) };
+    },
+  };
+}

@@ -1,0 +1,96 @@
+import { randomBytes, randomUUID, webcrypto } from "node:crypto";
+import { addDays, brasilia, type Clock } from "@pregao/core";
+import type { User } from "@pregao/protocol";
+import { jwtVerify, SignJWT } from "jose";
+import type { Database } from "../storage/database";
+import type { UserRow } from "./tables";
+import { describeUser } from "./users";
+
+const SESSION_DAYS = 30;
+/** A session never runs out while the market is open. */
+const SESSION_END_TIME = "04:00";
+
+export interface Caller {
+  user: User;
+  sessionId: string;
+  brokerAccount: string | null;
+}
+
+/** Reads the key that signs tokens, making it at first start. */
+export async function loadSigningKey(db: Database): Promise<Buffer> {
+  const { value } = await db
+    .insertInto("secrets")
+    .values({ name: "tokenKey", value: randomBytes(32).toString("base64url") })
+    .onConflict((conflict) => conflict.column("name").doUpdateSet({ name: "tokenKey" }))
+    .returning("value")
+    .executeTakeFirstOrThrow();
+  return Buffer.from(value, "base64url");
+}
+
+/** Tokens are JWTs that also name a stored session, so that signing out ends them. */
+export class Sessions {
+  private readonly key: Promise<webcrypto.CryptoKey>;
+
+  constructor(
+    private readonly db: Database,
+    private readonly clock: Clock,
+    signingKey: Buffer,
+    /** The kinds of user that this server's flags admit. */
+    private readonly origins: UserRow["origin"][],
+  ) {
+    const algorithm = { name: "HMAC", hash: "SHA-256" };
+    this.key = webcrypto.subtle.importKey("raw", signingKey, algorithm, false, ["sign", "verify"]);
+  }
+
+  async open(user: Pick<UserRow, "id" | "cpf">, address: string): Promise<string> {
+    const nowMs = this.clock.nowMs();
+    const expiresAtMs = brasilia.instant(addDays(brasilia.date(nowMs), SESSION_DAYS), SESSION_END_TIME);
+    const id = randomUUID();
+    await this.db.transaction().execute(async (trx) => {
+      await trx
+        .deleteFrom("sessions")
+        .where("userId", "=", user.id)
+        .where("expiresAtMs", "<", nowMs)
+        .execute();
+      await trx.insertInto("sessions").values({ id, userId: user.id, address, expiresAtMs }).execute();
+    });
+    return new SignJWT({ cpf: user.cpf })
+      .setProtectedHeader({ alg: "HS256" })
+      .setSubject(user.id)
+      .setJti(id)
+      .setIssuedAt(new Date(nowMs))
+      .setExpirationTime(new Date(expiresAtMs))
+      .sign(await this.key);
+  }
+
+  async authenticate(token: string): Promise<Caller | undefined> {
+    const checks = { algorithms: ["HS256"], currentDate: new Date(this.clock.nowMs()) };
+    const verified = await jwtVerify(token, await this.key, checks).catch(() => undefined);
+    const sessionId = verified?.payload.jti;
+    return sessionId ? (await this.callers([sessionId]))[0] : undefined;
+  }
+
+  /** Those of these sessions that are still good, with their users as they stand now. */
+  async callers(sessionIds: string[]): Promise<Caller[]> {
+    const nowMs = this.clock.nowMs();
+    const rows = await this.db
+      .selectFrom("sessions")
+      .innerJoin("users", "users.id", "sessions.userId")
+      .selectAll("users")
+      .select("sessions.id as sessionId")
+      .where("sessions.id", "in", sessionIds)
+      .where("expiresAtMs", ">", nowMs)
+      .execute();
+    return rows
+      .filter(({ origin }) => this.origins.includes(origin))
+      .map((row) => ({
+        user: describeUser(row, nowMs),
+        sessionId: row.sessionId,
+        brokerAccount: row.brokerAccount,
+      }));
+  }
+
+  async end(sessionId: string): Promise<void> {
+    await this.db.deleteFrom("sessions").where("id", "=", sessionId).execute();
+  }
+}

@@ -1,0 +1,65 @@
+import type {
+  Bar,
+  Book,
+  EpochMs,
+  Instrument,
+  IsoDate,
+  MarketSource,
+  Phase,
+  Price,
+  Trade,
+} from "@pregao/core";
+import type { ClockReading } from "./tables";
+
+/** The parts of a quote that a feed has news of. Null says that a side of the book is empty. */
+export interface QuoteUpdate {
+  timeMs?: EpochMs;
+  last?: Price;
+  bid?: Price | null;
+  ask?: Price | null;
+  open?: Price;
+  high?: Price;
+  low?: Price;
+  volume?: number;
+  /** The previous close, or a future's previous settlement. */
+  reference?: Price;
+  /** Overrides the timetable for the rest of the day. */
+  phase?: Phase;
+}
+
+/** Where a feed delivers what it has validated and turned into integers. */
+export interface FeedSink {
+  trade(symbol: string, trade: Trade): void;
+  book(symbol: string, book: Book): void;
+  quote(symbol: string, update: QuoteUpdate): void;
+}
+
+export interface Schedule {
+  phase(instrument: Instrument, nowMs: EpochMs): Phase;
+  tradingDay(nowMs: EpochMs): IsoDate;
+}
+
+/** The one market of real, current prices, whichever vendor supplies them. */
+export const LIVE_MARKET_ID = "live";
+
+export interface Feed {
+  /** Names the history and the simulator accounts that belong to these prices. */
+  readonly marketId: string;
+  readonly source: MarketSource;
+  /** Market seconds per real second. */
+  readonly speed: number;
+  /** Set by a feed that does not keep B3's timetable. */
+  readonly schedule?: Schedule;
+  /** Market time. It is valid once `start` has returned. */
+  nowMs(): EpochMs;
+  isStale(): boolean;
+  /** `resumeFrom` is where this market's clock stood when the server last ran. */
+  start(sink: FeedSink, resumeFrom: ClockReading | undefined): Promise<void>;
+  stop(): void | Promise<void>;
+  /** Symbols that the feed has but may not have sent yet, most traded first. */
+  symbols?(): Iterable<string>;
+  /** Called when something first needs a symbol. The function returned is called when nothing does. */
+  want?(symbol: string): () => void;
+  /** Bars that start in [fromMs, toMs), oldest first, from a feed that knows its past. */
+  pastBars?(symbol: string, size: "1m" | "D", fromMs: EpochMs, toMs: EpochMs): Promise<Bar[]>;
+}

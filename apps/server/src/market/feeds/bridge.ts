@@ -1,0 +1,125 @@
+import { connect, type Socket } from "node:net";
+import type { BookLevel, Clock, EpochMs, Price } from "@pregao/core";
+import { plainMessageSchema } from "@pregao/protocol";
+import type { Logger } from "pino";
+import split from "split2";
+import { type Feed, type FeedSink, LIVE_MARKET_ID } from "../feed";
+import { FeedClock } from "../feed-clock";
+import type { ClockReading } from "../tables";
+
+const STALE_AFTER_MS = 10_000;
+const RECONNECT_AFTER_SILENCE_MS = 60_000;
+const RECONNECT_DELAY_MS = 500;
+const LINE_LIMIT = { maxLength: 256 * 1024, skipOverflow: true };
+const MAX_BOOK_LEVELS = 100;
+
+function bestFirst(levels: [Price, number, number?][], direction: 1 | -1): BookLevel[] {
+  return levels
+    .filter(([, qty]) => qty > 0)
+    .map(([price, qty, orders = 0]): BookLevel => [price, qty, orders])
+    .sort((a, b) => (a[0] - b[0]) * direction)
+    .slice(0, MAX_BOOK_LEVELS);
+}
+
+function parseLine(line: string) {
+  try {
+    return plainMessageSchema.parse(JSON.parse(line));
+  } catch {
+    return undefined;
+  }
+}
+
+/** Reads quotes, books and trades from a TCP server, one JSON text a line, so that any vendor can be bridged. */
+export class BridgeFeed implements Feed {
+  readonly marketId = LIVE_MARKET_ID;
+  readonly source = { kind: "bridge", aggressor: "reported", book: "depth" } as const;
+  readonly speed = 1;
+  badLineCount = 0;
+
+  private readonly clock: FeedClock;
+  private lastLineMs = Number.NEGATIVE_INFINITY;
+  private socket: Socket | undefined;
+  private retry: NodeJS.Timeout | undefined;
+  private isDownLogged = false;
+
+  constructor(
+    private readonly address: { host: string; port: number },
+    private readonly realClock: Clock,
+    private readonly log: Logger,
+  ) {
+    this.clock = new FeedClock(realClock);
+  }
+
+  nowMs(): EpochMs {
+    return this.clock.nowMs();
+  }
+
+  isStale(): boolean {
+    return this.realClock.nowMs() - this.lastLineMs > STALE_AFTER_MS;
+  }
+
+  async start(sink: FeedSink, resumeFrom: ClockReading | undefined): Promise<void> {
+    this.clock.resume(resumeFrom);
+    this.connect(sink);
+  }
+
+  stop(): void {
+    clearTimeout(this.retry);
+    this.socket?.removeAllListeners("close").destroy();
+  }
+
+  private connect(sink: FeedSink): void {
+    const socket = connect({ ...this.address, timeout: RECONNECT_AFTER_SILENCE_MS });
+    this.socket = socket;
+    socket
+      .on("connect", () => {
+        this.isDownLogged = false;
+      })
+      .on("timeout", () => socket.destroy())
+      .on("error", () => socket.destroy())
+      .on("close", () => {
+        if (!this.isDownLogged) this.log.warn(this.address, "The bridge feed is unreachable; retrying");
+        this.isDownLogged = true;
+        this.retry = setTimeout(() => this.connect(sink), RECONNECT_DELAY_MS);
+      })
+      .pipe(split(LINE_LIMIT))
+      .on("data", (line: string) => this.read(line, sink));
+  }
+
+  private read(line: string, sink: FeedSink): void {
+    this.lastLineMs = this.realClock.nowMs();
+    if (line.trim() === "") return;
+    const message = parseLine(line);
+    if (!message) {
+      this.countBadLine();
+      return;
+    }
+    const { s: symbol, ts } = message;
+    if (ts !== undefined) this.clock.observe(symbol, ts);
+    const timeMs = ts ?? this.nowMs();
+
+    if (message.t === "trade") {
+      const { p, q, bb, sb, agg } = message;
+      sink.trade(symbol, { timeMs, price: p, qty: q, buyBroker: bb, sellBroker: sb, aggressor: agg });
+    } else if (message.t === "book") {
+      sink.book(symbol, { bids: bestFirst(message.bids, -1), asks: bestFirst(message.asks, 1) });
+    } else {
+      const { last, bid, ask, chg, vol } = message;
+      sink.quote(symbol, {
+        timeMs,
+        last: last || undefined,
+        bid: bid === 0 ? null : bid,
+        ask: ask === 0 ? null : ask,
+        volume: vol ?? undefined,
+        reference: last && typeof chg === "number" ? last / (1 + chg / 100) : undefined,
+      });
+    }
+  }
+
+  private countBadLine(): void {
+    const count = ++this.badLineCount;
+    // Logging at 1, 10, 100… keeps a broken bridge from flooding the log.
+    if (Number.isInteger(Math.log10(count)))
+      this.log.warn({ count }, "Skipped bad lines from the bridge feed");
+  }
+}

@@ -1,0 +1,5 @@
+import type { Migrations } from "../storage/migrate";
+
+export type PushTables = Record<never, never>;
+
+export const pushMigrations: Migrations = {};

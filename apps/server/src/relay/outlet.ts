@@ -1,0 +1,48 @@
+import type { Duplex } from "node:stream";
+import type { StreamFormat } from "@pregao/protocol";
+import type { WebSocket } from "ws";
+import { toFrames } from "./frames";
+
+/** Past this much unsent data, market data is skipped until the socket catches up. */
+const CONGESTED_BYTES = 2 * 1024 * 1024;
+const MAX_UNSENT_BYTES = 16 * 1024 * 1024;
+
+/** The writing half of one client's socket. */
+export class Outlet {
+  format: StreamFormat = "plain";
+  private queued: Buffer[] = [];
+
+  constructor(
+    private readonly ws: WebSocket,
+    private readonly socket: Duplex,
+  ) {}
+
+  get isCongested(): boolean {
+    return this.socket.writableLength > CONGESTED_BYTES;
+  }
+
+  /** Holds frames for `flush`. Answers whether they are the first since the last one. */
+  queue(frames: Buffer): boolean {
+    return this.queued.push(frames) === 1;
+  }
+
+  /** Sends everything queued in one system call. */
+  flush(): void {
+    const { queued, socket } = this;
+    this.queued = [];
+    if (this.ws.readyState !== this.ws.OPEN) return;
+    if (queued.length > 1) socket.cork();
+    for (const frames of queued) socket.write(frames);
+    if (queued.length > 1) socket.uncork();
+    if (socket.writableLength > MAX_UNSENT_BYTES) this.ws.terminate();
+  }
+
+  sendFrames(frames: Buffer): void {
+    this.queue(frames);
+    this.flush();
+  }
+
+  send(message: object): void {
+    this.sendFrames(toFrames([message]));
+  }
+}

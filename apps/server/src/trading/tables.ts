@@ -1,0 +1,5 @@
+import type { Migrations } from "../storage/migrate";
+
+export type TradingTables = Record<never, never>;
+
+export const tradingMigrations: Migrations = {};

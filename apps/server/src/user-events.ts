@@ -1,0 +1,9 @@
+import type { EventEmitter } from "node:events";
+import type { AccountEvent } from "@pregao/protocol";
+
+/** Committed changes, announced to the relay and to whatever else follows a user. */
+export type UserEvents = EventEmitter<{
+  account: [userId: string, event: AccountEvent];
+  /** The user's licence or sessions changed, so open streams must be checked again. */
+  access: [userId: string];
+}>;

@@ -1,0 +1,28 @@
+import { rm } from "node:fs/promises";
+import { fileURLToPath } from "node:url";
+import { build } from "esbuild";
+
+const inRoot = (path) => fileURLToPath(new URL(`../${path}`, import.meta.url));
+
+/** Bundles the workspace's own source, and leaves libraries to be loaded from node_modules. */
+const keepLibrariesExternal = {
+  name: "keep-libraries-external",
+  setup: (bundler) =>
+    bundler.onResolve({ filter: /^[^./]/ }, ({ path, kind }) =>
+      kind === "entry-point" || path.startsWith("@pregao/") ? undefined : { external: true },
+    ),
+};
+
+export default async function buildServer() {
+  await rm(inRoot("dist/server"), { recursive: true, force: true });
+  await build({
+    entryPoints: [inRoot("apps/server/src/main.ts")],
+    outdir: inRoot("dist/server"),
+    bundle: true,
+    splitting: true,
+    format: "esm",
+    platform: "node",
+    target: "node20",
+    plugins: [keepLibrariesExternal],
+  });
+}
