@@ -1,12 +1,26 @@
 import { closeSync, mkdirSync, openSync } from "node:fs";
 import { dirname } from "node:path";
 import Sqlite from "better-sqlite3";
-import { CompiledQuery, type DatabaseConnection, type Dialect, SqliteDialect, SqliteDriver } from "kysely";
+import {
+  CompiledQuery,
+  type DatabaseConnection,
+  type Dialect,
+  SqliteAdapter,
+  SqliteDialect,
+  SqliteDriver,
+} from "kysely";
 
 /** Takes the write lock at once: a transaction that reads first fails if another process writes meanwhile. */
 class WriteLockingDriver extends SqliteDriver {
   override async beginTransaction(connection: DatabaseConnection): Promise<void> {
     await connection.executeQuery(CompiledQuery.raw("begin immediate"));
+  }
+}
+
+/** Kysely's own adapter migrates outside a transaction, where a crash would leave half a migration applied. */
+class AtomicMigrationAdapter extends SqliteAdapter {
+  override get supportsTransactionalDdl(): boolean {
+    return true;
   }
 }
 
@@ -22,6 +36,7 @@ export function sqliteDialect(file: string, durability: Durability): Dialect {
   database.pragma(`synchronous = ${durability}`);
   database.pragma("foreign_keys = on");
   return Object.assign(new SqliteDialect({ database }), {
+    createAdapter: () => new AtomicMigrationAdapter(),
     createDriver: () => new WriteLockingDriver({ database }),
   });
 }
