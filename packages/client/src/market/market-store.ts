@@ -1,0 +1,77 @@
+import type { Book, Quote } from "@pregao/core";
+import { type ChannelMessage, type CompactTrades, decodeBook, decodeQuote } from "@pregao/protocol";
+import type { Connection } from "../connection";
+import { FrameQueue, type RequestFrame } from "./frames";
+import { LiveValue, type Source } from "./live-value";
+import { Subscriptions } from "./subscriptions";
+import { type Tape, TapeLog } from "./tape";
+
+/** Live market data. Asking for a value is free: the server is subscribed only while it has listeners. */
+export class MarketStore {
+  private readonly values = new Map<string, LiveValue<unknown>>();
+  private readonly subscriptions: Subscriptions;
+  private readonly frames: FrameQueue;
+
+  constructor(connection: Connection, requestFrame: RequestFrame) {
+    this.subscriptions = new Subscriptions(connection);
+    this.frames = new FrameQueue(requestFrame);
+
+    let previous = connection.state.get();
+    connection.state.subscribe(() => {
+      const state = connection.state.get();
+      if (state.status !== "live" || !state.isLicensed)
+        for (const value of this.values.values()) value.expire();
+      else if (previous.status === "live" && state.tradingDay !== previous.tradingDay)
+        this.subscriptions.renewAll();
+      previous = state;
+    });
+  }
+
+  quote(symbol: string): LiveValue<Quote> {
+    return this.latest(symbol, "quote", decodeQuote);
+  }
+
+  book(symbol: string): LiveValue<Book> {
+    return this.latest(symbol, "book", decodeBook);
+  }
+
+  tape(symbol: string): LiveValue<Tape> {
+    return this.value(`${symbol} trade`, (changed) => {
+      const log = new TapeLog();
+      let isAwaitingSnapshot = true;
+      return this.follow<CompactTrades>(symbol, "trade", (batch) => {
+        if (isAwaitingSnapshot && !batch.snapshot) return;
+        isAwaitingSnapshot = !log.add(batch);
+        if (isAwaitingSnapshot) this.subscriptions.requestSnapshot(symbol, "trade");
+        else changed(() => log.view());
+      });
+    });
+  }
+
+  /** A channel on which each message replaces the one before. */
+  latest<Message extends ChannelMessage, Value>(
+    symbol: string,
+    channel: string,
+    decode: (message: Message) => Value,
+  ) {
+    return this.value<Value>(`${symbol} ${channel}`, (changed) =>
+      this.follow<Message>(symbol, channel, (message) => changed(() => decode(message))),
+    );
+  }
+
+  /** Every message of a channel as it arrives, for code that does not render through React. */
+  follow<Message extends ChannelMessage>(
+    symbol: string,
+    channel: string,
+    follower: (message: Message) => void,
+  ) {
+    return this.subscriptions.follow(symbol, channel, follower);
+  }
+
+  private value<Value>(key: string, source: Source<Value>): LiveValue<Value> {
+    const value =
+      (this.values.get(key) as LiveValue<Value> | undefined) ?? new LiveValue(source, this.frames);
+    this.values.set(key, value);
+    return value;
+  }
+}
