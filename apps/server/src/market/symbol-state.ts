@@ -34,8 +34,7 @@ export class SymbolState {
   private open: Price | null = null;
   private high: Price | null = null;
   private low: Price | null = null;
-  private tradedVolume = 0;
-  private reportedVolume = 0;
+  private volume = 0;
   private timeMs: EpochMs = 0;
   private hasDepth = false;
   private trades: Trade[] = [];
@@ -45,10 +44,9 @@ export class SymbolState {
   }
 
   quote(phase: Phase): Quote {
-    const { last, bid, ask, open, high, low, timeMs } = this;
+    const { last, bid, ask, open, high, low, volume, timeMs } = this;
     const base = this.reference ?? open;
     const changePct = last && base ? Math.round((last / base - 1) * 10_000) / 100 : 0;
-    const volume = Math.max(this.tradedVolume, this.reportedVolume);
     return { last, bid, ask, open, high, low, changePct, volume, phase, timeMs };
   }
 
@@ -62,10 +60,8 @@ export class SymbolState {
     if (this.day !== undefined && day !== this.day) {
       this.reference = this.last;
       this.open = this.high = this.low = null;
-      this.tradedVolume = this.reportedVolume = 0;
+      this.volume = 0;
       this.feedPhase = undefined;
-      this.applyBook(EMPTY_BOOK);
-      this.hasDepth = false;
     }
     this.day = day;
   }
@@ -73,7 +69,7 @@ export class SymbolState {
   applyTrade(trade: Trade): void {
     this.tradeSeq++;
     if (this.trades.push(trade) > 2 * RECENT_TRADES) this.trades = this.recentTrades();
-    this.tradedVolume += trade.qty;
+    this.volume += trade.qty;
     this.timeMs = trade.timeMs;
     this.setLast(trade.price);
     this.quoteVersion++;
@@ -90,7 +86,7 @@ export class SymbolState {
     this.high = update.high ?? this.high;
     this.low = update.low ?? this.low;
     this.reference = update.reference ?? this.reference;
-    this.reportedVolume = update.volume ?? this.reportedVolume;
+    this.volume = update.volume ?? this.volume;
     this.feedPhase = update.phase ?? this.feedPhase;
     this.timeMs = update.timeMs ?? nowMs;
     if (update.last !== undefined) this.setLast(update.last);
