@@ -15,6 +15,7 @@ export class RunningIndicator {
   private readonly graph: Graph;
   private readonly series: readonly Series[];
   private length = 0;
+  private blanks = new Float64Array(0);
 
   constructor(
     readonly definition: IndicatorDefinition,
@@ -31,7 +32,7 @@ export class RunningIndicator {
     this.update();
   }
 
-  /** The input that is lacking, in which case there is nothing to draw. */
+  /** The input that is lacking, in which case every output is NaN. */
   get noData(): Need | undefined {
     return this.definition.needs.find((need) => !isMet(need, this.bars, this.graph.inputs));
   }
@@ -41,7 +42,8 @@ export class RunningIndicator {
    * working memory, valid until the next `update`.
    */
   get outputs(): Float64Array[] {
-    return this.series.map(({ values }) => values.subarray(0, this.length));
+    const lacksInput = this.noData !== undefined;
+    return this.series.map(({ values }) => (lacksInput ? this.blank() : values).subarray(0, this.length));
   }
 
   /**
@@ -53,5 +55,10 @@ export class RunningIndicator {
     this.graph.run(from);
     this.length = this.bars.length;
     return from;
+  }
+
+  private blank(): Float64Array {
+    if (this.blanks.length < this.length) this.blanks = new Float64Array(this.bars.capacity).fill(Number.NaN);
+    return this.blanks;
   }
 }

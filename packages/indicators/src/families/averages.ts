@@ -166,7 +166,7 @@ export const averages = [
     },
     outputs: { alma: line(TEAL) },
     build: ({ bars }, p) => {
-      const peak = p.offset * (p.period - 1);
+      const peak = Math.floor(p.offset * (p.period - 1));
       const width = p.period / p.sigma;
       const weights = Array.from({ length: p.period }, (_, k) => Math.exp(-(((k - peak) / width) ** 2) / 2));
       return { alma: weighted(bars.close, weights) };
