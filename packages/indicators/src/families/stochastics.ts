@@ -3,7 +3,7 @@ import type { Series } from "../graph";
 import { average, ema, sma } from "../kernels/averages";
 import { formula, lag, midpoint, minus, ratio, startingAt } from "../kernels/formulas";
 import { rsi } from "../kernels/momentum";
-import { extremes, extremesOf, medianPrice } from "../kernels/ranges";
+import { asPrices, extremes, medianPrice, NOISE, stochastic } from "../kernels/ranges";
 import {
   averageType,
   BLUE,
@@ -34,7 +34,7 @@ export const stochastics = [
     abbreviation: ["IFR Estoc", "Stoch RSI"],
     params: { rsi: rsiPeriod(14), period: period(14), signal: signal(3) },
     ...K_AND_D,
-    build: ({ bars }, p) => withSignal(extremesOf(rsi(bars.close, p.rsi), p.period).position, p.signal),
+    build: ({ bars }, p) => withSignal(stochastic(asPrices(rsi(bars.close, p.rsi)), p.period), p.signal),
   }),
   pane({
     code: "stochf",
@@ -42,7 +42,7 @@ export const stochastics = [
     abbreviation: ["Estoc Rápido", "Fast Stoch"],
     params: { period: period(14), signal: signal(3) },
     ...K_AND_D,
-    build: ({ bars }, p) => withSignal(extremes(bars, p.period).position, p.signal),
+    build: ({ bars }, p) => withSignal(stochastic(bars, p.period), p.signal),
   }),
   pane({
     code: "stoch",
@@ -50,7 +50,7 @@ export const stochastics = [
     abbreviation: ["Estoc Lento", "Slow Stoch"],
     params: { period: period(14), smoothing: smoothing(3), signal: signal(3) },
     ...K_AND_D,
-    build: ({ bars }, p) => withSignal(sma(extremes(bars, p.period).position, p.smoothing), p.signal),
+    build: ({ bars }, p) => withSignal(sma(stochastic(bars, p.period), p.smoothing), p.signal),
   }),
   pane({
     code: "stochfull",
@@ -64,7 +64,7 @@ export const stochastics = [
     },
     ...K_AND_D,
     build: ({ bars }, p) => {
-      const k = average(p.average, extremes(bars, p.period).position, p.smoothing);
+      const k = average(p.average, stochastic(bars, p.period), p.smoothing);
       return together(k, average(p.average, k, p.signal));
     },
   }),
@@ -107,7 +107,7 @@ export const stochastics = [
     ...K_AND_D,
     guides: [25, 75],
     build: ({ bars }, p) => {
-      const { position } = extremesOf(rsi(bars.close, p.rsi), p.period);
+      const position = stochastic(asPrices(rsi(bars.close, p.rsi)), p.period);
       return withSignal(sma(position, p.smoothing), p.signal);
     },
   }),
@@ -119,10 +119,12 @@ export const stochastics = [
     outputs: { fisher: line(), signal: SIGNAL_LINE },
     guides: [-1.5, 0, 1.5],
     build: (graph, p) => {
-      const { position, highest, lowest } = extremesOf(medianPrice(graph), p.period);
-      const { start } = position;
+      const price = medianPrice(graph);
+      const { highest, lowest } = extremes(asPrices(price), p.period);
+      const { start } = highest;
       const smoothed = formula(graph, start, (i, previous) => {
-        const centred = highest.at(i) > lowest.at(i) ? position.at(i) / 100 - 0.5 : 0;
+        const range = highest.at(i) - lowest.at(i);
+        const centred = range > NOISE ? (price.at(i) - lowest.at(i)) / range - 0.5 : 0;
         const value = 0.66 * centred + 0.67 * (i === start ? 0 : previous);
         return Math.abs(value) > 0.99 ? 0.999 * Math.sign(value) : value;
       });

@@ -2,7 +2,7 @@ import { family } from "../definition";
 import type { Graph, Series } from "../graph";
 import { sma, sum } from "../kernels/averages";
 import { bands, change, formula, lag, machine, map, offset, ratio } from "../kernels/formulas";
-import { atr, extremes, extremesOf, medianPrice, NOISE } from "../kernels/ranges";
+import { asPrices, atr, extremes, medianPrice, NOISE } from "../kernels/ranges";
 import { BLUE, BUY, decimal, dots, line, multiplier, period, SELL, stairs } from "./vocabulary";
 
 const { overlay } = family("trend");
@@ -111,7 +111,7 @@ export const stops = [
       const beyond = (edge: Series, side: number) => {
         const breach = map(change(edge), (move) => Math.max(side * move, 0));
         const meanBreach = ratio(sum(breach, p.period), sum(map(breach, Math.sign), p.period));
-        return extremesOf(lag(offset(edge, meanBreach, side * p.multiplier), 1), p.hold);
+        return extremes(asPrices(lag(offset(edge, meanBreach, side * p.multiplier), 1)), p.hold);
       };
       return { buy: beyond(bars.low, -1).highest, sell: beyond(bars.high, 1).lowest };
     },

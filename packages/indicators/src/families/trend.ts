@@ -1,7 +1,7 @@
 import { family } from "../definition";
 import type { Series } from "../graph";
 import { sma, sum, wilder } from "../kernels/averages";
-import { adx, aroon, directionalMovement, wilderSum } from "../kernels/direction";
+import { adx, aroon, wilderSum } from "../kernels/direction";
 import { divide, lag, map, midpoint, minus, percentAbove, ratio, startingAt, zip } from "../kernels/formulas";
 import { medianPrice, midrange, trueRange } from "../kernels/ranges";
 import {
@@ -77,7 +77,8 @@ export const trend = [
     params: { period: span(14) },
     outputs: { plus: line("buy", "DI+"), minus: line("sell", "DI-") },
     build: (graph, p) => {
-      const { up, down } = directionalMovement(graph, p.period);
+      const [up, down] = [graph.series(1), graph.series(1)];
+      adx(graph, p.period, { up, down });
       const range = startingAt(wilderSum(trueRange(graph), p.period), p.period);
       return { plus: ratio(up, range, 100), minus: ratio(down, range, 100) };
     },

@@ -1,7 +1,7 @@
 import type { Series } from "../graph";
 import { minus } from "./formulas";
 
-const RECENTRE_BARS = 256;
+const RECENTRE_BARS = 1024;
 
 /**
  * The mean of a window, and that mean plus and minus `factor` population standard deviations. Sums are kept
@@ -18,9 +18,9 @@ export function deviationBands(source: Series, period: number, factor: number) {
     const middle = bands.middle.values;
     const lower = bands.lower.values;
     const count = period;
-    const scale = (factor * factor) / period;
+    const scale = factor / Math.sqrt(period);
     let { origin, sum, squares, recentreAt } = state;
-    for (let i = from, oldest = from - back; i < to; i++, oldest++) {
+    for (let i = from, oldest = from - back; i < to; ) {
       if (i === recentreAt) {
         recentreAt += RECENTRE_BARS + count;
         origin = x[i] as number;
@@ -31,19 +31,22 @@ export function deviationBands(source: Series, period: number, factor: number) {
           squares += distance * distance;
         }
       }
-      const entering = (x[i] as number) - origin;
-      sum += entering;
-      squares += entering * entering;
-      const drift = sum / count;
-      const spread = squares - sum * drift;
-      const width = spread > 1e-9 ? (spread * scale) ** 0.5 : 0;
-      const mean = drift + origin;
-      middle[i] = mean;
-      upper[i] = mean + width;
-      lower[i] = mean - width;
-      const leaving = (x[oldest] as number) - origin;
-      sum -= leaving;
-      squares -= leaving * leaving;
+      const end = Math.min(to, recentreAt);
+      for (; i < end; i++, oldest++) {
+        const entering = (x[i] as number) - origin;
+        sum += entering;
+        squares += entering * entering;
+        const drift = sum / count;
+        const spread = squares - sum * drift;
+        const width = spread > 1e-9 ? spread ** 0.5 * scale : 0;
+        const mean = drift + origin;
+        middle[i] = mean;
+        upper[i] = mean + width;
+        lower[i] = mean - width;
+        const leaving = (x[oldest] as number) - origin;
+        sum -= leaving;
+        squares -= leaving * leaving;
+      }
     }
     Object.assign(state, { origin, sum, squares, recentreAt });
   });

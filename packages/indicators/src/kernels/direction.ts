@@ -1,5 +1,5 @@
 import type { Graph, Series } from "../graph";
-import { derive, divide, formula } from "./formulas";
+import { formula } from "./formulas";
 import { extremes } from "./ranges";
 
 /** Wilder's running total, as TA-Lib starts it: a plain sum of `period - 1` values, which then decays. */
@@ -9,71 +9,52 @@ export const wilderSum = (source: Series, period: number): Series =>
     return (i < source.start + period - 1 ? before : before - before / period) + source.at(i);
   });
 
-/** Wilder's running totals of upward and of downward movement. A bar that extends both ways alike adds to neither. */
-export function directionalMovement(graph: Graph, period: number): Record<"up" | "down", Series> {
-  const [up, down] = [graph.series(1), graph.series(1)];
-  graph.step(1, { ups: 0, downs: 0 }, (from, to, state) => {
+/**
+ * The ADX, from Wilder's running totals of upward and downward movement, which also go to `totals` if given. A bar
+ * that extends both ways alike adds to neither. The true range would divide both alike, so it cancels out.
+ */
+export function adx(graph: Graph, period: number, totals?: Record<"up" | "down", Series>): Series {
+  const start = 2 * period - 1;
+  const strength = graph.series(start);
+  graph.step(1, { ups: 0, downs: 0, index: 0 }, (from, to, state) => {
     const highs = graph.bars.high.values;
     const lows = graph.bars.low.values;
-    const upOut = up.values;
-    const downOut = down.values;
-    const decaysFrom = period;
-    const decay = 1 - 1 / period;
-    let { ups, downs } = state;
+    const out = strength.values;
+    const scale = 100 / period;
+    let { ups, downs, index } = state;
     let highBefore = highs[from - 1] as number;
     let lowBefore = lows[from - 1] as number;
-    for (let i = from; i < to; i++) {
-      const high = highs[i] as number;
-      const low = lows[i] as number;
-      if (i >= decaysFrom) {
-        ups *= decay;
-        downs *= decay;
-      }
-      if (high <= highBefore) {
-        if (low < lowBefore) downs += lowBefore - low;
-      } else if (low >= lowBefore) ups += high - highBefore;
-      else {
+    // The totals and then the index each begin as a plain sum, which makes three phases.
+    for (let i = from; i < to; ) {
+      const end = Math.min(to, i < period ? period : i <= start ? start + 1 : to);
+      const decay = i < period ? 1 : 1 - 1 / period;
+      const indexDecay = i <= start ? 1 : decay;
+      const gain = i < period ? 0 : scale;
+      const recorded = totals;
+      for (; i < end; i++) {
+        const high = highs[i] as number;
+        const low = lows[i] as number;
         const rise = high - highBefore;
         const fall = lowBefore - low;
-        if (rise > fall) ups += rise;
-        else if (fall > rise) downs += fall;
+        highBefore = high;
+        lowBefore = low;
+        ups *= decay;
+        downs *= decay;
+        if (rise > fall) {
+          if (rise > 0) ups += rise;
+        } else if (fall > 0 && fall > rise) downs += fall;
+        if (ups > downs) index = index * indexDecay + ((ups - downs) / (ups + downs)) * gain;
+        else if (downs > 0) index = index * indexDecay + ((downs - ups) / (ups + downs)) * gain;
+        out[i] = index;
+        if (recorded === undefined) continue;
+        recorded.up.values[i] = ups;
+        recorded.down.values[i] = downs;
       }
-      upOut[i] = ups;
-      downOut[i] = downs;
-      highBefore = high;
-      lowBefore = low;
     }
-    state.ups = ups;
-    state.downs = downs;
+    if (from < start) out.fill(Number.NaN, from, start);
+    Object.assign(state, { ups, downs, index });
   });
-  return { up, down };
-}
-
-/** The true range divides both directional indices alike, so it cancels out of the ADX. */
-export function adx(graph: Graph, period: number): Series {
-  const { up, down } = directionalMovement(graph, period);
-  const start = 2 * period - 1;
-  return derive(graph, start, (out, from, to) => {
-    const ups = up.values;
-    const downs = down.values;
-    const decay = 1 - 1 / period;
-    const scale = 100 / period;
-    let i = from;
-    if (i === start) {
-      let sum = 0;
-      for (let j = period; j <= start; j++)
-        sum += Math.abs(divide(up.at(j) - down.at(j), up.at(j) + down.at(j)));
-      out[i++] = sum * scale;
-    }
-    let index = out[i - 1] as number;
-    for (; i < to; i++) {
-      const rises = ups[i] as number;
-      const falls = downs[i] as number;
-      const both = rises + falls;
-      if (both > 0) index = index * decay + ((rises > falls ? rises - falls : falls - rises) / both) * scale;
-      out[i] = index;
-    }
-  });
+  return strength;
 }
 
 /** How recent the window's extremes are, from 0 to 100. Of equal extremes, the latest counts. */

@@ -1,6 +1,5 @@
 import type { Series } from "../graph";
 import { total } from "./averages";
-import { startingAt } from "./formulas";
 
 /** Wilder's relative strength. It is `whenFlat` until the source first moves. */
 export function rsi(source: Series, period: number, whenFlat = 0): Series {
@@ -14,6 +13,7 @@ export function rsi(source: Series, period: number, whenFlat = 0): Series {
     let { gains, moves } = state;
     if (from === start) {
       for (let i = source.start + 1; i < start; i++) {
+        // The first average weighs these fully, so this offsets the decay below.
         const move = ((x[i] as number) - (x[i - 1] as number)) / decay;
         gains += Math.max(move, 0);
         moves += Math.abs(move);
@@ -46,7 +46,7 @@ export function macd(source: Series, periods: { fast: number; slow: number; sign
   const slow = Math.max(periods.fast, periods.slow);
   const first = source.start + slow - 1;
   const start = first + periods.signal - 1;
-  const [line, signal, histogram] = [graph.series(first), graph.series(first), graph.series(first)];
+  const [line, signal, histogram] = [graph.series(start), graph.series(start), graph.series(start)];
   graph.step(first, { fastMean: 0, slowMean: 0, signalMean: 0 }, (from, to, state) => {
     const x = source.values;
     const lineOut = line.values;
@@ -70,6 +70,7 @@ export function macd(source: Series, periods: { fast: number; slow: number; sign
           gap = fastMean - slowMean;
         }
         signalMean += gap / periods.signal;
+        if (i < start) continue;
       }
       lineOut[i] = gap;
       signalOut[i] = signalMean;
@@ -77,9 +78,5 @@ export function macd(source: Series, periods: { fast: number; slow: number; sign
     }
     Object.assign(state, { fastMean, slowMean, signalMean });
   });
-  return {
-    macd: startingAt(line, start),
-    signal: startingAt(signal, start),
-    histogram: startingAt(histogram, start),
-  };
+  return { macd: line, signal, histogram };
 }

@@ -41,54 +41,83 @@ export function atr(graph: Graph, period: number): Series {
 
 export const trueRange = (graph: Graph): Series => atr(graph, 1);
 
+type Prices = Record<"high" | "low" | "close", Series>;
+
+/** One series in the place of a bar's three prices. */
+export const asPrices = (source: Series): Prices => ({ high: source, low: source, close: source });
+
 /**
- * The highest high and lowest low of a window, and where `close` lies between them from 0 to 100 (0 in a flat
- * window, as in TA-Lib). The window is searched again only when its extreme leaves it.
+ * Slides a window by van Herk's method, at a cost per bar that does not grow with the period. Bars go in blocks
+ * of one period, so a window is a tail of the block before and a head of the current one. It writes either the
+ * highest high to `first` and the lowest low to `second`, or, with no `second`, the stochastic to `first`.
  */
-export function extremes(
-  { high, low, close }: Record<"high" | "low" | "close", Series>,
-  period: number,
-): Record<"highest" | "lowest" | "position", Series> {
-  const { graph } = close;
-  const start = Math.max(high.start, low.start, close.start) + period - 1;
-  const [highest, lowest, position] = [graph.series(start), graph.series(start), graph.series(start)];
-  graph.step(start, { top: 0, bottom: 0, topAt: -1, bottomAt: -1 }, (from, to, state) => {
+function slideWindow({ high, low, close }: Prices, period: number, first: Series, second?: Series): void {
+  // These hold closed bars only, so the forming bar may safely write them too.
+  const tails = { highs: new Float64Array(period), lows: new Float64Array(period) };
+  close.graph.step(first.start, { headTop: 0, headBottom: 0 }, (from, to, state) => {
     const highs = high.values;
     const lows = low.values;
     const closes = close.values;
-    const highestOut = highest.values;
-    const lowestOut = lowest.values;
-    const positionOut = position.values;
-    let { top, bottom, topAt, bottomAt } = state;
-    for (let i = from, oldest = from - period + 1; i < to; i++, oldest++) {
-      let j = topAt < oldest ? oldest : i;
-      if (j === oldest) top = highs[j] as number;
-      for (; j <= i; j++) {
-        const value = highs[j] as number;
-        if (value < top) continue;
-        top = value;
-        topAt = j;
+    const firstOut = first.values;
+    const secondOut = second?.values;
+    const { highs: tailTops, lows: tailBottoms } = tails;
+    const noise = NOISE;
+    let { headTop, headBottom } = state;
+    for (let i = from; i < to; ) {
+      let tail = period - 1 - ((i - first.start) % period);
+      if (tail === period - 1) {
+        let top = -Infinity;
+        let bottom = Infinity;
+        tailTops[0] = headTop = top;
+        tailBottoms[0] = headBottom = bottom;
+        for (let count = 1, j = i - 1; count <= tail; count++, j--) {
+          const barHigh = highs[j] as number;
+          const barLow = lows[j] as number;
+          if (barHigh > top) top = barHigh;
+          if (barLow < bottom) bottom = barLow;
+          tailTops[count] = top;
+          tailBottoms[count] = bottom;
+        }
       }
-      j = bottomAt < oldest ? oldest : i;
-      if (j === oldest) bottom = lows[j] as number;
-      for (; j <= i; j++) {
-        const value = lows[j] as number;
-        if (value > bottom) continue;
-        bottom = value;
-        bottomAt = j;
+      const end = Math.min(to, i + tail + 1);
+      for (; i < end; i++, tail--) {
+        let top = highs[i] as number;
+        let bottom = lows[i] as number;
+        if (top > headTop) headTop = top;
+        if (bottom < headBottom) headBottom = bottom;
+        top = tailTops[tail] as number;
+        bottom = tailBottoms[tail] as number;
+        if (headTop > top) top = headTop;
+        if (headBottom < bottom) bottom = headBottom;
+        if (secondOut === undefined) {
+          const range = top - bottom;
+          firstOut[i] = range > noise ? (((closes[i] as number) - bottom) / range) * 100 : 0;
+        } else {
+          firstOut[i] = top;
+          secondOut[i] = bottom;
+        }
       }
-      highestOut[i] = top;
-      lowestOut[i] = bottom;
-      const range = top - bottom;
-      positionOut[i] = range > NOISE ? (((closes[i] as number) - bottom) / range) * 100 : 0;
     }
-    Object.assign(state, { top, bottom, topAt, bottomAt });
+    state.headTop = headTop;
+    state.headBottom = headBottom;
   });
-  return { highest, lowest, position };
 }
 
-export const extremesOf = (source: Series, period: number) =>
-  extremes({ high: source, low: source, close: source }, period);
+const windowSeries = ({ close }: Prices, period: number): Series =>
+  close.graph.series(close.start + period - 1);
+
+export function extremes(prices: Prices, period: number): Record<"highest" | "lowest", Series> {
+  const [highest, lowest] = [windowSeries(prices, period), windowSeries(prices, period)];
+  slideWindow(prices, period, highest, lowest);
+  return { highest, lowest };
+}
+
+/** Where the close lies in the window's range, from 0 to 100. It is 0 in a flat window, as in TA-Lib. */
+export function stochastic(prices: Prices, period: number): Series {
+  const position = windowSeries(prices, period);
+  slideWindow(prices, period, position);
+  return position;
+}
 
 /** Halfway between the highest high and the lowest low. */
 export function midrange({ bars }: Graph, period: number): Series {
