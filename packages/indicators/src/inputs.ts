@@ -24,6 +24,11 @@ export interface IndicatorInputs {
   brokerFlow?: ReadonlyMap<EpochMs, BrokerFlow>;
   /** The anchored VWAP starts at the first bar at or after this time. */
   anchorMs?: EpochMs;
+  /**
+   * Whether history goes back further than these bars. Their first day, week and month may then be cut short,
+   * so VWAPs, pivots and other session figures that depend on them are left blank.
+   */
+  hasOlderBars?: boolean;
   /** Reais per point and unit of quantity: 0.2 for WIN. It is 1 when absent, as for stocks. */
   reaisPerPoint?: number;
 }

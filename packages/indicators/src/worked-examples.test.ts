@@ -161,6 +161,16 @@ describe("session levels", () => {
     expect(onSecondDay("camarilla")).toEqual([115.6, 112.3, 111.2, 110.1, 107, 107.9, 106.8, 105.7, 102.4]);
   });
 
+  it("stay blank where they would rest on a session that is only partly loaded", () => {
+    const inputs = { hasOlderBars: true, anchorMs: 0, ptax: new Map([["2027-01-04", 500]]) };
+    for (const code of ["vwap", "vbp", "dayopen", "dayrange", "barcount"]) {
+      expect(onSecondDay(code, inputs)).toEqual(Object.values(run(code, bars)).map((values) => values[2]));
+    }
+    for (const code of ["pivot", "vwapweek", "avwap"])
+      expect(new Set(onSecondDay(code, inputs))).toEqual(new Set([_]));
+    expect(run("ptax", bars, inputs).ptax).toEqual([5, 5, _]);
+  });
+
   it("show a given figure only on its own session", () => {
     expect(onSecondDay("settlement", { priorSettlement: figure(toPrice(108.5)) })).toEqual([108.5]);
     expect(onSecondDay("ptax", { ptax: figure(toPrice(5412.3)) })).toEqual([5412.3]);

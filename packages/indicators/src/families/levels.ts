@@ -88,8 +88,12 @@ export const levels = [
     outputs: { vwap: line(GOLD) },
     needs: ["volume", "anchor"],
     build: (graph) => {
-      const isAnchored = (i: number) => graph.bars.timeMs.at(i) >= (graph.inputs.anchorMs ?? Infinity);
-      return { vwap: vwap(graph, (i) => isAnchored(i) && !isAnchored(i - 1)).mean };
+      const { timeMs } = graph.bars;
+      const { anchorMs = Infinity, hasOlderBars } = graph.inputs;
+      const isFirstSinceAnchor = (i: number) =>
+        timeMs.at(i) >= anchorMs &&
+        (i > 0 ? timeMs.at(i - 1) < anchorMs : !hasOlderBars || timeMs.at(0) === anchorMs);
+      return { vwap: vwap(graph, isFirstSinceAnchor).mean };
     },
   }),
   overlay({

@@ -52,9 +52,9 @@ export function sessionProfile(graph: Graph, maxRows: number, share: number) {
     if (opensSession(i)) Object.assign(state, initial);
     const low = toPrice(bars.low.at(i));
     const high = toPrice(bars.high.at(i));
-    if (bars.qty.at(i) === 0 || high < low) return;
     const sessionLow = toPrice(session.low.at(i));
     const sessionHigh = toPrice(session.high.at(i));
+    if (bars.qty.at(i) === 0 || high < low || Number.isNaN(sessionLow)) return;
     const profile = spanning(state.profile, sessionLow, sessionHigh, maxRows);
     const { rowSize, firstRow, rows } = profile;
     const rowLow = (row: number) => (firstRow + row) * rowSize;

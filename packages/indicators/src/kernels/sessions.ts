@@ -5,7 +5,7 @@ import { typicalPrice } from "./ranges";
 
 const { NaN: NONE } = Number;
 
-/** Whether a bar is the first of its stretch of time. */
+/** Whether a bar is the first of its stretch of time. What accumulates from there is NaN before the first. */
 export type Boundary = (index: number) => boolean;
 
 /** 1970-01-01 was a Thursday, and weeks start on Monday. */
@@ -15,12 +15,13 @@ const PERIOD_OF_DAY = {
   month: (day: number) => day - new Date(day * DAY_MS).getUTCDate(),
 };
 
-export function startOf(period: keyof typeof PERIOD_OF_DAY, { bars }: Graph): Boundary {
+export function startOf(period: keyof typeof PERIOD_OF_DAY, { bars, inputs }: Graph): Boundary {
   const periodOf = PERIOD_OF_DAY[period];
   return (i) => {
+    if (i === 0) return !inputs.hasOlderBars;
     const today = bars.day.at(i);
     const before = bars.day.at(i - 1);
-    return i === 0 || (today !== before && periodOf(today) !== periodOf(before));
+    return today !== before && periodOf(today) !== periodOf(before);
   };
 }
 
@@ -58,7 +59,7 @@ export function bySession(
 ): Series {
   const opensSession = startOf("day", graph);
   return machine(graph, 0, ["figure"], { date: "", figure: NONE }, (state, i) => {
-    if (opensSession(i)) state.date = addDays("1970-01-01", graph.bars.day.at(i));
+    if (i === 0 || opensSession(i)) state.date = addDays("1970-01-01", graph.bars.day.at(i));
     state.figure = (figures?.get(state.date) ?? NONE) / scale;
   }).figure;
 }
