@@ -1,10 +1,4 @@
-import { Stack } from "expo-router";
-import { UiRoot } from "../src/ui";
+export { AppRoot as default, CrashScreen as ErrorBoundary } from "../src/features/shell/app-root";
 
-export default function RootLayout() {
-  return (
-    <UiRoot>
-      <Stack screenOptions={{ headerShown: false }} />
-    </UiRoot>
-  );
-}
+/** An instrument opened by a link still has the tabs behind it. */
+export const unstable_settings = { anchor: "(tabs)" };

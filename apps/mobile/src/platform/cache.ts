@@ -13,4 +13,5 @@ export const cache = {
   write: (key: string, value: unknown): Promise<void> =>
     AsyncStorage.setItem(key, JSON.stringify(value)).catch(() => {}),
   remove: (key: string): Promise<void> => AsyncStorage.removeItem(key).catch(() => {}),
+  clear: (): Promise<void> => AsyncStorage.clear().catch(() => {}),
 };

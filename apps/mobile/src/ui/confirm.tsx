@@ -1,7 +1,8 @@
+import { Cell } from "@pregao/client";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useTexts } from "../i18n";
-import { Cell, useCell } from "../state/cell";
+import { useCell } from "../state/cell";
 import { Button, type ButtonTone } from "./button";
 import { Sheet } from "./sheet";
 import { Text } from "./text";

@@ -16,4 +16,4 @@ export { Text } from "./text";
 export * from "./theme";
 export { toast } from "./toast";
 export { Touchable } from "./touchable";
-export { UiRoot } from "./ui-root";
+export { SheetLayer, UiRoot } from "./ui-root";

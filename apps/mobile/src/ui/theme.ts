@@ -1,5 +1,6 @@
+import { Cell } from "@pregao/client";
 import { type ImageStyle, StyleSheet, type TextStyle, useColorScheme, type ViewStyle } from "react-native";
-import { Cell, useCell } from "../state/cell";
+import { useCell } from "../state/cell";
 
 const dark = {
   background: "#0B0E14",

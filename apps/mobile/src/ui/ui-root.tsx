@@ -8,7 +8,7 @@ import { fontFiles } from "./fonts";
 import { useTheme } from "./theme";
 import { ToastHost } from "./toast";
 
-/** Fonts, gestures, and the layers above every screen: sheets, then toasts. */
+/** Fonts, gestures, and toasts above everything else. */
 export function UiRoot({ children }: { children: ReactNode }) {
   const { colours, dark } = useTheme();
   // A font that fails to load leaves the system's, which is better than no prices.
@@ -16,11 +16,18 @@ export function UiRoot({ children }: { children: ReactNode }) {
   return (
     <GestureHandlerRootView style={{ flex: 1, overflow: "hidden", backgroundColor: colours.background }}>
       <StatusBar style={dark ? "light" : "dark"} />
-      <PortalProvider>
-        {(fontsLoaded || fontError) && children}
-        <ConfirmHost />
-      </PortalProvider>
+      {(fontsLoaded || fontError) && children}
       <ToastHost />
     </GestureHandlerRootView>
+  );
+}
+
+/** Where sheets are drawn. They see the contexts above this layer and none below it. */
+export function SheetLayer({ children }: { children: ReactNode }) {
+  return (
+    <PortalProvider>
+      {children}
+      <ConfirmHost />
+    </PortalProvider>
   );
 }

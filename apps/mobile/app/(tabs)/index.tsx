@@ -1,8 +1,8 @@
-import { Loading, Screen } from "../src/ui";
+import { Loading, Screen } from "../../src/ui";
 
 export default function Start() {
   return (
-    <Screen>
+    <Screen title="Pregão">
       <Loading />
     </Screen>
   );

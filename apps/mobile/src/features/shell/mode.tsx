@@ -1,0 +1,77 @@
+import type { FeedKind, Mode } from "@pregao/core";
+import { View } from "react-native";
+import { useTexts } from "../../i18n";
+import { useConnection, useMode, useSession } from "../../session";
+import { confirm, makeStyles, margins, Segmented, Text } from "../../ui";
+import { texts } from "./texts";
+
+export function ModeSwitch() {
+  const t = useTexts(texts);
+  const { setMode } = useSession();
+
+  async function choose(mode: Mode) {
+    const question = { title: t("goReal.title"), body: t("goReal.body"), confirmLabel: t("goReal.confirm") };
+    if (mode === "sim" || (await confirm(question))) setMode(mode);
+  }
+
+  return (
+    <Segmented
+      label={t("mode.label")}
+      value={useMode()}
+      onChange={choose}
+      options={[
+        { value: "real", label: t("mode.real"), tone: "accent" },
+        { value: "sim", label: t("mode.sim"), tone: "simulator" },
+      ]}
+    />
+  );
+}
+
+const needsLabel = (kind: FeedKind | undefined) => kind === "demo" || kind === "replay" || kind === "delayed";
+
+/** Names the account, and any prices that are not live. It is as tall in both modes, so nothing shifts. */
+export function ModeStrip() {
+  const t = useTexts(texts);
+  const styles = useStyles();
+  const mode = useMode();
+  const feed = useConnection().source?.kind;
+  return (
+    <View testID="mode-strip" style={[styles.strip, styles[mode]]}>
+      <Text
+        size="label"
+        weight="bold"
+        colour={mode === "sim" ? "onSimulator" : "text"}
+        numberOfLines={1}
+        style={styles.words}
+      >
+        {t(`strip.${mode}`)}
+      </Text>
+      {needsLabel(feed) && (
+        <Text size="label" weight="bold" style={styles.feed}>
+          {t(`data.${feed}`)}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colours }) => ({
+  strip: {
+    minHeight: 22,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 8,
+    paddingHorizontal: margins.instrument,
+  },
+  sim: { backgroundColor: colours.simulator },
+  real: { backgroundColor: colours.raised },
+  words: { flexShrink: 1, letterSpacing: 0.3 },
+  feed: {
+    paddingHorizontal: 6,
+    paddingVertical: 1,
+    borderRadius: 4,
+    overflow: "hidden",
+    backgroundColor: colours.background,
+  },
+}));

@@ -1,0 +1,23 @@
+import { Stack } from "expo-router";
+import { ScreenChrome, useTheme } from "../../ui";
+import { ConnectionBanner } from "./connection-banner";
+import { ModeStrip, ModeSwitch } from "./mode";
+import { useLicenceRouting } from "./use-licence-routing";
+
+const chrome = { action: <ModeSwitch />, strip: <ModeStrip />, overlay: <ConnectionBanner /> };
+
+/** What runs for as long as someone is signed in, whichever screen shows. */
+function SignedInEffects() {
+  useLicenceRouting();
+  return null;
+}
+
+export function SignedIn() {
+  const { colours } = useTheme();
+  return (
+    <ScreenChrome value={chrome}>
+      <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colours.background } }} />
+      <SignedInEffects />
+    </ScreenChrome>
+  );
+}

@@ -1,0 +1,12 @@
+export { access, restoreSession, signIn, signOut } from "./access";
+export { describeFailure, showFailedSave } from "./failures";
+export {
+  SessionProvider,
+  useApi,
+  useConnection,
+  useMode,
+  useSession,
+  useSettings,
+  useTerminal,
+  useUser,
+} from "./hooks";

@@ -1,0 +1,168 @@
+import { ApiError, Cell, Terminal } from "@pregao/client";
+import type { Mode } from "@pregao/core";
+import {
+  changedSettings,
+  getMe,
+  getSettings,
+  type Settings,
+  type SettingsChange,
+  type User,
+  updateMe,
+  updateSettings,
+} from "@pregao/protocol";
+import { focusManager, QueryClient } from "@tanstack/react-query";
+import { setLanguage, translator } from "../i18n";
+import { onForegroundChange, onNetworkChange, randomId, serverUrl } from "../platform";
+import { dismissConfirm, setAppearance } from "../ui";
+import { showFailedSave } from "./failures";
+import { type Profile, savedSession } from "./saved-session";
+import { texts } from "./texts";
+
+const t = translator(texts);
+
+const createQueryClient = () =>
+  new QueryClient({
+    defaultOptions: {
+      // Offline, a call fails and says so. Nothing waits in a queue to be sent at some later moment.
+      queries: {
+        networkMode: "always",
+        retry: (failures, error) => failures < 1 && !(error instanceof ApiError),
+      },
+      mutations: { networkMode: "always" },
+    },
+  });
+
+/** Everything that belongs to one sign-in, and goes with it. */
+export class Session {
+  readonly terminal: Terminal;
+  readonly queries = createQueryClient();
+  readonly user: Cell<User>;
+  readonly mode: Cell<Mode>;
+  /** The saved settings, with the changes still on their way laid over them. */
+  readonly settings: Cell<Settings>;
+
+  private savedSettings: Settings;
+  private confirmedAtMs: number;
+  private readonly unsavedChanges: SettingsChange[] = [];
+  private lastCall: Promise<unknown> = Promise.resolve();
+  private stops: (() => void)[] = [];
+
+  constructor(token: string, profile: Profile, onUnauthorized: () => void) {
+    this.terminal = new Terminal({
+      baseUrl: serverUrl,
+      token,
+      onUnauthorized,
+      randomId,
+      openSocket: (url) => new WebSocket(url),
+      requestFrame: (paint) => requestAnimationFrame(paint),
+    });
+    this.user = new Cell(profile.user);
+    this.mode = new Cell(profile.user.mode);
+    this.settings = new Cell(profile.settings);
+    this.savedSettings = profile.settings;
+    this.confirmedAtMs = profile.confirmedAtMs;
+  }
+
+  start(): void {
+    const { connection } = this.terminal;
+    this.stops = [
+      this.followConnection(),
+      onNetworkChange((connected) => connected && connection.wake()),
+      onForegroundChange((foreground) => {
+        focusManager.setFocused(foreground);
+        if (foreground) connection.wake();
+      }),
+    ];
+    this.publish();
+    this.terminal.start();
+  }
+
+  stop(): void {
+    for (const stop of this.stops.splice(0)) stop();
+    this.terminal.stop();
+    this.queries.clear();
+  }
+
+  /** Takes the server's newer word on the user, as after a purchase. */
+  setUser(user: User): void {
+    this.confirmedAtMs = Date.now();
+    this.user.set(user);
+    this.publish();
+  }
+
+  readonly refreshUser = async (): Promise<User> => {
+    const user = await this.terminal.api.call(getMe);
+    this.setUser(user);
+    return user;
+  };
+
+  readonly setMode = (mode: Mode): void => {
+    // A question asked in one mode must not be answered in the other.
+    dismissConfirm();
+    this.mode.set(mode);
+    this.publish();
+    // The server's copy only says where the next sign-in opens, so a failure is not worth a warning.
+    this.inTurn(() => this.terminal.api.call(updateMe, { body: { mode } })).catch(() => {});
+  };
+
+  /** Shows the change at once. If it cannot be saved, takes it back, says so and answers false. */
+  readonly changeSettings = (change: SettingsChange): Promise<boolean> => {
+    this.unsavedChanges.push(change);
+    this.publish();
+    return this.inTurn(async () => {
+      try {
+        this.savedSettings = await this.terminal.api.call(updateSettings, { body: change });
+        return true;
+      } catch (error) {
+        showFailedSave(t("settingsNotSaved"), error, () => this.changeSettings(change));
+        return false;
+      } finally {
+        this.unsavedChanges.shift();
+        this.publish();
+      }
+    });
+  };
+
+  /** Keeps calls in order, so that an older answer cannot replace a newer one. */
+  private inTurn<Result>(call: () => Promise<Result>): Promise<Result> {
+    const result = this.lastCall.then(call, call);
+    this.lastCall = result;
+    return result;
+  }
+
+  private followConnection(): () => void {
+    const { state } = this.terminal.connection;
+    let previous = state.get();
+    return state.subscribe(() => {
+      const { status, isLicensed } = state.get();
+      const cameBack = status === "live" && previous.status !== "live";
+      const licenceChanged = isLicensed !== undefined && isLicensed !== previous.isLicensed;
+      previous = state.get();
+      if (licenceChanged) this.setUser({ ...this.user.get(), isLicensed });
+      if (cameBack || licenceChanged) void this.catchUp();
+    });
+  }
+
+  /** Fetches what may have changed while the stream was down. If it fails, the next connection tries again. */
+  private catchUp(): Promise<unknown> {
+    return Promise.allSettled([
+      this.refreshUser(),
+      this.queries.refetchQueries({ type: "active", predicate: (query) => query.state.status === "error" }),
+      this.inTurn(async () => {
+        this.savedSettings = await this.terminal.api.call(getSettings);
+        this.publish();
+      }),
+    ]);
+  }
+
+  private publish(): void {
+    // An answer that arrives after sign-out must not write the profile back.
+    if (this.stops.length === 0) return;
+    const settings = this.unsavedChanges.reduce<Settings>(changedSettings, this.savedSettings);
+    this.settings.set(settings);
+    setLanguage(settings.language);
+    setAppearance({ scheme: settings.theme, colourBlind: settings.colourBlind });
+    const user = { ...this.user.get(), mode: this.mode.get() };
+    void savedSession.writeProfile({ user, settings: this.savedSettings, confirmedAtMs: this.confirmedAtMs });
+  }
+}
