@@ -1,9 +1,1 @@
-import { Loading, Screen } from "../../src/ui";
-
-export default function Start() {
-  return (
-    <Screen title="Pregão">
-      <Loading />
-    </Screen>
-  );
-}
+export { WatchlistScreen as default } from "../../src/features/watchlist/watchlist-screen";

@@ -1,6 +1,6 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useRef, useState } from "react";
 import { View } from "react-native";
-import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
+import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
 import { Icon, makeStyles, margins, Text } from "../../ui";
 
 const THRESHOLD = 96;
@@ -14,6 +14,8 @@ interface SwipeToRemoveProps {
 /** Removes on release past the threshold, in either direction. There is no second tap, since it can be undone. */
 export function SwipeToRemove({ label, onRemove, children }: SwipeToRemoveProps) {
   const styles = useStyles();
+  const swipeable = useRef<SwipeableMethods>(null);
+  const [isSwiping, setSwiping] = useState(false);
   const underlay = (justifyContent: "flex-start" | "flex-end") => (
     <View aria-hidden style={[styles.underlay, { justifyContent }]}>
       <Icon name="trash" colour="onFill" size={20} />
@@ -28,14 +30,21 @@ export function SwipeToRemove({ label, onRemove, children }: SwipeToRemoveProps)
       rightThreshold={THRESHOLD}
       renderLeftActions={() => underlay("flex-start")}
       renderRightActions={() => underlay("flex-end")}
+      ref={swipeable}
+      onSwipeableOpenStartDrag={() => setSwiping(true)}
+      onSwipeableWillClose={() => setSwiping(false)}
       onSwipeableWillOpen={onRemove}
+      // A row that is still here was put back by a failed save.
+      onSwipeableOpen={() => swipeable.current?.close()}
     >
-      {children}
+      {/* A browser would take the end of a swipe by mouse for a click. */}
+      <View style={isSwiping && styles.untouchable}>{children}</View>
     </Swipeable>
   );
 }
 
 const useStyles = makeStyles(({ colours }) => ({
+  untouchable: { pointerEvents: "none" },
   underlay: {
     flex: 1,
     flexDirection: "row",

@@ -1,0 +1,3 @@
+import { router } from "expo-router";
+
+export const openInstrument = (symbol: string): void => router.navigate(`/instrument/${symbol}`);

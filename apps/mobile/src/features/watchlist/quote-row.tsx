@@ -1,0 +1,150 @@
+import {
+  continuousRoot,
+  describeInstrument,
+  frontContract,
+  type Instrument,
+  isExpired,
+  parseContract,
+  pricedAs,
+} from "@pregao/core";
+import { getSparkline } from "@pregao/protocol";
+import { useQuery } from "@tanstack/react-query";
+import { useMemo } from "react";
+import { View, type ViewProps } from "react-native";
+import { useFormat, useTexts } from "../../i18n";
+import { useApi, useConnection, useTerminal } from "../../session";
+import { useCell, useCellWhile } from "../../state/cell";
+import { Chip, makeStyles, margins, signColour, Text, Touchable, tint, useTheme } from "../../ui";
+import { openInstrument } from "../shell/open-instrument";
+import { Sparkline } from "./sparkline";
+import { texts } from "./texts";
+
+export const ROW_HEIGHT = 68;
+const SPARKLINE_REFRESH_MS = 60_000;
+
+interface QuoteRowProps extends Pick<ViewProps, "accessibilityActions" | "onAccessibilityAction"> {
+  symbol: string;
+  /** Only a row that can be seen follows the market. */
+  isVisible: boolean;
+  onReplace(successor: string): void;
+}
+
+export function QuoteRow({ symbol, onReplace, ...row }: QuoteRowProps) {
+  const t = useTexts(texts);
+  const format = useFormat();
+  const styles = useStyles();
+  const instrument = useMemo(() => describeInstrument(symbol), [symbol]);
+  const today = useConnection().tradingDay;
+  const contract = today && isExpired(instrument, today) ? parseContract(symbol) : undefined;
+  if (!today || !contract) {
+    const standsFor = today && continuousRoot(symbol) && pricedAs(symbol, today);
+    return <LiveRow instrument={instrument} standsFor={standsFor} {...row} />;
+  }
+
+  const successor = frontContract(contract.root, today).symbol;
+  const { isVisible: _, ...actions } = row;
+  return (
+    <View testID={`watchlist-${symbol}`} style={styles.row}>
+      <View accessible style={styles.left} {...actions}>
+        <Text size="price" weight="bold" colour="muted">
+          {symbol}
+        </Text>
+        <Text size="label" colour="warning" numberOfLines={1}>
+          {t("expired", { date: format.day(contract.lastTradingDay) })}
+        </Text>
+      </View>
+      <Chip label={t("rollTo", { symbol: successor })} onPress={() => onReplace(successor)} />
+      <View style={styles.hairline} />
+    </View>
+  );
+}
+
+interface LiveRowProps extends Omit<QuoteRowProps, "symbol" | "onReplace"> {
+  instrument: Instrument;
+  /** The contract whose prices a continuous series shows. */
+  standsFor?: string;
+}
+
+// Declaring a long press keeps the release of a held row from counting as a tap.
+const holdToReorder = () => {};
+
+function LiveRow({ instrument, standsFor, isVisible, ...actions }: LiveRowProps) {
+  const { symbol } = instrument;
+  const t = useTexts(texts);
+  const format = useFormat();
+  const styles = useStyles();
+  const { colours } = useTheme();
+  const api = useApi();
+  const liveQuote = useTerminal().market.quote(symbol);
+  const quote = useCellWhile(isVisible, liveQuote);
+  const isFresh = useCell(liveQuote.isFresh);
+  const closes = useQuery({
+    queryKey: ["sparkline", symbol],
+    queryFn: () => api.call(getSparkline, { query: { symbol } }),
+    enabled: isVisible,
+    staleTime: SPARKLINE_REFRESH_MS,
+    refetchInterval: SPARKLINE_REFRESH_MS,
+  });
+
+  const last = format.price(quote?.last, instrument);
+  const changePct = quote?.last == null ? undefined : Number(quote.changePct.toFixed(2));
+  const change = changePct === undefined ? "—" : format.percent(changePct);
+  const colour = isFresh ? signColour(changePct ?? 0) : "muted";
+  return (
+    <Touchable
+      testID={`watchlist-${symbol}`}
+      aria-label={`${symbol}, ${last}, ${change}`}
+      onPress={() => openInstrument(symbol)}
+      onLongPress={holdToReorder}
+      style={styles.row}
+      {...actions}
+    >
+      <View style={styles.left}>
+        <Text size="price" weight="bold" numberOfLines={1}>
+          {symbol}
+          {standsFor && <Text size="label" colour="muted">{`  ${standsFor}`}</Text>}
+        </Text>
+        <Text size="label" colour="muted" numberOfLines={1}>
+          {format.price(quote?.bid, instrument)} / {format.price(quote?.ask, instrument)}
+        </Text>
+      </View>
+      <Sparkline values={closes.data} colour={colour} />
+      <View style={styles.right}>
+        <Text size="price" weight="bold" colour={isFresh ? "text" : "muted"}>
+          {last}
+        </Text>
+        <Text size="label" colour="muted">
+          {t("volume", { volume: format.volume(quote?.volume ?? 0) })}
+        </Text>
+      </View>
+      <View style={[styles.change, { backgroundColor: tint(colours[colour], 0.12) }]}>
+        <Text weight="bold" colour={colour}>
+          {change}
+        </Text>
+      </View>
+      <View style={styles.hairline} />
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles(({ colours }) => ({
+  row: { height: ROW_HEIGHT, paddingHorizontal: margins.list, flexDirection: "row", alignItems: "center" },
+  hairline: {
+    position: "absolute",
+    left: margins.list,
+    right: margins.list,
+    bottom: 0,
+    height: 1,
+    backgroundColor: colours.line,
+  },
+  left: { flex: 1, gap: 3 },
+  right: { minWidth: 80, alignItems: "flex-end", gap: 3 },
+  change: {
+    minWidth: 70,
+    marginLeft: 10,
+    paddingHorizontal: 4,
+    paddingVertical: 7,
+    borderRadius: 8,
+    alignItems: "center",
+  },
+}));

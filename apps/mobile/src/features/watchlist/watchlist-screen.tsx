@@ -1,0 +1,178 @@
+import { MAX_WATCHLIST_SYMBOLS } from "@pregao/protocol";
+import { useEffect, useState } from "react";
+import { Keyboard, ScrollView, View } from "react-native";
+import { useTexts } from "../../i18n";
+import { onBackButton } from "../../platform";
+import { describeFailure } from "../../session";
+import {
+  Chip,
+  ErrorState,
+  Field,
+  Icon,
+  IconButton,
+  Loading,
+  makeStyles,
+  margins,
+  Screen,
+  Text,
+  TOUCH_SIZE,
+  Touchable,
+  toast,
+} from "../../ui";
+import { openInstrument } from "../shell/open-instrument";
+import { place } from "./edits";
+import { ListsSheet } from "./lists-sheet";
+import { QuoteList } from "./quote-list";
+import { SearchResults, useInstrumentSearch } from "./search-results";
+import { texts } from "./texts";
+import { nameOf, useWatchlists } from "./use-watchlists";
+
+const MAX_SEARCH_LENGTH = 60;
+
+export function WatchlistScreen() {
+  const t = useTexts(texts);
+  const styles = useStyles();
+  const { query, list, edit, choose } = useWatchlists();
+  /** Undefined while not searching. */
+  const [words, setWords] = useState<string>();
+  const [added, setAdded] = useState<string>();
+  const [choosingList, setChoosingList] = useState(false);
+  const search = useInstrumentSearch(words ?? "");
+  const isSearching = words !== undefined;
+  useEffect(
+    () => (isSearching ? onBackButton(() => setWords(undefined)) : Keyboard.dismiss()),
+    [isSearching],
+  );
+
+  function pick(symbol: string | undefined) {
+    if (!list || !symbol) return;
+    setWords(undefined);
+    if (list.symbols.includes(symbol)) return openInstrument(symbol);
+    if (list.symbols.length >= MAX_WATCHLIST_SYMBOLS) {
+      return toast({ tone: "warning", title: t("full", { max: MAX_WATCHLIST_SYMBOLS }) });
+    }
+    setAdded(symbol);
+    edit(place(symbol));
+  }
+
+  const title = list && (
+    <Touchable
+      aria-label={t("lists.choose", { name: nameOf(list) })}
+      onPress={() => setChoosingList(true)}
+      style={styles.title}
+    >
+      <Text size="title" weight="bold" numberOfLines={1} style={styles.name}>
+        {nameOf(list)}
+      </Text>
+      <Icon name="down" size={18} />
+    </Touchable>
+  );
+
+  const searchBox = (
+    <Field
+      label={t("search")}
+      hideLabel
+      placeholder={t("search")}
+      autoCapitalize="characters"
+      returnKeyType="search"
+      maxLength={MAX_SEARCH_LENGTH}
+      readOnly={!list}
+      value={words ?? ""}
+      onFocus={() => setWords(words ?? "")}
+      onChangeText={setWords}
+      onSubmitEditing={() => words && !search.isPlaceholderData && pick(search.data?.[0]?.symbol)}
+      trailing={
+        isSearching && (
+          <IconButton icon="close" label={t("closeSearch")} onPress={() => setWords(undefined)} />
+        )
+      }
+      style={styles.search}
+    />
+  );
+
+  if (!list || !query.data) {
+    return (
+      <Screen title={t("firstList")} toolbar={searchBox}>
+        {query.isError ? (
+          <ErrorState message={describeFailure(query.error)} onRetry={query.refetch} />
+        ) : (
+          <Loading />
+        )}
+      </Screen>
+    );
+  }
+  return (
+    <Screen title={title} toolbar={searchBox}>
+      {list.symbols.length > 0 && (
+        // It stays laid out under the results, so that it keeps its place and need not be built again.
+        <View aria-hidden={isSearching} style={styles.fill}>
+          <QuoteList key={list.id} symbols={list.symbols} reveal={added} onEdit={edit} />
+        </View>
+      )}
+      {list.symbols.length === 0 && !isSearching && <FirstSymbol onPick={pick} />}
+      {isSearching && (
+        <View style={styles.results}>
+          <SearchResults search={search} listed={list.symbols} onPick={pick} />
+        </View>
+      )}
+      {choosingList && (
+        <ListsSheet
+          lists={query.data}
+          chosenId={list.id}
+          onChoose={choose}
+          onClose={() => setChoosingList(false)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function FirstSymbol({ onPick }: { onPick(symbol: string): void }) {
+  const t = useTexts(texts);
+  const styles = useStyles();
+  const mostTraded = useInstrumentSearch("").data ?? [];
+  const suggested = [
+    ...mostTraded
+      .filter((instrument) => instrument.class === "miniIndex" || instrument.class === "miniDollar")
+      .slice(0, 2),
+    ...mostTraded.filter(({ kind }) => kind === "stock").slice(0, 4),
+  ];
+  return (
+    <ScrollView contentContainerStyle={styles.empty}>
+      <Icon name="list" size={32} />
+      <Text size="price" weight="semibold" align="center">
+        {t("empty")}
+      </Text>
+      <Text colour="muted" align="center">
+        {t("emptyHint")}
+      </Text>
+      <View style={styles.suggestions}>
+        {suggested.map(({ symbol }) => (
+          <Chip
+            key={symbol}
+            label={symbol}
+            aria-label={t("add", { symbol })}
+            icon="plus"
+            onPress={() => onPick(symbol)}
+          />
+        ))}
+      </View>
+    </ScrollView>
+  );
+}
+
+const useStyles = makeStyles(({ colours }) => ({
+  title: { minHeight: TOUCH_SIZE, flexDirection: "row", alignItems: "center", gap: 4 },
+  name: { flexShrink: 1 },
+  search: { marginHorizontal: margins.list, marginTop: 10, marginBottom: 4 },
+  fill: { flex: 1 },
+  results: { position: "absolute", inset: 0, backgroundColor: colours.background },
+  empty: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: 8, padding: 32 },
+  suggestions: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "center",
+    columnGap: 8,
+    marginTop: 8,
+  },
+}));
