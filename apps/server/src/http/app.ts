@@ -3,7 +3,6 @@ import { constants } from "node:zlib";
 import compress from "@fastify/compress";
 import helmet from "@fastify/helmet";
 import serveStatic from "@fastify/static";
-import swagger from "@fastify/swagger";
 import Fastify, {
   type FastifyBaseLogger,
   type FastifyError,
@@ -12,9 +11,10 @@ import Fastify, {
   type FastifyRequest,
   LogController,
 } from "fastify";
-import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from "fastify-type-provider-zod";
+import { serializerCompiler, validatorCompiler } from "fastify-type-provider-zod";
 import type { ServerOptions } from "../options";
 import { HttpError, notFound } from "./http-error";
+import { serveOpenApi } from "./openapi";
 
 const MAX_BODY_BYTES = 1024 * 1024;
 
@@ -87,15 +87,7 @@ export async function createApp(options: ServerOptions, log: FastifyBaseLogger):
     globalDecompression: false,
     zlibOptions: { level: constants.Z_BEST_SPEED },
   });
-  await app.register(swagger, {
-    openapi: {
-      openapi: "3.1.0",
-      info: { title: "Pregão", version: "1" },
-      components: { securitySchemes: { token: { type: "http", scheme: "bearer", bearerFormat: "JWT" } } },
-    },
-    transform: jsonSchemaTransform,
-  });
-  app.get("/api/openapi.json", { schema: { hide: true } }, async () => app.swagger());
+  await serveOpenApi(app);
   if (options.webRoot) await serveWebApp(app, options.webRoot);
   return app;
 }

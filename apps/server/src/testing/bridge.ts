@@ -12,7 +12,7 @@ export async function startBridge() {
   const server = createServer({ noDelay: true }, (socket) => {
     sockets.add(socket);
     socket.on("error", () => {}).on("close", () => sockets.delete(socket));
-    socket.write(`${unsent}\n`);
+    socket.write(`\n${unsent}`);
     unsent = "";
   });
   await once(server.listen(0, "127.0.0.1"), "listening");

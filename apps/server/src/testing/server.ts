@@ -82,6 +82,8 @@ export async function startTestServer(overrides: Partial<ServerOptions> = {}) {
     /** Stops and starts again on the same data and port. */
     async restart(changes: Partial<ServerOptions> = {}) {
       await running.stop();
+      // A turn of the event loop lets `fetch` see that its kept-alive sockets have closed.
+      await sleep(10);
       running = await startServer(
         Object.assign(options, { port: Number(new URL(running.url).port) }, changes),
       );
