@@ -22,6 +22,11 @@
       #root {
         display: flex;
       }
+      /* Gesture Handler writes `touch-action: none` on swipeable rows, which stops their list from scrolling. */
+      #swipeable-list * {
+        /* biome-ignore lint/complexity/noImportantStyles: nothing else outranks an inline style. */
+        touch-action: pan-y !important;
+      }
     </style>
   </head>
   <body>

@@ -50,6 +50,7 @@ export function QuoteList({ symbols, reveal, onEdit }: QuoteListProps) {
   return (
     <Animated.ScrollView
       ref={scroller}
+      id="swipeable-list"
       testID="watchlist"
       scrollEventThrottle={32}
       onScroll={({ nativeEvent }) =>
