@@ -1,3 +1,17 @@
 import type { Services } from "../services";
+import { Desk } from "./desk";
+import { tradingPersonalData } from "./personal-data";
+import { addTradingRoutes } from "./routes";
+import { noBroker } from "./venues/no-broker";
+import { Simulator } from "./venues/simulator";
 
-export async function startTrading(_services: Services): Promise<void> {}
+export async function startTrading(services: Services): Promise<void> {
+  const { market, db } = services;
+  const desk = await Desk.open(services, market, {
+    real: () => noBroker(market),
+    sim: (deliver) => new Simulator(market, deliver),
+  });
+  services.onStop(() => desk.stop());
+  services.personalData.push(tradingPersonalData(db, desk));
+  addTradingRoutes(services, desk);
+}

@@ -1,5 +1,85 @@
+import type { EpochMs, IsoDate, Mode, Price, Side } from "@pregao/core";
+import { primaryKey, required } from "../storage/columns";
 import type { Migrations } from "../storage/migrate";
 
-export type TradingTables = Record<never, never>;
+export interface TradingTables {
+  /** No row here cascades from `users`, because the records of real orders outlive their user. */
+  accounts: { id: string; userId: string; mode: Mode; marketId: string; json: string };
+  orders: {
+    id: string;
+    accountId: string;
+    /** The account and the `clientId`. */
+    commandKey: string;
+    /** `working`, the trading day of a finished order's last change, or `erased` after a simulator reset. */
+    listedUnder: string;
+    json: string;
+  };
+  fills: {
+    accountId: string;
+    id: string;
+    /** Sorts fills in the order they were taken. */
+    serial: string;
+    day: IsoDate;
+    orderId: string;
+    symbol: string;
+    side: Side;
+    price: Price;
+    qty: number;
+    timeMs: EpochMs;
+    isBusted: 0 | 1;
+  };
+  /** Zero position and Reverse may make no order, or join another's, and must still not act twice. */
+  exitCommands: { commandKey: string; accountId: string; ordersKey: string };
+}
 
-export const tradingMigrations: Migrations = {};
+export const tradingMigrations: Migrations = {
+  "0004-trading": {
+    async up({ schema }) {
+      await schema
+        .createTable("accounts")
+        .addColumn("id", "text", primaryKey)
+        .addColumn("userId", "text", required)
+        .addColumn("mode", "text", required)
+        .addColumn("marketId", "text", required)
+        .addColumn("json", "text", required)
+        .execute();
+      await schema.createIndex("accountsByUser").on("accounts").column("userId").execute();
+      await schema
+        .createTable("orders")
+        .addColumn("id", "text", primaryKey)
+        .addColumn("accountId", "text", required)
+        .addColumn("commandKey", "text", required)
+        .addColumn("listedUnder", "text", required)
+        .addColumn("json", "text", required)
+        .execute();
+      await schema.createIndex("ordersByCommand").on("orders").column("commandKey").execute();
+      await schema
+        .createIndex("ordersByList")
+        .on("orders")
+        .columns(["accountId", "listedUnder", "id"])
+        .execute();
+      await schema
+        .createTable("fills")
+        .addColumn("accountId", "text", required)
+        .addColumn("id", "text", required)
+        .addColumn("serial", "text", required)
+        .addColumn("day", "text", required)
+        .addColumn("orderId", "text", required)
+        .addColumn("symbol", "text", required)
+        .addColumn("side", "text", required)
+        .addColumn("price", "integer", required)
+        .addColumn("qty", "integer", required)
+        .addColumn("timeMs", "bigint", required)
+        .addColumn("isBusted", "integer", required)
+        .addPrimaryKeyConstraint("fillsKey", ["id", "accountId"])
+        .execute();
+      await schema.createIndex("fillsByDay").on("fills").columns(["accountId", "day", "serial"]).execute();
+      await schema
+        .createTable("exitCommands")
+        .addColumn("commandKey", "text", primaryKey)
+        .addColumn("accountId", "text", required)
+        .addColumn("ordersKey", "text", required)
+        .execute();
+    },
+  },
+};

@@ -1,3 +1,8 @@
+export * from "./account";
+export { positionSymbolOf } from "./draft";
+export { canMoveOrders, simulateRequest, simulateTrade } from "./matching";
 export * from "./order";
 export * from "./order-rules";
 export * from "./position";
+export * from "./resting-orders";
+export * from "./step";

@@ -1,0 +1,76 @@
+import type { Account } from "@pregao/core";
+import { getAccount } from "@pregao/protocol";
+import { HttpError } from "../http/http-error";
+import type { PersonalData } from "../services";
+import type { Database } from "../storage/database";
+import type { Desk } from "./desk";
+import { markPosition } from "./market-view";
+import { loadAccounts, parseFill, parseOrder } from "./queries";
+
+const hasRealExposure = ({ mode, working, positions }: Account): boolean =>
+  mode === "real" && (working.size > 0 || Object.values(positions).some(({ qty }) => qty !== 0));
+
+/** Covers the user's accounts on every market, not only the one that is running. */
+export function tradingPersonalData(db: Database, desk: Desk): PersonalData {
+  const accountsOf = (userId: string) => db.selectFrom("accounts").where("userId", "=", userId);
+
+  async function exportAccount(id: string, { positions }: Account, isRunning: boolean) {
+    const orders = await db
+      .selectFrom("orders")
+      .select("json")
+      .where("accountId", "=", id)
+      .orderBy("id")
+      .execute();
+    const fills = await db
+      .selectFrom("fills")
+      .selectAll()
+      .where("accountId", "=", id)
+      .orderBy("serial")
+      .execute();
+    const unmarked = isRunning ? undefined : { last: null, openPnl: 0 };
+    return getAccount.response.encode({
+      orders: orders.map(parseOrder),
+      fills: fills.map(parseFill).filter((fill) => !fill.isBusted),
+      positions: Object.values(positions).map((held) => ({
+        ...markPosition(desk.market, held),
+        ...unmarked,
+      })),
+    });
+  }
+
+  return {
+    name: "trading",
+
+    async export(userId) {
+      const rows = await accountsOf(userId).select(["id", "mode", "marketId"]).execute();
+      const accounts = await loadAccounts(db, "userId", userId);
+      const exported = [];
+      for (const { id, mode, marketId } of rows) {
+        const account = accounts.get(id);
+        if (!account) continue;
+        exported.push({ mode, marketId, ...(await exportAccount(id, account, marketId === desk.market.id)) });
+      }
+      return exported;
+    },
+
+    async assertErasable(userId) {
+      if (![...(await loadAccounts(db, "userId", userId)).values()].some(hasRealExposure)) return;
+      throw new HttpError(
+        409,
+        "open_exposure",
+        "Cancel your real orders and close your real positions first.",
+      );
+    },
+
+    erase: (userId) =>
+      desk.forgetSimulator(userId, () =>
+        db.transaction().execute(async (trx) => {
+          const simulated = accountsOf(userId).where("mode", "=", "sim").select("id");
+          for (const table of ["orders", "fills", "exitCommands"] as const) {
+            await trx.deleteFrom(table).where("accountId", "in", simulated).execute();
+          }
+          await trx.deleteFrom("accounts").where("id", "in", simulated).execute();
+        }),
+      ),
+  };
+}

@@ -1,0 +1,90 @@
+import type { Account, FillRecord, IsoDate, OrderRecord } from "@pregao/core";
+import type { Database } from "../storage/database";
+import type { TradingTables } from "./tables";
+
+export const WORKING = "working";
+export const ERASED = "erased";
+
+export const parseOrder = ({ json }: { json: string }): OrderRecord => JSON.parse(json);
+
+export function parseFill(row: TradingTables["fills"]): FillRecord {
+  const { id, orderId, symbol, side, price, qty, day } = row;
+  return { id, orderId, symbol, side, price, qty, day, time: row.timeMs, isBusted: row.isBusted === 1 };
+}
+
+/** The accounts of one market or of one user, by id, each with its working orders. */
+export async function loadAccounts(
+  db: Database,
+  column: "marketId" | "userId",
+  value: string,
+): Promise<Map<string, Account>> {
+  const accounts = db.selectFrom("accounts").where(column, "=", value);
+  const rows = await accounts.select(["id", "json"]).execute();
+  const orders = await db
+    .selectFrom("orders")
+    .select(["id", "accountId", "json"])
+    .where("accountId", "in", accounts.select("id"))
+    .where("listedUnder", "=", WORKING)
+    .orderBy("id")
+    .execute();
+  const loaded = new Map(rows.map(({ id, json }) => [id, { ...JSON.parse(json), working: new Map() }]));
+  for (const row of orders) loaded.get(row.accountId)?.working.set(row.id, parseOrder(row));
+  return loaded;
+}
+
+export async function findOrder(db: Database, accountIds: string[], id: string) {
+  const row = await db
+    .selectFrom("orders")
+    .select("json")
+    .where("id", "=", id)
+    .where("accountId", "in", accountIds)
+    .where("listedUnder", "!=", ERASED)
+    .executeTakeFirst();
+  return row && parseOrder(row);
+}
+
+/** The orders of each of these commands that has been taken before, oldest first. */
+export async function findCommands(db: Database, keys: string[]): Promise<Map<string, OrderRecord[]>> {
+  const commands = new Map<string, OrderRecord[]>();
+  if (keys.length === 0) return commands;
+  const exits = await db.selectFrom("exitCommands").selectAll().where("commandKey", "in", keys).execute();
+  const rows = await db
+    .selectFrom("orders")
+    .select(["commandKey", "json"])
+    .where("commandKey", "in", [...keys, ...exits.map((exit) => exit.ordersKey)])
+    .orderBy("id")
+    .execute();
+  for (const row of rows)
+    commands.set(row.commandKey, [...(commands.get(row.commandKey) ?? []), parseOrder(row)]);
+  for (const { commandKey, ordersKey } of exits) commands.set(commandKey, commands.get(ordersKey) ?? []);
+  return commands;
+}
+
+export async function finishedOrders(db: Database, accountId: string, day: IsoDate, limit: number) {
+  const rows = await db
+    .selectFrom("orders")
+    .select("json")
+    .where("accountId", "=", accountId)
+    .where("listedUnder", "=", day)
+    .orderBy("id", "desc")
+    .limit(limit)
+    .execute();
+  return rows.map(parseOrder);
+}
+
+const fillsOf = (db: Database, accountId: string) =>
+  db.selectFrom("fills").selectAll().where("accountId", "=", accountId);
+
+/** The day's latest fills that stand, oldest first. */
+export async function latestFills(db: Database, accountId: string, day: IsoDate, limit: number) {
+  const standing = fillsOf(db, accountId).where("day", "=", day).where("isBusted", "=", 0);
+  return (await standing.orderBy("serial", "desc").limit(limit).execute()).reverse().map(parseFill);
+}
+
+/** The fills with these ids and, given `day`, all of that day's, oldest first. */
+export async function findFills(db: Database, accountId: string, ids: string[], day?: IsoDate) {
+  const rows = await fillsOf(db, accountId)
+    .where((eb) => eb.or([eb("id", "in", ids), ...(day ? [eb("day", "=", day)] : [])]))
+    .execute();
+  return rows.sort((a, b) => (a.serial < b.serial ? -1 : 1)).map(parseFill);
+}

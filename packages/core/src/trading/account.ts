@@ -1,0 +1,163 @@
+import type { ExchangeRules, Phase } from "../exchange";
+import type { EpochMs, IsoDate } from "../time";
+import type { Price } from "../units";
+import type { Fill, Mode, Order, OrderReason, OrderTerms } from "./order";
+import type { Position } from "./position";
+
+/** What a modify may change. The quantity is the total, filled part included. */
+export type Amendment = Pick<OrderTerms, "qty" | "price" | "stopPrice">;
+
+/** An order with the facts that its status is derived from. */
+export interface OrderRecord extends Order {
+  /** The trading day on which it was placed. */
+  day: IsoDate;
+  /** The sum of price times quantity over its fills. */
+  filledValue: number;
+  /** It only reduced a position when it was placed. */
+  isExit: boolean;
+  isSent: boolean;
+  isAcknowledged: boolean;
+  isCancelling: boolean;
+  end?: "cancelled" | "rejected";
+  /** How many modifies have been sent. A venue's answer names the one it is about. */
+  amendmentCount: number;
+  /** The modify in flight, and the newest wish waiting behind it. */
+  amendment?: Amendment;
+  nextAmendment?: Amendment;
+}
+
+export interface FillRecord extends Fill {
+  day: IsoDate;
+  isBusted: boolean;
+}
+
+/** A Zero position or Reverse under way: it waits for its cancels, then for its closing orders. */
+export interface Exit {
+  clientId: string;
+  kind: "flatten" | "reverse";
+  isClosing: boolean;
+}
+
+/** Only what is still open, so that an input costs the same however many orders the day has seen. */
+export interface Account {
+  userId: string;
+  mode: Mode;
+  day: IsoDate;
+  working: ReadonlyMap<string, OrderRecord>;
+  /** These three are keyed by position symbol. `carried` is how the day began, which a bust replays from. */
+  positions: Readonly<Record<string, Position>>;
+  carried: Readonly<Record<string, Position>>;
+  exits: Readonly<Record<string, Exit>>;
+}
+
+export const emptyAccount = (userId: string, mode: Mode, day: IsoDate): Account => ({
+  userId,
+  mode,
+  day,
+  working: new Map(),
+  positions: {},
+  carried: {},
+  exits: {},
+});
+
+/** A replace carries its new terms in `order.amendment`. */
+export interface VenueRequest {
+  type: "place" | "replace" | "cancel";
+  order: OrderRecord;
+}
+
+export type VenueReport =
+  | { type: "accepted" | "expired" }
+  | { type: "rejected"; reason: OrderReason; text?: string }
+  /** `price` is where the market stood for the order once it was triggered. */
+  | { type: "triggered"; price?: Price }
+  | { type: "filled"; fillId: string; price: Price; qty: number }
+  | { type: "busted"; fillId: string }
+  | { type: "replaced"; amendmentCount: number }
+  | { type: "replace_refused"; amendmentCount: number; text: string }
+  | { type: "cancelled"; text?: string }
+  | { type: "cancel_refused"; text: string };
+
+/** Why the user may only get out at present. */
+export type Restriction = "licence_required" | "rate_limited";
+
+export interface ReportInput {
+  type: "report";
+  orderId: string;
+  reports: VenueReport[];
+  /** Set by the simulator, whose decision lapses if a cancel or modify reached the account first. */
+  decidedAtAmendment?: number;
+}
+
+export type AccountInput =
+  | { type: "place"; clientId: string; terms: OrderTerms; restriction?: Restriction }
+  | { type: "cross"; clientId: string; symbol: string; qty: number; price: Price; restriction?: Restriction }
+  | { type: "modify"; orderId: string; change: Partial<Amendment>; restriction?: Restriction }
+  | { type: "cancel"; orderId: string }
+  | { type: "cancelAll"; symbol?: string }
+  | { type: "exit"; clientId: string; kind: Exit["kind"]; symbol: string; restriction?: Restriction }
+  | { type: "reset" }
+  | { type: "clock" }
+  | ReportInput;
+
+export interface Prices {
+  phase: Phase;
+  last: Price | null;
+  bid: Price | null;
+  ask: Price | null;
+}
+
+export interface MarketView {
+  nowMs: EpochMs;
+  day: IsoDate;
+  isStale: boolean;
+  rules: ExchangeRules;
+  prices(symbol: string): Prices;
+}
+
+/** Everything outside the account that an input is judged by. */
+export interface StepContext {
+  market: MarketView;
+  /** Why the venue takes no new orders. */
+  blockedBy?: OrderReason;
+  newId(): string;
+  /** The stored records that the input names and the account no longer holds. */
+  pastOrder(orderId: string): OrderRecord | undefined;
+  /** The fills that the input names, oldest first; for a bust, all of today's too. */
+  pastFills: readonly FillRecord[];
+  /** The answer of a venue that decides without side effects, so that it joins the same commit. */
+  answer?(request: VenueRequest, market: MarketView): VenueReport[];
+}
+
+export interface Notice {
+  code: "modify_refused" | "cancel_refused" | "stop_jumped" | "fill_busted";
+  symbol: string;
+  orderId: string;
+  message: string;
+}
+
+export interface Step {
+  account: Account;
+  /** What changed, to be committed and then announced. */
+  orders: OrderRecord[];
+  fills: FillRecord[];
+  positions: Position[];
+  notices: Notice[];
+  /** The account changed as a whole, by a new day or a reset. */
+  isRenewed: boolean;
+  /** What to ask of the venue once all that is committed. */
+  requests: VenueRequest[];
+  /** The orders that answer the command. */
+  reply: OrderRecord[];
+}
+
+/** A command that changes nothing and is not stored: it is malformed, not allowed, or too late. */
+export class Refusal extends Error {
+  constructor(
+    readonly kind: "invalid" | "conflict" | "missing" | Restriction,
+    readonly code: string,
+    message: string,
+  ) {
+    super(message);
+  }
+}

@@ -1,0 +1,185 @@
+import { describeInstrument, type Instrument } from "../exchange";
+import type { Price } from "../units";
+import { type AccountInput, type Amendment, type OrderRecord, Refusal } from "./account";
+import { type Draft, positionSymbolOf } from "./draft";
+import { isWorking, type OrderReason, type OrderTerms, SIDES } from "./order";
+import { checkOrderRules } from "./order-rules";
+import { assertUnrestricted, breachRefusal, REASON_TEXTS } from "./reasons";
+import { onlyReduces, ownOrdersInTheWay, riskReason, venueReason } from "./risk";
+
+export const MAX_WORKING_ORDERS = 500;
+
+export type InputOfType<Type> = Extract<AccountInput, { type: Type }>;
+
+function assertRules(terms: OrderTerms, last: Price | null): Instrument {
+  const instrument = describeInstrument(terms.symbol);
+  const [breach] = checkOrderRules(terms, instrument, last);
+  if (breach) throw breachRefusal(breach, instrument);
+  return instrument;
+}
+
+function assertRoom({ account }: Draft, terms: OrderTerms, isExit: boolean): void {
+  if (account.exits[positionSymbolOf(terms.symbol)]) {
+    throw new Refusal("conflict", "exit_in_progress", "This position is already being closed.");
+  }
+  // Exits have room of their own, so that a full account can still protect itself.
+  if (account.working.size >= MAX_WORKING_ORDERS * (isExit ? 2 : 1)) {
+    const message = `An account can have ${MAX_WORKING_ORDERS} working orders. Cancel some first.`;
+    throw new Refusal("conflict", "too_many_orders", message);
+  }
+}
+
+export function newOrder(
+  { account, context }: Draft,
+  clientId: string,
+  terms: OrderTerms,
+  facts: Partial<OrderRecord>,
+): OrderRecord {
+  return {
+    id: context.newId(),
+    clientId,
+    userId: account.userId,
+    mode: account.mode,
+    symbol: terms.symbol,
+    side: terms.side,
+    type: terms.type,
+    qty: terms.qty,
+    price: terms.price,
+    stopPrice: terms.stopPrice,
+    validity: terms.validity,
+    status: "pending",
+    day: account.day,
+    filledQty: 0,
+    filledValue: 0,
+    amendmentCount: 0,
+    revision: 0,
+    isCross: false,
+    isExit: false,
+    isHeld: false,
+    isTriggered: false,
+    isSent: false,
+    isAcknowledged: false,
+    isCancelling: false,
+    createdAt: context.market.nowMs,
+    updatedAt: context.market.nowMs,
+    ...facts,
+  };
+}
+
+/** Sends an order, unless it would meet the user's own: an exit then waits for those to be cancelled. */
+export function send(draft: Draft, order: OrderRecord): OrderRecord {
+  const inTheWay = ownOrdersInTheWay(draft, order);
+  if (inTheWay.length === 0) return draft.request("place", order, { isSent: true, isHeld: false });
+  if (!order.isExit) return draft.finish(order, "rejected", "self_trade");
+  for (const resting of inTheWay) cancel(draft, resting, "flattened");
+  return draft.update(order, { isHeld: false });
+}
+
+function admit(draft: Draft, order: OrderRecord, instrument: Instrument): OrderRecord {
+  const { blockedBy, market } = draft.context;
+  const refusal = blockedBy ?? (order.isExit ? undefined : riskReason(order, instrument, market));
+  const reason = refusal ?? venueReason(draft, order, order.isExit);
+  if (reason === "session_closed" && order.validity === "gtc") return draft.update(order, { isHeld: true });
+  return reason ? draft.finish(order, "rejected", reason) : send(draft, order);
+}
+
+export function place(draft: Draft, { clientId, terms, restriction }: InputOfType<"place">): OrderRecord[] {
+  const isExit = onlyReduces(draft, terms);
+  const mayPass = restriction === "licence_required" ? onlyReduces(draft, terms, "all") : isExit;
+  if (!mayPass) assertUnrestricted(restriction);
+  const instrument = assertRules(terms, draft.context.market.prices(terms.symbol).last);
+  assertRoom(draft, terms, isExit);
+  return [admit(draft, newOrder(draft, clientId, terms, { isExit }), instrument)];
+}
+
+export function cross(draft: Draft, input: InputOfType<"cross">): OrderRecord[] {
+  const { clientId, symbol, qty, price } = input;
+  const terms: OrderTerms = { symbol, qty, price, side: "buy", type: "limit", validity: "day" };
+  assertUnrestricted(input.restriction);
+  const instrument = assertRules(terms, null);
+  assertRoom(draft, terms, false);
+  return SIDES.map((side) => {
+    const leg = newOrder(draft, clientId, terms, { side, isCross: true });
+    return leg.mode === "real" ? draft.finish(leg, "rejected", "self_trade") : admit(draft, leg, instrument);
+  });
+}
+
+export function cancel(draft: Draft, order: OrderRecord, reasonCode?: OrderReason): OrderRecord {
+  if (!order.isSent) return draft.finish(order, "cancelled", reasonCode);
+  if (order.isCancelling) return order;
+  return draft.request("cancel", order, { isCancelling: true, nextAmendment: undefined, reasonCode });
+}
+
+function findOrder(draft: Draft, orderId: string): OrderRecord {
+  const order = draft.find(orderId);
+  if (!order) throw new Refusal("missing", "not_found", "There is no such order.");
+  return order;
+}
+
+const notWorking = ({ status }: OrderRecord) =>
+  new Refusal("conflict", "not_working", `The order is already ${status}.`);
+
+/** Cancelling one leg of a cross cancels the other too. */
+export function cancelOne(draft: Draft, orderId: string): OrderRecord[] {
+  const order = findOrder(draft, orderId);
+  if (order.status === "cancelled") return [order];
+  if (!isWorking(order)) throw notWorking(order);
+  const legs = order.isCross
+    ? draft.workingOrders().filter((leg) => leg.clientId === order.clientId)
+    : [order];
+  for (const leg of legs) cancel(draft, leg);
+  return [order];
+}
+
+export function cancelAll(draft: Draft, symbol: string | undefined): OrderRecord[] {
+  const positionSymbol = symbol && positionSymbolOf(symbol);
+  for (const exiting of Object.keys(draft.account.exits)) {
+    if (exiting === (positionSymbol ?? exiting)) draft.setExit(exiting, undefined);
+  }
+  return draft.workingOrders(positionSymbol).map((order) => cancel(draft, order));
+}
+
+export const sendAmendment = (draft: Draft, order: OrderRecord, amendment: Amendment): OrderRecord =>
+  draft.request("replace", order, {
+    amendment,
+    nextAmendment: undefined,
+    amendmentCount: order.amendmentCount + 1,
+  });
+
+function assertModifiable(order: OrderRecord): void {
+  if (!isWorking(order)) throw notWorking(order);
+  const refuse = (message: string) => new Refusal("conflict", "not_modifiable", message);
+  if (order.isCross) throw refuse("The legs of a cross keep one price and quantity. Cancel it instead.");
+  if (order.isCancelling) throw refuse("The order is being cancelled.");
+  if (order.status === "pending" && !order.isHeld) throw refuse("The order is not acknowledged yet.");
+}
+
+export function modify(draft: Draft, { orderId, change, restriction }: InputOfType<"modify">): OrderRecord[] {
+  const { market } = draft.context;
+  const order = findOrder(draft, orderId);
+  assertModifiable(order);
+  const wish = order.nextAmendment ?? order.amendment ?? order;
+  const { qty = wish.qty, price = wish.price, stopPrice = wish.stopPrice } = change;
+  const amendment = { qty, price, stopPrice };
+  const amended = { ...order, ...amendment };
+
+  // A triggered stop is a plain limit by now, and an unmoved trigger is not compared with the market again.
+  const terms: OrderTerms = order.isTriggered ? { ...amended, type: "limit", stopPrice: undefined } : amended;
+  const isTriggerMoved = stopPrice !== order.stopPrice;
+  const instrument = assertRules(terms, isTriggerMoved ? market.prices(order.symbol).last : null);
+  if (qty <= order.filledQty) {
+    throw new Refusal("invalid", "below_filled", `qty is the total, and ${order.filledQty} have filled.`);
+  }
+  if (!onlyReduces(draft, amended)) {
+    assertUnrestricted(restriction);
+    const isSelfTrade = order.isSent && ownOrdersInTheWay(draft, terms).length > 0;
+    const reason = isSelfTrade ? "self_trade" : riskReason(terms, instrument, market);
+    if (reason) throw new Refusal("invalid", reason, REASON_TEXTS[reason]);
+  } else if (order.isSent) {
+    for (const resting of ownOrdersInTheWay(draft, terms)) cancel(draft, resting, "flattened");
+  }
+
+  if (!order.isSent) return [draft.update(order, amendment)];
+  if (order.amendment) return [draft.update(order, { nextAmendment: amendment })];
+  return [sendAmendment(draft, order, amendment)];
+}

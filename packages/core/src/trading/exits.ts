@@ -1,0 +1,76 @@
+import { describeInstrument } from "../exchange";
+import type { Exit, OrderRecord } from "./account";
+import { cancel, type InputOfType, newOrder, send } from "./commands";
+import { type Draft, positionSymbolOf } from "./draft";
+import type { OrderReason, OrderTerms } from "./order";
+import { assertUnrestricted } from "./reasons";
+import { ownOrdersInTheWay, riskReason, venueReason } from "./risk";
+
+/** The market orders that close or turn a position: 150 shares go as 100 and, in the fractional book, 50. */
+function closingTerms(draft: Draft, symbol: string, kind: Exit["kind"]): OrderTerms[] {
+  const heldQty = draft.position(symbol).qty;
+  const qty = Math.abs(heldQty) * (kind === "reverse" ? 2 : 1);
+  const instrument = describeInstrument(symbol);
+  const oddQty = instrument.class === "share" ? qty % instrument.lot : 0;
+  const terms = { side: heldQty > 0 ? "sell" : "buy", type: "market", validity: "day" } as const;
+  return [
+    { ...terms, symbol, qty: qty - oddQty },
+    { ...terms, symbol: `${symbol}F`, qty: oddQty },
+  ].filter((leg) => leg.qty > 0);
+}
+
+function obstacle(draft: Draft, symbol: string, kind: Exit["kind"]): OrderReason | undefined {
+  const [terms] = closingTerms(draft, symbol, kind);
+  if (!terms) return undefined;
+  if (kind === "flatten") return venueReason(draft, terms, true);
+  // Only the half of a reversal that opens a position is new risk.
+  const opening = { ...terms, qty: Math.abs(draft.position(symbol).qty) };
+  const reason = riskReason(opening, describeInstrument(symbol), draft.context.market);
+  return reason ?? venueReason(draft, terms, true);
+}
+
+const closingOrders = (draft: Draft, symbol: string, { clientId, kind }: Omit<Exit, "isClosing">) =>
+  closingTerms(draft, symbol, kind).map((terms) => newOrder(draft, clientId, terms, { isExit: true }));
+
+/** Starts or joins an exit, and gives the `clientId` that its closing orders carry. */
+export function startExit(draft: Draft, input: InputOfType<"exit">): string {
+  const { clientId, kind } = input;
+  const symbol = positionSymbolOf(input.symbol);
+  if (kind === "reverse") assertUnrestricted(input.restriction);
+
+  const running = draft.account.exits[symbol];
+  // Zero position overrides a reversal. Any other second tap joins the first.
+  const joined = running?.kind === "reverse" && kind === "flatten" ? undefined : running;
+  const reason = joined ? undefined : obstacle(draft, symbol, kind);
+  if (reason) {
+    // The position stays open, so the orders that protect it stay too.
+    for (const order of closingOrders(draft, symbol, input)) draft.finish(order, "rejected", reason);
+    return clientId;
+  }
+  const exit = joined ?? { clientId, kind, isClosing: false };
+  draft.setExit(symbol, exit);
+  for (const order of draft.workingOrders(symbol)) {
+    if (order.clientId !== exit.clientId) cancel(draft, order, "flattened");
+  }
+  return exit.clientId;
+}
+
+const isWaiting = (order: OrderRecord): boolean => !order.isSent && !order.isHeld;
+
+/** Takes the next step of whatever was waiting for other orders to end. */
+export function advanceExits(draft: Draft): void {
+  for (const [symbol, exit] of Object.entries(draft.account.exits)) {
+    if (draft.workingOrders(symbol).length > 0) continue;
+    const orders = exit.isClosing ? [] : closingOrders(draft, symbol, exit);
+    draft.setExit(symbol, orders.length > 0 ? { ...exit, isClosing: true } : undefined);
+    for (const order of orders) {
+      const reason = venueReason(draft, order, true);
+      if (reason) draft.finish(order, "rejected", reason);
+      else send(draft, order);
+    }
+    if (draft.workingOrders(symbol).length === 0) draft.setExit(symbol, undefined);
+  }
+  for (const order of draft.account.working.values()) {
+    if (isWaiting(order) && ownOrdersInTheWay(draft, order).length === 0) send(draft, order);
+  }
+}

@@ -1,0 +1,131 @@
+import { describeInstrument, worth } from "../exchange";
+import { toMoney } from "../units";
+import type { FillRecord, OrderRecord, VenueReport } from "./account";
+import { sendAmendment } from "./commands";
+import { type Draft, positionSymbolOf } from "./draft";
+import { isWorking, oppositeSide, sideSign } from "./order";
+import { applyFill, flatPosition, type Position } from "./position";
+
+type ReportOfType<Type> = Extract<VenueReport, { type: Type }>;
+
+function withFill(draft: Draft, position: Position, fill: FillRecord): Position {
+  const instrument = describeInstrument(fill.symbol);
+  const { reaisPerContract = 0, percentOfValue = 0 } = draft.context.market.rules.fees[instrument.class];
+  const valueFee = Math.round((worth(instrument, fill.price * fill.qty) * percentOfValue) / 100);
+  const dayFees = position.dayFees + toMoney(reaisPerContract) * fill.qty + valueFee;
+  return { ...applyFill(position, instrument, fill), dayFees };
+}
+
+/** The latest state of each fill that this input can see, oldest first. */
+const knownFills = (draft: Draft) =>
+  new Map([...draft.context.pastFills, ...draft.fills].map((fill) => [fill.id, fill]));
+
+function recordFill(draft: Draft, order: OrderRecord, { fillId, price, qty }: ReportOfType<"filled">): void {
+  if (knownFills(draft).has(fillId)) return;
+  const { id: orderId, symbol, side } = order;
+  const { day } = draft.account;
+  const time = draft.context.market.nowMs;
+  const fill = { id: fillId, orderId, symbol, side, price, qty, time, day, isBusted: false };
+  draft.fills.push(fill);
+  draft.setPosition(withFill(draft, draft.position(positionSymbolOf(symbol)), fill));
+  draft.update(order, {
+    filledQty: order.filledQty + qty,
+    filledValue: order.filledValue + price * qty,
+    isAcknowledged: true,
+    isTriggered: order.type === "stop_limit",
+  });
+}
+
+/** Works the day out again without the fill, since every later average price depended on it. */
+function bustFill(draft: Draft, order: OrderRecord, fillId: string): void {
+  const fill = knownFills(draft).get(fillId);
+  if (!fill || fill.isBusted || fill.orderId !== order.id) return;
+  draft.fills.push({ ...fill, isBusted: true });
+
+  const symbol = positionSymbolOf(fill.symbol);
+  const { day, carried } = draft.account;
+  let position = carried[symbol] ?? flatPosition(symbol);
+  if (fill.day !== day) {
+    // An earlier day cannot be replayed, so its fill is undone at its own price as today began.
+    const undoing = { ...fill, side: oppositeSide(fill.side) };
+    position = applyFill(position, describeInstrument(fill.symbol), undoing);
+    draft.account = { ...draft.account, carried: { ...carried, [symbol]: position } };
+  }
+  for (const other of knownFills(draft).values()) {
+    const counts = other.day === day && !other.isBusted && positionSymbolOf(other.symbol) === symbol;
+    if (counts) position = withFill(draft, position, other);
+  }
+  draft.setPosition(position);
+
+  // The busted quantity does not go back to work.
+  const message = "The exchange cancelled a fill of this order.";
+  const unfilled = {
+    ...order,
+    qty: isWorking(order) ? order.qty - fill.qty : order.qty,
+    filledQty: order.filledQty - fill.qty,
+    filledValue: order.filledValue - fill.price * fill.qty,
+  };
+  if (isWorking(order) || order.end) draft.update(unfilled);
+  else draft.finish(unfilled, "cancelled", "venue", message);
+  draft.notify("fill_busted", order, message);
+}
+
+function settleAmendment(
+  draft: Draft,
+  order: OrderRecord,
+  report: ReportOfType<"replaced" | "replace_refused">,
+): void {
+  if (!order.amendment || report.amendmentCount !== order.amendmentCount) return;
+  if (report.type === "replace_refused") draft.notify("modify_refused", order, report.text);
+  const terms = report.type === "replaced" ? order.amendment : undefined;
+  const settled = draft.update(order, { ...terms, amendment: undefined, nextAmendment: undefined });
+  const wish = order.nextAmendment;
+  if (!wish || !isWorking(settled)) return;
+  if (wish.qty > settled.filledQty) sendAmendment(draft, settled, wish);
+  else draft.notify("modify_refused", order, "More than the new quantity has already filled.");
+}
+
+function trigger(draft: Draft, order: OrderRecord, report: ReportOfType<"triggered">): void {
+  if (order.isTriggered || order.price === undefined) return;
+  draft.update(order, { isTriggered: true, isAcknowledged: true });
+  const price = report.price ?? draft.context.market.prices(order.symbol).last;
+  if (price !== null && (price - order.price) * sideSign(order.side) > 0) {
+    draft.notify("stop_jumped", order, "The market jumped past the stop's limit, so it has not filled.");
+  }
+}
+
+function applyToWorking(draft: Draft, order: OrderRecord, report: VenueReport): void {
+  switch (report.type) {
+    case "accepted":
+      if (!order.isAcknowledged) draft.update(order, { isAcknowledged: true });
+      break;
+    case "triggered":
+      trigger(draft, order, report);
+      break;
+    case "rejected":
+      draft.finish(order, "rejected", report.reason, report.text);
+      break;
+    case "expired":
+      draft.finish(order, "cancelled", "expired");
+      break;
+    case "cancelled":
+      if (order.isCancelling) draft.finish(order, "cancelled", order.reasonCode);
+      else draft.finish(order, "cancelled", "venue", report.text);
+      break;
+    case "cancel_refused":
+      if (!order.isCancelling) break;
+      draft.update(order, { isCancelling: false, reasonCode: undefined });
+      draft.notify("cancel_refused", order, report.text);
+      break;
+  }
+}
+
+/** Reports may come twice or out of order. A fill counts whenever it comes; a finished order stays finished. */
+export function applyReport(draft: Draft, orderId: string, report: VenueReport): void {
+  const order = draft.find(orderId);
+  if (!order) throw new Error(`A venue reported on the unknown order ${orderId}`);
+  if (report.type === "filled") recordFill(draft, order, report);
+  else if (report.type === "busted") bustFill(draft, order, report.fillId);
+  else if ("amendmentCount" in report) settleAmendment(draft, order, report);
+  else if (isWorking(order)) applyToWorking(draft, order, report);
+}

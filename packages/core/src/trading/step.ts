@@ -1,0 +1,76 @@
+import type { Account, AccountInput, OrderRecord, ReportInput, Step, StepContext } from "./account";
+import { cancelAll, cancelOne, cross, modify, place } from "./commands";
+import { Draft } from "./draft";
+import { advanceExits, startExit } from "./exits";
+import { applyReport } from "./reports";
+import { followSession, rollDay } from "./trading-day";
+
+function reset(draft: Draft): void {
+  for (const order of draft.workingOrders()) draft.finish(order, "cancelled");
+  draft.account = { ...draft.account, positions: {}, carried: {}, exits: {} };
+  draft.isRenewed = true;
+}
+
+function takeReports(draft: Draft, { orderId, reports, decidedAtAmendment }: ReportInput): void {
+  const currentAmendment = draft.account.working.get(orderId)?.amendmentCount;
+  if (decidedAtAmendment !== undefined && decidedAtAmendment !== currentAmendment) return;
+  for (const report of reports) applyReport(draft, orderId, report);
+}
+
+function take(draft: Draft, input: Exclude<AccountInput, { type: "exit" }>): OrderRecord[] {
+  switch (input.type) {
+    case "place":
+      return place(draft, input);
+    case "cross":
+      return cross(draft, input);
+    case "modify":
+      return modify(draft, input);
+    case "cancel":
+      return cancelOne(draft, input.orderId);
+    case "cancelAll":
+      return cancelAll(draft, input.symbol);
+    case "report":
+      takeReports(draft, input);
+      return [];
+    case "clock":
+      followSession(draft);
+      return [];
+    case "reset":
+      reset(draft);
+      return [];
+  }
+}
+
+/** Carries on until all that is left waits for the market or for a venue outside. */
+function settle(draft: Draft): void {
+  const { answer, market } = draft.context;
+  advanceExits(draft);
+  while (answer && draft.requests.length > 0) {
+    for (const request of draft.requests.splice(0)) {
+      for (const report of answer(request, market)) applyReport(draft, request.order.id, report);
+    }
+    advanceExits(draft);
+  }
+}
+
+/**
+ * Takes one input. It does no I/O and changes none of its arguments, so a caller that cannot store the result
+ * simply drops it. A command that is not to be stored at all throws a `Refusal`.
+ */
+export function stepAccount(account: Account, input: AccountInput, context: StepContext): Step {
+  const draft = new Draft(account, context);
+  // A clock that has gone back may not have heard from its feed yet, so only a new order makes the day follow it.
+  const { day } = context.market;
+  if (day > account.day || (day < account.day && input.type === "place")) rollDay(draft);
+
+  if (input.type !== "exit") {
+    const replyIds = take(draft, input).map(({ id }) => id);
+    settle(draft);
+    return draft.toStep(replyIds);
+  }
+  const clientId = startExit(draft, input);
+  settle(draft);
+  const step = draft.toStep([]);
+  const orders = new Set([...step.orders, ...step.account.working.values()]);
+  return { ...step, reply: [...orders].filter((order) => order.clientId === clientId) };
+}

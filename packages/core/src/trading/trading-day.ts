@@ -1,0 +1,36 @@
+import { describeInstrument, isExpired } from "../exchange";
+import type { OrderRecord } from "./account";
+import { send } from "./commands";
+import type { Draft } from "./draft";
+import { venueReason } from "./risk";
+
+/** A carried position keeps its cost. Day orders end, and so do orders in a contract that has expired. */
+export function rollDay(draft: Draft): void {
+  const { day } = draft.context.market;
+  const open = Object.values(draft.account.positions).filter(({ qty }) => qty !== 0);
+  const carried = Object.fromEntries(
+    open.map((position) => [position.symbol, { ...position, realizedDayPnl: 0, dayFees: 0 }]),
+  );
+  draft.account = { ...draft.account, day, carried, positions: carried, exits: {} };
+  draft.isRenewed = true;
+  for (const order of draft.workingOrders()) {
+    if (order.validity === "day") draft.finish(order, "cancelled", "expired");
+    else if (isExpired(describeInstrument(order.symbol), day)) {
+      draft.finish(order, "cancelled", "expired_contract");
+    }
+  }
+}
+
+/** A broker reports its own expiries, since a closing call may overrun the timetable. */
+function hasMetTheClose({ context: { market } }: Draft, order: OrderRecord): boolean {
+  if (order.mode !== "sim" || order.validity !== "day" || market.nowMs < order.createdAt) return false;
+  return market.prices(order.symbol).phase === "closed";
+}
+
+/** Expires day orders at the close, and sends held ones as soon as the session takes their type. */
+export function followSession(draft: Draft): void {
+  for (const order of draft.workingOrders()) {
+    if (hasMetTheClose(draft, order)) draft.finish(order, "cancelled", "expired");
+    else if (order.isHeld && !venueReason(draft, order, false)) send(draft, order);
+  }
+}
