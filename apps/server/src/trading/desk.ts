@@ -110,9 +110,12 @@ export class Desk {
     if (sessionState === this.sessionState) return;
     this.sessionState = sessionState;
     const day = this.market.tradingDay();
-    for (const account of this.accounts.values()) {
-      if (account.working.size > 0 || account.day < day) void this.tell(account, { type: "clock" });
-    }
+    // Waiting for the commit under way includes an account whose first order is in it.
+    void this.exclusively(() => {
+      for (const account of this.accounts.values()) {
+        if (account.working.size > 0 || account.day < day) void this.tell(account, { type: "clock" });
+      }
+    });
   };
 
   private async runBatch(jobs: Job[]): Promise<void> {

@@ -14,10 +14,11 @@ export function rollDay(draft: Draft): void {
   draft.account = { ...draft.account, day, carried, positions: carried, exits: {} };
   draft.isRenewed = true;
   for (const order of draft.workingOrders()) {
-    if (order.validity === "day") draft.finish(order, "cancelled", "expired");
-    else if (isExpired(describeInstrument(order.symbol), day)) {
-      draft.finish(order, "cancelled", "expired_contract");
-    }
+    const isContractOver = isExpired(describeInstrument(order.symbol), day);
+    if (order.validity === "gtc" && !isContractOver) continue;
+    const ended = draft.finish(order, "cancelled", order.validity === "day" ? "expired" : "expired_contract");
+    // The broker never reported this expiry, so make sure that it is not still working the order.
+    if (order.mode === "real" && order.isSent) draft.request("cancel", ended, {});
   }
 }
 
