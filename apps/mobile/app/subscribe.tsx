@@ -1,0 +1,1 @@
+export { SubscribeScreen as default } from "../src/features/subscribe/subscribe-screen";

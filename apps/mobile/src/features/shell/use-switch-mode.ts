@@ -1,0 +1,18 @@
+import type { Mode } from "@pregao/core";
+import { useTexts } from "../../i18n";
+import { useSession } from "../../session";
+import { confirm } from "../../ui";
+import { texts } from "./texts";
+
+/** Goes to a mode, asking first if that means real money. Answers whether the app is now in it. */
+export function useSwitchMode(): (mode: Mode) => Promise<boolean> {
+  const t = useTexts(texts);
+  const session = useSession();
+  return async (mode) => {
+    if (mode === session.mode.get()) return true;
+    const question = { title: t("goReal.title"), body: t("goReal.body"), confirmLabel: t("goReal.confirm") };
+    if (mode === "real" && !(await confirm(question))) return false;
+    session.setMode(mode);
+    return true;
+  };
+}

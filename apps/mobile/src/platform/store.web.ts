@@ -1,0 +1,3 @@
+import type { PhoneStore } from "./store";
+
+export const phoneStore: PhoneStore | undefined = undefined;
