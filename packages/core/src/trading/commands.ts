@@ -7,7 +7,7 @@ import { checkOrderRules } from "./order-rules";
 import { assertUnrestricted, breachRefusal, REASON_TEXTS } from "./reasons";
 import { onlyReduces, ownOrdersInTheWay, riskReason, venueReason } from "./risk";
 
-export const MAX_WORKING_ORDERS = 500;
+const MAX_WORKING_ORDERS = 500;
 
 export type InputOfType<Type> = Extract<AccountInput, { type: Type }>;
 
