@@ -1,7 +1,7 @@
 import type { Clock, ExchangeRules } from "@pregao/core";
+import type { StorageLocation } from "./storage/store";
 
-export interface ServerOptions {
-  dataDir: string;
+export interface ServerOptions extends StorageLocation {
   host: string;
   port: number;
   /** `demo`, `replay:FILE`, `tcp://HOST:PORT`, `cedro://HOST:PORT` or `delayed`. */
@@ -13,6 +13,10 @@ export interface ServerOptions {
   licenceGateway?: string;
   /** Whether public sources of news, currencies, indices and events may be called. */
   online: boolean;
+  /** `nats://…`, through which the nodes of one platform talk. */
+  nats?: string;
+  metricsHost?: string;
+  metricsPort?: number;
   maxStreamsPerUser: number;
   /** Addresses of the proxies whose X-Forwarded-For is believed, separated by commas. */
   trustProxy?: string;

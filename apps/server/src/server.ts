@@ -1,89 +1,58 @@
-import { EventEmitter } from "node:events";
-import { DONE, getHealth } from "@pregao/protocol";
 import { destination, pino } from "pino";
-import { startBilling } from "./billing";
-import { addChartRoutes } from "./charts";
-import { startContent } from "./content";
-import { startHistory } from "./history";
-import { createApp } from "./http/app";
-import { createRoute } from "./http/route";
+import { CleanUps } from "./clean-ups";
+import type { DemoSignIn } from "./identity/demo-accounts";
 import { createIdentity } from "./identity/identity";
-import { addIdentityRoutes } from "./identity/routes";
-import { openFeed } from "./market/feeds/open-feed";
-import { Market } from "./market/market";
-import { resumeMarket } from "./market/market-time";
-import { addInstrumentRoutes } from "./market/routes";
 import type { ServerOptions } from "./options";
-import { addPrivacyRoutes } from "./privacy";
-import { startPush } from "./push";
-import { marketChannels } from "./relay/market-channels";
-import { startRelay } from "./relay/relay";
+import { type Node, type Role, startOwner } from "./roles";
 import type { Services } from "./services";
-import { openDatabase } from "./storage/database";
-import { startTrading } from "./trading";
-import { addSettingsRoutes } from "./workspace/settings";
-import { addWatchlistRoutes } from "./workspace/watchlists";
+import { accountsStore } from "./storage/database";
+import { lockFolder } from "./storage/folder-lock";
+import { openStore } from "./storage/store";
 
 export interface RunningServer {
   url: string;
-  services: Services;
+  demo: DemoSignIn | undefined;
+  /** The features' services, while this node is the owner. */
+  services(): Services | undefined;
   /** Finishes the requests in flight, then releases everything. */
   stop(): Promise<void>;
 }
 
-async function assemble(options: ServerOptions, onStop: Services["onStop"]) {
-  const log = pino({ level: options.logLevel }, destination({ dest: process.stderr.fd, sync: true }));
-  const db = await openDatabase(options.dataDir);
-  onStop(() => db.destroy());
-
-  const market = new Market(await openFeed(options, log), options.rules);
-  const isSandbox = ["demo", "replay"].includes(market.source.kind) && !options.licenceGateway;
-  const identity = await createIdentity(db, options, log, isSandbox);
-  const app = await createApp(options, log);
-  const services: Services = {
-    options,
-    log,
-    db,
-    market,
-    identity,
-    isSandbox,
-    onStop,
-    route: createRoute(app, (token) => identity.sessions.authenticate(token)),
-    channels: marketChannels(),
-    userEvents: new EventEmitter(),
-    personalData: [],
-  };
-
-  // These follow the market, so they start first and miss none of its trades.
-  const history = await startHistory(services);
-  await startPush(services);
-  await startTrading(services);
-  await resumeMarket(services);
-
-  services.route(getHealth, () => DONE);
-  addIdentityRoutes(services);
-  addInstrumentRoutes(services, history);
-  addWatchlistRoutes(services);
-  addSettingsRoutes(services);
-  await addChartRoutes(services);
-  await addPrivacyRoutes(services);
-  await startBilling(services);
-  await startContent(services);
-
-  onStop(() => app.close());
-  onStop(startRelay(app.server, services));
-  return { services, url: await app.listen({ host: options.host, port: options.port }) };
+async function startMetrics({ metricsHost, metricsPort }: ServerOptions, onStop: CleanUps["add"]) {
+  if (metricsPort === undefined) return undefined;
+  const metrics = new (await import("./metrics")).Metrics();
+  await metrics.listen(metricsHost, metricsPort);
+  onStop(() => metrics.stop());
+  return metrics;
 }
 
-export async function startServer(options: ServerOptions): Promise<RunningServer> {
-  const cleanUps: (() => unknown)[] = [];
-  async function stop() {
-    for (const cleanUp of cleanUps.splice(0).reverse()) await cleanUp();
-  }
-  try {
-    return { ...(await assemble(options, (cleanUp) => cleanUps.push(cleanUp))), stop };
-  } catch (error) {
-    await stop();
-    throw error;
-  }
+async function takeRole(node: Node): Promise<{ role: Role | undefined; stop(): Promise<void> }> {
+  if (node.options.database) return (await import("./cluster/membership")).Membership.join(node);
+  const role = await startOwner(node);
+  return { role, stop: role.stop };
 }
+
+export const startServer = (options: ServerOptions): Promise<RunningServer> =>
+  CleanUps.guard(async (onStop) => {
+    if (options.nats && !options.database)
+      throw new Error("--nats needs --database: nodes cannot share SQLite.");
+    if (!options.database) onStop(lockFolder(options.dataDir));
+    const log = pino({ level: options.logLevel }, destination({ dest: process.stderr.fd, sync: true }));
+    const db = await openStore(accountsStore, options);
+    onStop(() => db.destroy());
+
+    const isSandbox = /^(demo$|replay:)/.test(options.feed) && !options.licenceGateway;
+    const identity = await createIdentity(db, options, log, isSandbox);
+    const metrics = await startMetrics(options, onStop);
+    const place = await takeRole({ options, log, metrics, db, identity, isSandbox });
+    onStop(() => place.stop());
+
+    const services = () => place.role?.services;
+    metrics?.gauge("owner", "1 on the node that owns the market and the accounts", () =>
+      Number(!!services()),
+    );
+    metrics?.gauge("feed_stale", "1 on the owner while its feed is silent", () =>
+      Number(!!services()?.market.isStale()),
+    );
+    return { url: place.role?.url ?? "", demo: identity.demo, services };
+  });

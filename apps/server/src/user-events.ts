@@ -5,5 +5,5 @@ import type { AccountEvent } from "@pregao/protocol";
 export type UserEvents = EventEmitter<{
   account: [userId: string, event: AccountEvent];
   /** The user's licence or sessions changed, so open streams must be checked again. */
-  access: [userId: string];
+  access: [userId: string, isRelayedByOwner?: boolean];
 }>;

@@ -1,6 +1,7 @@
 import { type Endpoint, errorSchema, type InputOf, type ResponseOf } from "@pregao/protocol";
 
 const DEFAULT_TIMEOUT_MS = 10_000;
+const GATEWAY_TIMEOUT = 504;
 
 /** The server's own refusal. */
 export class ApiError extends Error {
@@ -50,7 +51,7 @@ export class Api {
     if (status === 200) return endpoint.response.parse(json) as ResponseOf<E>;
 
     const refusal = errorSchema.safeParse(json).data;
-    if (!refusal) throw new NoAnswerError(`Status ${status}`);
+    if (!refusal || status === GATEWAY_TIMEOUT) throw new NoAnswerError(`Status ${status}`);
     if (refusal.code === "unauthorized") this.options.onUnauthorized?.();
     throw new ApiError(status, refusal.code, refusal.message);
   }

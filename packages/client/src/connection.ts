@@ -118,8 +118,7 @@ export class Connection {
   private control(message: ControlMessage, report: (event: ConnectionEvent) => void): void {
     if (message.t === "ready") {
       report({ type: "ready" });
-      const { source, isLicensed } = message;
-      this.update({ ...this.hear(message), status: "live", lastHeardMs: undefined, source, isLicensed });
+      this.update({ ...this.hear(message), status: "live", lastHeardMs: undefined, source: message.source });
     } else if (message.t === "heartbeat") {
       report({ type: "heartbeat" });
       this.update(this.hear(message));

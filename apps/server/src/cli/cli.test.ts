@@ -81,7 +81,7 @@ test("a data folder written by a newer version is refused", async () => {
     runCli(["user", "add", nextCpf(), "--name", "Trader", "--data", folder], { input: "x" });
   await addUser();
   new Sqlite(join(folder, "accounts.sqlite"))
-    .exec("insert into kysely_migration values ('9999-future', '2099')")
+    .exec("insert into accountsMigrations values ('9999-future', '2099')")
     .close();
   expect((await addUser()).stderr).toMatch(/newer Pregão/);
 });

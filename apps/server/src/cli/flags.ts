@@ -1,6 +1,7 @@
 import { InvalidArgumentError, Option } from "commander";
 import envPaths from "env-paths";
 import type { z } from "zod";
+import type { StorageLocation } from "../storage/store";
 
 /** A flag that can also be set from the environment: `--max-streams-per-user` by PREGAO_MAX_STREAMS_PER_USER. */
 export function flag(spelling: string, description: string, schema?: z.ZodType): Option {
@@ -18,3 +19,20 @@ export const dataFlag = (): Option =>
   flag("--data <dir>", "the folder for the database, keys and market history").default(
     envPaths("pregao", { suffix: "" }).data,
   );
+
+/** Not parsed here, since a parser's error would print the URL and any password in it. */
+export const databaseFlag = (): Option =>
+  flag(
+    "--database <url>",
+    "postgres://USER@HOST/NAME in place of SQLite; the password comes from PGPASSWORD",
+  );
+
+export interface StorageFlags {
+  data: string;
+  database?: string;
+}
+
+export const locationOf = ({ data, database }: StorageFlags): StorageLocation => ({
+  dataDir: data,
+  database,
+});

@@ -5,7 +5,7 @@ import type { Command } from "commander";
 import { z } from "zod";
 import type { ServerOptions } from "../options";
 import type { RunningServer } from "../server";
-import { dataFlag, flag } from "./flags";
+import { databaseFlag, dataFlag, flag } from "./flags";
 import { readRules } from "./rules-file";
 
 type Flags = Omit<ServerOptions, "dataDir" | "rules" | "env" | "clock" | "webRoot"> & {
@@ -18,9 +18,8 @@ const LOG_LEVELS = ["debug", "info", "warn", "error", "silent"];
 /** The build puts the web app beside the server's bundle. */
 const BUILT_WEB_APP = fileURLToPath(new URL("../web", import.meta.url));
 
-function announce({ url, services }: RunningServer) {
-  console.log(`Pregão is at ${url} on the ${services.market.source.kind} feed.`);
-  const { demo } = services.identity;
+function announce({ url, demo }: RunningServer, feed: string) {
+  console.log(`Pregão is at ${url} on the ${feed.replace(/:.*/, "").replace("tcp", "bridge")} feed.`);
   if (!demo) return;
   console.log(`Demo sign-in: CPF ${maskCpf(demo.licensedCpf)}, password ${demo.password}`);
   console.log(`With no licence, to try subscribing: CPF ${maskCpf(demo.unlicensedCpf)}, same password`);
@@ -43,17 +42,20 @@ async function serve({ data, rules, web, ...flags }: Flags) {
   });
   for (const signal of ["SIGINT", "SIGTERM"])
     process.once(signal, () => server.stop().then(() => process.exit()));
-  announce(server);
+  announce(server, flags.feed);
 }
 
 export function addServeCommand(program: Command): void {
   const number = z.coerce.number("Expected a number");
+  const port = number.int().min(0).max(65_535);
   program
     .command("serve")
     .description("serve the API, the stream and the web app on one port")
     .addOption(dataFlag())
+    .addOption(databaseFlag())
+    .addOption(flag("--nats <url>", "nats://HOST:PORT, for several nodes on one --database"))
     .addOption(flag("--host <host>", "the address to listen on").default("127.0.0.1"))
-    .addOption(flag("--port <port>", "the port to listen on", number.int().min(0).max(65_535)).default(8080))
+    .addOption(flag("--port <port>", "the port to listen on", port).default(8080))
     .addOption(
       flag("--feed <feed>", "demo, replay:FILE, tcp://HOST:PORT, cedro://HOST:PORT or delayed").default(
         "demo",
@@ -81,6 +83,8 @@ export function addServeCommand(program: Command): void {
     .addOption(
       flag("--trust-proxy <addresses>", "proxies whose X-Forwarded-For is believed, separated by commas"),
     )
+    .addOption(flag("--metrics-port <port>", "serve Prometheus metrics on this port", port))
+    .addOption(flag("--metrics-host <host>", "the address that metrics are served on").default("127.0.0.1"))
     .addOption(flag("--rules <file>", "a JSON file that overrides hours, fees, size caps or brokers"))
     .addOption(flag("--web <dir>", "the app's web build").default(BUILT_WEB_APP, "the bundled one"))
     .addOption(

@@ -6,11 +6,11 @@ import { z } from "zod";
 import { brokerAccountField, endOfDayField } from "../identity/licence-gateway";
 import { hashPassword } from "../identity/passwords";
 import { addUser } from "../identity/users";
-import { openDatabase } from "../storage/database";
-import { dataFlag, flag } from "./flags";
+import { accountsStore } from "../storage/database";
+import { openStore } from "../storage/store";
+import { databaseFlag, dataFlag, flag, locationOf, type StorageFlags } from "./flags";
 
-interface Flags {
-  data: string;
+interface Flags extends StorageFlags {
   name: string;
   licenceUntil?: number;
   brokerAccount?: string;
@@ -30,7 +30,7 @@ async function add(cpf: string, flags: Flags) {
   if (!isValidCpf(cpf))
     throw new Error("This is not a valid CPF: it needs 11 digits, with the right check digits.");
   const passwordHash = await hashPassword(await readPassword());
-  const db = await openDatabase(flags.data);
+  const db = await openStore(accountsStore, locationOf(flags));
   await addUser(db, {
     cpf: cpfDigits(cpf),
     displayName: flags.name,
@@ -57,5 +57,6 @@ export function addUserCommands(program: Command): void {
     )
     .addOption(flag("--broker-account <n>", "the user's account at the broker", brokerAccountField))
     .addOption(dataFlag())
+    .addOption(databaseFlag())
     .action(add);
 }

@@ -14,7 +14,6 @@ import Fastify, {
 import { serializerCompiler, validatorCompiler } from "fastify-type-provider-zod";
 import type { ServerOptions } from "../options";
 import { HttpError, notFound } from "./http-error";
-import { serveOpenApi } from "./openapi";
 
 const MAX_BODY_BYTES = 1024 * 1024;
 
@@ -87,7 +86,6 @@ export async function createApp(options: ServerOptions, log: FastifyBaseLogger):
     globalDecompression: false,
     zlibOptions: { level: constants.Z_BEST_SPEED },
   });
-  await serveOpenApi(app);
   if (options.webRoot) await serveWebApp(app, options.webRoot);
   return app;
 }

@@ -1,7 +1,7 @@
 import { DONE, getMe, signIn, signOut, updateMe } from "@pregao/protocol";
-import type { Services } from "../services";
+import type { NodeServices } from "../services";
 
-export function addIdentityRoutes({ route, db, identity, userEvents }: Services): void {
+export function addIdentityRoutes({ route, db, identity, userEvents }: NodeServices): void {
   route(signIn, ({ body, request }) => identity.signIn(body.cpf, body.password, request.ip));
 
   route(signOut, async ({ user, sessionId }) => {

@@ -1,8 +1,8 @@
-import type { ChannelMessage, StreamFormat } from "@pregao/protocol";
+import type { StreamFormat } from "@pregao/protocol";
 import type { Market } from "../market/market";
 
 /** Messages to send, encoded only in the formats that someone reads. */
-export type Batch = (format: StreamFormat) => ChannelMessage[];
+export type Batch = (format: StreamFormat) => object[];
 
 /** One channel of one symbol, alive while it has subscribers. */
 export interface Publisher {

@@ -1,14 +1,15 @@
 import type { Duplex } from "node:stream";
-import type { StreamFormat } from "@pregao/protocol";
+import { CLOSE_CODES, type StreamFormat } from "@pregao/protocol";
 import type { WebSocket } from "ws";
 import { toFrames } from "./frames";
+import type { Subscriber } from "./source";
 
 /** Past this much unsent data, market data is skipped until the socket catches up. */
 const CONGESTED_BYTES = 2 * 1024 * 1024;
 const MAX_UNSENT_BYTES = 16 * 1024 * 1024;
 
 /** The writing half of one client's socket. */
-export class Outlet {
+export class Outlet implements Subscriber {
   format: StreamFormat = "plain";
   private queued: Buffer[] = [];
 
@@ -21,7 +22,6 @@ export class Outlet {
     return this.socket.writableLength > CONGESTED_BYTES;
   }
 
-  /** Holds frames for `flush`. Answers whether they are the first since the last one. */
   queue(frames: Buffer): boolean {
     return this.queued.push(frames) === 1;
   }
@@ -40,6 +40,14 @@ export class Outlet {
   sendFrames(frames: Buffer): void {
     this.queue(frames);
     this.flush();
+  }
+
+  sendSnapshot(frames: Buffer): void {
+    this.sendFrames(frames);
+  }
+
+  drop(): void {
+    this.ws.close(CLOSE_CODES.restarting, "Connect again");
   }
 
   send(message: object): void {

@@ -137,7 +137,9 @@ test("prices stop when the licence runs out on an open stream", async () => {
   const user = await server.addUser({ licenceUntilMs: server.clock.nowMs() + DAY_MS });
   const stream = await subscribed(user, "BBAS3");
   server.clock.offsetMs += 2 * DAY_MS;
-  await expect.poll(() => stream.ofType("licence")).toEqual([{ t: "licence", isLicensed: false }]);
+  await expect
+    .poll(() => stream.ofType("licence").map(({ isLicensed }) => isLicensed))
+    .toEqual([true, false]);
 
   server.bridge.trade("BBAS3", 24);
   await server.feedRead();

@@ -1,52 +1,29 @@
 import type { Server } from "node:http";
 import { SECOND_MS } from "@pregao/core";
-import {
-  accountEventSchema,
-  CLOSE_CODES,
-  type ControlMessage,
-  HEARTBEAT_INTERVAL_MS,
-  type MarketPulse,
-  STREAM_PATH,
-} from "@pregao/protocol";
+import { accountEventSchema, CLOSE_CODES, STREAM_PATH } from "@pregao/protocol";
 import { WebSocketServer } from "ws";
-import type { Market } from "../market/market";
-import type { Services } from "../services";
+import type { NodeServices } from "../services";
 import { toFrames } from "./frames";
+import type { TopicSource } from "./source";
 import { Stream, type StreamHost } from "./stream";
-import { Topics } from "./topics";
 
-const BATCH_INTERVAL_MS = 25;
 const MAX_MESSAGE_BYTES = 8 * 1024;
 /** Catches what another process changed. This one's own changes are announced at once. */
 const RECHECK_INTERVAL_MS = 5000;
 const SESSIONS_PER_QUERY = 500;
 
-const pulseOf = (market: Market): MarketPulse => ({
-  ts: Math.floor(market.nowMs()) / SECOND_MS,
-  speed: market.feed.speed,
-  day: market.tradingDay(),
-  stale: market.isStale(),
-});
-
-/** Serves the stream on the HTTP server's port. The function returned closes every socket. */
-export function startRelay(server: Server, services: Services): () => void {
-  const { market, channels, identity, userEvents, options, log } = services;
+/** Serves the stream on the HTTP server's port. */
+export function startRelay(server: Server, services: NodeServices, topics: TopicSource): void {
+  const { identity, userEvents, options, log, metrics, onStop } = services;
   const sockets = new WebSocketServer({ noServer: true, path: STREAM_PATH, maxPayload: MAX_MESSAGE_BYTES });
-  const topics = new Topics(market);
   const streams = new Set<Stream>();
   const streamsByUser = new Map<string, Set<Stream>>();
   const onFailure = (error: unknown) => log.error(error, "The stream failed");
+  metrics?.gauge("streams", "Open streams", () => streams.size);
 
   const host: StreamHost = {
     topics,
-    channels,
     onFailure,
-    greeting: ({ user }) => ({
-      t: "ready",
-      source: market.source,
-      isLicensed: user.isLicensed,
-      ...pulseOf(market),
-    }),
     async admit(token, stream) {
       const caller = await identity.sessions.authenticate(token);
       if (!caller || !stream.isOpen) return CLOSE_CODES.unauthorized;
@@ -84,12 +61,8 @@ export function startRelay(server: Server, services: Services): () => void {
     }
   }
 
-  function beat() {
-    const heartbeat = toFrames([{ t: "heartbeat", ...pulseOf(market) } satisfies ControlMessage]);
-    for (const stream of streams) {
-      stream.police();
-      if (stream.caller) stream.outlet.sendFrames(heartbeat);
-    }
+  function police() {
+    for (const stream of streams) stream.police();
   }
 
   userEvents.on("access", (userId) => recheck(streamsByUser.get(userId) ?? []).catch(onFailure));
@@ -101,13 +74,12 @@ export function startRelay(server: Server, services: Services): () => void {
   });
 
   const timers = [
-    setInterval(() => topics.flush(), BATCH_INTERVAL_MS),
-    setInterval(beat, HEARTBEAT_INTERVAL_MS),
+    setInterval(police, SECOND_MS),
     setInterval(() => recheck(streams).catch(onFailure), RECHECK_INTERVAL_MS),
   ];
-  return () => {
+  onStop(() => {
     timers.forEach(clearInterval);
     sockets.close();
     for (const ws of sockets.clients) ws.terminate();
-  };
+  });
 }

@@ -2,10 +2,9 @@ import type { Duplex } from "node:stream";
 import { CLOSE_CODES, type ClientMessage, type ControlMessage, clientMessageSchema } from "@pregao/protocol";
 import type { WebSocket } from "ws";
 import type { Caller } from "../identity/sessions";
-import type { Channels } from "./channel";
 import { DEFAULT_CHANNELS } from "./market-channels";
 import { Outlet } from "./outlet";
-import type { Topics } from "./topics";
+import { PULSE_CHANNEL, type TopicName, type TopicSource, topicKey } from "./source";
 
 const MAX_SUBSCRIPTIONS = 1000;
 const MAX_MESSAGES_PER_SECOND = 2000;
@@ -14,11 +13,9 @@ const MAX_CONGESTED_SECONDS = 30;
 const PING_INTERVAL_SECONDS = 45;
 
 export interface StreamHost {
-  topics: Topics;
-  channels: Channels;
+  topics: TopicSource;
   /** Checks the token and the user's stream limit. Answers the caller, or the code to close with. */
   admit(token: string, stream: Stream): Promise<Caller | number>;
-  greeting(caller: Caller): ControlMessage;
   onFailure(error: unknown): void;
 }
 
@@ -35,7 +32,8 @@ export class Stream {
   readonly outlet: Outlet;
   caller: Caller | undefined;
 
-  private readonly subscriptions = new Set<string>();
+  private replayOf: string | undefined;
+  private readonly subscriptions = new Map<string, TopicName>();
   /** Clients send `sub` straight after `auth`, so each message waits for the one before. */
   private inOrder = Promise.resolve();
   private ageSeconds = 0;
@@ -88,7 +86,7 @@ export class Stream {
       return;
     }
     const { isLicensed } = caller.user;
-    if (!isLicensed) this.unsubscribeAll();
+    if (!isLicensed) this.unsubscribeWhere(({ channel }) => channel !== PULSE_CHANNEL);
     if (isLicensed !== this.caller?.user.isLicensed) this.tell({ t: "licence", isLicensed });
     this.caller = caller;
   }
@@ -115,42 +113,47 @@ export class Stream {
     if (t === "sub") {
       for (const name of new Set(names ?? DEFAULT_CHANNELS)) this.subscribe(symbol, name);
     } else {
-      for (const name of names ?? this.host.channels.keys()) this.unsubscribe(`${symbol} ${name}`);
+      this.unsubscribeWhere((name) => name.symbol === symbol && (names?.includes(name.channel) ?? true));
     }
   }
 
-  private async authenticate({ token, format = "plain" }: Extract<ClientMessage, { t: "auth" }>) {
+  private async authenticate({ token, format = "plain", replay }: Extract<ClientMessage, { t: "auth" }>) {
     if (this.caller) return this.refuse("already_authenticated", "This stream already has a user.");
     const verdict = await this.host.admit(token, this);
     if (verdict === CLOSE_CODES.overLimit)
       this.refuse("too_many_streams", "This user has too many streams open.");
     if (verdict === CLOSE_CODES.unauthorized) this.refuse("unauthorized", "Sign in again.");
     if (typeof verdict === "number") return this.close(verdict, "Refused");
-    this.caller = verdict;
     this.outlet.format = format;
-    this.tell(this.host.greeting(verdict));
+    this.replayOf = replay ? verdict.user.id : undefined;
+    this.updateCaller(verdict);
+    this.follow({ replayOf: this.replayOf, symbol: "", channel: PULSE_CHANNEL });
   }
 
-  private subscribe(symbol: string, name: string): void {
-    const key = `${symbol} ${name}`;
-    const open = this.host.channels.get(name);
-    const about = { s: symbol, ch: name };
-    if (!open) this.refuse("unknown_channel", "There is no such channel.", about);
-    else if (!this.caller?.user.isLicensed) this.refuse("licence_required", "Prices need a licence.", about);
-    else if (this.subscriptions.size >= MAX_SUBSCRIPTIONS && !this.subscriptions.has(key)) {
+  private subscribe(symbol: string, channel: string): void {
+    const name = { replayOf: this.replayOf, symbol, channel };
+    const about = { s: symbol, ch: channel };
+    if (!this.caller?.user.isLicensed) this.refuse("licence_required", "Prices need a licence.", about);
+    else if (this.subscriptions.size > MAX_SUBSCRIPTIONS && !this.subscriptions.has(topicKey(name))) {
       this.refuse("too_many_subscriptions", `A stream can follow ${MAX_SUBSCRIPTIONS} channels.`, about);
-    } else {
-      this.subscriptions.add(key);
-      this.host.topics.subscribe(this.outlet, key, symbol, open);
+    } else this.follow(name);
+  }
+
+  private follow(name: TopicName): void {
+    this.subscriptions.set(topicKey(name), name);
+    this.host.topics.subscribe(this.outlet, name);
+  }
+
+  private unsubscribeWhere(isUnwanted: (name: TopicName) => boolean): void {
+    for (const [key, name] of this.subscriptions) {
+      if (!isUnwanted(name)) continue;
+      this.subscriptions.delete(key);
+      this.host.topics.unsubscribe(this.outlet, name);
     }
   }
 
-  private unsubscribe(key: string): void {
-    if (this.subscriptions.delete(key)) this.host.topics.unsubscribe(this.outlet, key);
-  }
-
   private unsubscribeAll(): void {
-    for (const key of this.subscriptions) this.unsubscribe(key);
+    this.unsubscribeWhere(() => true);
   }
 
   private refuse(code: string, message: string, about?: { s: string; ch: string }): void {

@@ -1,14 +1,19 @@
-import type { StreamFormat } from "@pregao/protocol";
+import type { ControlMessage, StreamFormat } from "@pregao/protocol";
+import type { Logger } from "pino";
 import type { Market } from "../market/market";
-import type { Batch, OpenChannel, Publisher } from "./channel";
+import type { Batch, Channels, Publisher } from "./channel";
 import { toFrames } from "./frames";
-import type { Outlet } from "./outlet";
+import { openPulse } from "./pulse";
+import { PULSE_CHANNEL, type Subscriber, type TopicName, type TopicSource, topicKey } from "./source";
+
+const BATCH_INTERVAL_MS = 25;
 
 interface Topic {
+  name: TopicName;
   publisher: Publisher;
-  outlets: Set<Outlet>;
-  /** Outlets that were skipped while congested, and are owed a snapshot. */
-  behind: Set<Outlet>;
+  subscribers: Set<Subscriber>;
+  /** Those who were skipped while congested, and are owed a snapshot. */
+  behind: Set<Subscriber>;
 }
 
 const snapshotFrames = ({ publisher }: Topic, format: StreamFormat): Buffer =>
@@ -18,64 +23,105 @@ const snapshotFrames = ({ publisher }: Topic, format: StreamFormat): Buffer =>
       .map((message) => ({ ...message, snapshot: true })),
   );
 
-/** Who follows what in one market. Each change is encoded once per format, however many follow it. */
-export class Topics {
+const refusal = (code: string, message: string, { symbol, channel }: TopicName): Buffer =>
+  toFrames([{ t: "error", code, message, s: symbol, ch: channel } satisfies ControlMessage]);
+
+/** Who follows what in this process's markets. Each change is encoded once per format, however many follow it. */
+export class Topics implements TopicSource {
   private readonly topics = new Map<string, Topic>();
+  private readonly replays = new Map<string, Market>();
+  private readonly timer = setInterval(() => this.flush(this.topics.values()), BATCH_INTERVAL_MS);
 
-  constructor(readonly market: Market) {}
+  constructor(
+    private readonly market: Market,
+    private readonly channels: Channels,
+    private readonly log: Logger,
+  ) {}
 
-  /** Subscribing again is how a client asks for a new snapshot. */
-  subscribe(outlet: Outlet, key: string, symbol: string, open: OpenChannel): void {
-    const topic = this.topics.get(key) ?? {
-      publisher: open(this.market, symbol),
-      outlets: new Set(),
-      behind: new Set(),
-    };
-    this.topics.set(key, topic);
+  stop(): void {
+    clearInterval(this.timer);
+  }
+
+  /** Starts, replaces or ends a user's replay. Streams on the previous one are dropped, and reconnect. */
+  setReplay(userId: string, market: Market | undefined): void {
+    if (market) this.replays.set(userId, market);
+    else this.replays.delete(userId);
+    for (const topic of this.topics.values()) if (topic.name.replayOf === userId) this.drop(topic);
+  }
+
+  subscribe(subscriber: Subscriber, name: TopicName): void {
+    const market = name.replayOf === undefined ? this.market : this.replays.get(name.replayOf);
+    const open = name.channel === PULSE_CHANNEL ? openPulse : this.channels.get(name.channel);
+    if (!market) {
+      subscriber.sendSnapshot(refusal("no_replay", "No replay is running.", name));
+      subscriber.drop();
+    } else if (!open) {
+      subscriber.sendSnapshot(refusal("unknown_channel", "There is no such channel.", name));
+    } else {
+      this.join(subscriber, this.topics.get(topicKey(name)) ?? this.open(name, open(market, name.symbol)));
+    }
+  }
+
+  unsubscribe(subscriber: Subscriber, name: TopicName): void {
+    const topic = this.topics.get(topicKey(name));
+    if (!topic) return;
+    topic.subscribers.delete(subscriber);
+    topic.behind.delete(subscriber);
+    if (topic.subscribers.size === 0) this.drop(topic);
+  }
+
+  private open(name: TopicName, publisher: Publisher): Topic {
+    const topic: Topic = { name, publisher, subscribers: new Set(), behind: new Set() };
+    this.topics.set(topicKey(name), topic);
+    return topic;
+  }
+
+  private join(subscriber: Subscriber, topic: Topic): void {
     // What is pending goes out first, or the snapshot's trades would arrive again in the next batch.
     this.flush([topic]);
-    topic.outlets.add(outlet);
-    if (outlet.isCongested) topic.behind.add(outlet);
-    else outlet.sendFrames(snapshotFrames(topic, outlet.format));
+    topic.subscribers.add(subscriber);
+    if (subscriber.isCongested) topic.behind.add(subscriber);
+    else subscriber.sendSnapshot(snapshotFrames(topic, subscriber.format));
   }
 
-  unsubscribe(outlet: Outlet, key: string): void {
-    const topic = this.topics.get(key);
-    if (!topic) return;
-    topic.outlets.delete(outlet);
-    topic.behind.delete(outlet);
-    if (topic.outlets.size > 0) return;
+  private drop(topic: Topic): void {
+    if (!this.topics.delete(topicKey(topic.name))) return;
     topic.publisher.close();
-    this.topics.delete(key);
+    for (const subscriber of topic.subscribers) subscriber.drop();
   }
 
-  /** Gives each outlet one write, with all that changed in the topics that it follows. */
-  flush(topics: Iterable<Topic> = this.topics.values()): void {
-    const written: Outlet[] = [];
+  /** Gives each subscriber one write, with all that changed in the topics that it follows. */
+  private flush(topics: Iterable<Topic>): void {
+    const written: Subscriber[] = [];
     for (const topic of topics) {
-      const changes = topic.publisher.takeChanges();
-      if (changes) this.queueChanges(topic, changes, written);
-      if (topic.behind.size > 0) this.queueSnapshots(topic, written);
+      try {
+        const changes = topic.publisher.takeChanges();
+        if (changes) this.queueChanges(topic, changes, written);
+        if (topic.behind.size > 0) this.catchUp(topic);
+      } catch (error) {
+        this.log.error({ err: error, topic: topic.name }, "A channel failed");
+        this.drop(topic);
+      }
     }
-    for (const outlet of written) outlet.flush();
+    for (const subscriber of written) subscriber.flush();
   }
 
-  private queueChanges(topic: Topic, changes: Batch, written: Outlet[]): void {
+  private queueChanges(topic: Topic, changes: Batch, written: Subscriber[]): void {
     const framesByFormat: Partial<Record<StreamFormat, Buffer>> = {};
-    for (const outlet of topic.outlets) {
-      if (outlet.isCongested) topic.behind.add(outlet);
-      if (topic.behind.has(outlet)) continue;
-      const frames = framesByFormat[outlet.format] ?? toFrames(changes(outlet.format));
-      framesByFormat[outlet.format] = frames;
-      if (outlet.queue(frames)) written.push(outlet);
+    for (const subscriber of topic.subscribers) {
+      if (subscriber.isCongested) topic.behind.add(subscriber);
+      if (topic.behind.has(subscriber)) continue;
+      const frames = framesByFormat[subscriber.format] ?? toFrames(changes(subscriber.format));
+      framesByFormat[subscriber.format] = frames;
+      if (subscriber.queue(frames)) written.push(subscriber);
     }
   }
 
-  private queueSnapshots(topic: Topic, written: Outlet[]): void {
-    for (const outlet of topic.behind) {
-      if (outlet.isCongested) continue;
-      topic.behind.delete(outlet);
-      if (outlet.queue(snapshotFrames(topic, outlet.format))) written.push(outlet);
+  private catchUp(topic: Topic): void {
+    for (const subscriber of topic.behind) {
+      if (subscriber.isCongested) continue;
+      topic.behind.delete(subscriber);
+      subscriber.sendSnapshot(snapshotFrames(topic, subscriber.format));
     }
   }
 }

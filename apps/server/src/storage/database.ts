@@ -1,17 +1,17 @@
-import { join } from "node:path";
 import type { Kysely } from "kysely";
 import { type BillingTables, billingMigrations } from "../billing/tables";
 import { type ChartTables, chartMigrations } from "../charts/tables";
+import { type ClusterTables, clusterMigrations } from "../cluster/tables";
 import { type ContentTables, contentMigrations } from "../content/tables";
 import { type IdentityTables, identityMigrations } from "../identity/tables";
 import { type MarketTables, marketMigrations } from "../market/tables";
 import { type PushTables, pushMigrations } from "../push/tables";
 import { type TradingTables, tradingMigrations } from "../trading/tables";
 import { type WorkspaceTables, workspaceMigrations } from "../workspace/tables";
-import { openMigrated } from "./migrate";
-import { sqliteDialect } from "./sqlite";
+import type { Store } from "./store";
 
-export type Tables = IdentityTables &
+export type Tables = ClusterTables &
+  IdentityTables &
   WorkspaceTables &
   MarketTables &
   TradingTables &
@@ -22,8 +22,11 @@ export type Tables = IdentityTables &
 
 export type Database = Kysely<Tables>;
 
-export const openDatabase = (dataDir: string): Promise<Database> =>
-  openMigrated(sqliteDialect(join(dataDir, "accounts.sqlite"), "full"), {
+export const accountsStore: Store<Tables> = {
+  name: "accounts",
+  durability: "full",
+  migrations: {
+    ...clusterMigrations,
     ...identityMigrations,
     ...workspaceMigrations,
     ...marketMigrations,
@@ -32,4 +35,5 @@ export const openDatabase = (dataDir: string): Promise<Database> =>
     ...contentMigrations,
     ...billingMigrations,
     ...pushMigrations,
-  });
+  },
+};

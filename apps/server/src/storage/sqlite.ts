@@ -1,4 +1,4 @@
-import { closeSync, mkdirSync, openSync } from "node:fs";
+import { closeSync, existsSync, mkdirSync, openSync } from "node:fs";
 import { dirname } from "node:path";
 import Sqlite from "better-sqlite3";
 import {
@@ -8,12 +8,18 @@ import {
   SqliteAdapter,
   SqliteDialect,
   SqliteDriver,
+  type TransactionSettings,
 } from "kysely";
 
 /** Takes the write lock at once: a transaction that reads first fails if another process writes meanwhile. */
 class WriteLockingDriver extends SqliteDriver {
-  override async beginTransaction(connection: DatabaseConnection): Promise<void> {
-    await connection.executeQuery(CompiledQuery.raw("begin immediate"));
+  override async beginTransaction(
+    connection: DatabaseConnection,
+    settings?: TransactionSettings,
+  ): Promise<void> {
+    await connection.executeQuery(
+      CompiledQuery.raw(settings?.accessMode === "read only" ? "begin" : "begin immediate"),
+    );
   }
 }
 
@@ -27,11 +33,16 @@ class AtomicMigrationAdapter extends SqliteAdapter {
 /** In WAL mode only `full` syncs on every commit; `normal` may lose the last ones in a power cut. */
 export type Durability = "full" | "normal";
 
-export function sqliteDialect(file: string, durability: Durability): Dialect {
+/** Makes a file that only its owner can read. SQLite gives its side files the same permissions. */
+export function createPrivateFile(file: string): string {
   mkdirSync(dirname(file), { recursive: true, mode: 0o700 });
-  // SQLite gives its side files the permissions of this one.
-  closeSync(openSync(file, "a", 0o600));
-  const database = new Sqlite(file);
+  // Closing any descriptor of a file drops the process's locks on it, so an existing one is left alone.
+  if (!existsSync(file)) closeSync(openSync(file, "a", 0o600));
+  return file;
+}
+
+export function sqliteDialect(file: string, durability: Durability): Dialect {
+  const database = new Sqlite(createPrivateFile(file));
   database.pragma("journal_mode = wal");
   database.pragma(`synchronous = ${durability}`);
   database.pragma("foreign_keys = on");

@@ -53,13 +53,13 @@ export async function startTestServer(overrides: Partial<ServerOptions> = {}) {
       return running.url;
     },
     get services() {
-      return running.services;
+      return running.services();
     },
 
     /** A signed-in user, licensed unless `fields` says otherwise, with an HTTP client of their own. */
     async addUser(fields: object = {}) {
       passwordHash ??= hashPassword(PASSWORD);
-      const row = await addUser(running.services.db, {
+      const row = await addUser(running.services().db, {
         cpf: nextCpf(),
         displayName: "Trader",
         origin: "local",
@@ -68,7 +68,7 @@ export async function startTestServer(overrides: Partial<ServerOptions> = {}) {
         licenceUntilMs: clock.nowMs() + 10 * DAY_MS,
         ...fields,
       });
-      const token = await running.services.identity.sessions.open(row, "test");
+      const token = await running.services().identity.sessions.open(row, "test");
       return { id: row.id, cpf: row.cpf, password: PASSWORD, token, ...httpClient(url, token) };
     },
 
@@ -76,7 +76,7 @@ export async function startTestServer(overrides: Partial<ServerOptions> = {}) {
     async feedRead() {
       const mark = ++marks;
       bridge.quote("MARK", { last: mark });
-      while ((running.services.market.state("MARK")?.last ?? 0) < mark * 100) await sleep(2);
+      while ((running.services().market.state("MARK")?.last ?? 0) < mark * 100) await sleep(2);
     },
 
     /** Stops and starts again on the same data and port. */

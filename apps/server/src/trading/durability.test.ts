@@ -1,6 +1,7 @@
 import { sql } from "kysely";
 import { expect, it, onTestFinished } from "vitest";
-import { openDatabase } from "../storage/database";
+import { accountsStore } from "../storage/database";
+import { openStore } from "../storage/store";
 import { spawnServer } from "../testing/cli";
 import { httpClient } from "../testing/http";
 import { startTestServer } from "../testing/server";
@@ -40,7 +41,7 @@ it("keeps every acknowledged order through kill -9, and works them again with no
   await Promise.allSettled(Array.from({ length: 8 }, sendUntilKilled));
   child = await spawnServer(args);
 
-  const db = await openDatabase(dataDir);
+  const db = await openStore(accountsStore, { dataDir });
   onTestFinished(() => db.destroy());
   await expect
     .poll(() => {

@@ -5,7 +5,7 @@ import {
   type Settings,
   updateSettings,
 } from "@pregao/protocol";
-import type { Services } from "../services";
+import type { NodeServices } from "../services";
 import type { Database } from "../storage/database";
 
 export async function readSettings(db: Database, userId: string): Promise<Settings> {
@@ -13,7 +13,7 @@ export async function readSettings(db: Database, userId: string): Promise<Settin
   return changedSettings(defaultSettings, row ? JSON.parse(row.json) : {});
 }
 
-export function addSettingsRoutes({ route, db, personalData }: Services): void {
+export function addSettingsRoutes({ route, db, personalData }: NodeServices): void {
   personalData.push({ name: "settings", export: (userId) => readSettings(db, userId) });
 
   route(getSettings, ({ user }) => readSettings(db, user.id));

@@ -9,7 +9,7 @@ import {
   type Watchlist,
 } from "@pregao/protocol";
 import { HttpError, notFound } from "../http/http-error";
-import type { Services } from "../services";
+import type { NodeServices } from "../services";
 import type { Database } from "../storage/database";
 import type { WorkspaceTables } from "./tables";
 
@@ -36,7 +36,7 @@ function rowWithId(rows: Row[], id: string): Row {
   return row;
 }
 
-export function addWatchlistRoutes({ route, db, personalData }: Services): void {
+export function addWatchlistRoutes({ route, db, personalData }: NodeServices): void {
   /** Runs `work` in a transaction on the user's lists, of which the first is made when first needed. */
   const withLists = <Result>(userId: string, work: (rows: Row[], trx: Database) => Promise<Result>) =>
     db.transaction().execute(async (trx) => {

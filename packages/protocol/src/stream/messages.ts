@@ -8,12 +8,18 @@ export const HEARTBEAT_INTERVAL_MS = 1000;
 export const STREAM_FORMATS = ["plain", "compact"] as const;
 export type StreamFormat = (typeof STREAM_FORMATS)[number];
 
-export const CLOSE_CODES = { unauthorized: 4401, tooSlow: 4408, overLimit: 4429 } as const;
+export const CLOSE_CODES = { restarting: 1012, unauthorized: 4401, tooSlow: 4408, overLimit: 4429 } as const;
 
-const channelsField = z.array(z.string().max(32)).max(16);
+const channelsField = z.array(z.string().min(1).max(32)).max(16);
 
 export const clientMessageSchema = z.discriminatedUnion("t", [
-  z.object({ t: z.literal("auth"), token: z.string(), format: z.enum(STREAM_FORMATS).optional() }),
+  z.object({
+    t: z.literal("auth"),
+    token: z.string(),
+    format: z.enum(STREAM_FORMATS).optional(),
+    /** Follows the user's own replay instead of the shared market. */
+    replay: z.boolean().optional(),
+  }),
   z.object({ t: z.literal("sub"), s: symbolField, ch: channelsField.optional() }),
   z.object({ t: z.literal("unsub"), s: symbolField, ch: channelsField.optional() }),
 ]);
@@ -30,7 +36,7 @@ export interface MarketPulse {
 
 /** Messages about the stream itself. */
 export type ControlMessage =
-  | ({ t: "ready"; source: MarketSource; isLicensed: boolean } & MarketPulse)
+  | ({ t: "ready"; source: MarketSource } & MarketPulse)
   | ({ t: "heartbeat" } & MarketPulse)
   | { t: "licence"; isLicensed: boolean }
   | { t: "error"; code: string; message: string; s?: string; ch?: string };

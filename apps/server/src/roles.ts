@@ -1,0 +1,118 @@
+import { EventEmitter } from "node:events";
+import type { NatsConnection } from "@nats-io/transport-node";
+import { DONE, getHealth } from "@pregao/protocol";
+import type { FastifyInstance } from "fastify";
+import { sql } from "kysely";
+import { startBilling } from "./billing";
+import { addChartRoutes } from "./charts";
+import { CleanUps } from "./clean-ups";
+import { Follower } from "./cluster/follower";
+import { serveFollowers } from "./cluster/followers";
+import { startContent } from "./content";
+import { startHistory } from "./history";
+import { createApp } from "./http/app";
+import { serveOpenApi } from "./http/openapi";
+import { createRoute } from "./http/route";
+import { addIdentityRoutes } from "./identity/routes";
+import { openFeed } from "./market/feeds/open-feed";
+import { Market } from "./market/market";
+import { resumeMarket } from "./market/market-time";
+import { addInstrumentRoutes } from "./market/routes";
+import { addPrivacyRoutes } from "./privacy";
+import { startPush } from "./push";
+import { marketChannels } from "./relay/market-channels";
+import { startRelay } from "./relay/relay";
+import type { TopicSource } from "./relay/source";
+import { Topics } from "./relay/topics";
+import type { NodeServices, Services } from "./services";
+import { accountsStore } from "./storage/database";
+import type { Fence } from "./storage/postgres";
+import { openStore } from "./storage/store";
+import { startTrading } from "./trading";
+import { addSettingsRoutes } from "./workspace/settings";
+import { addWatchlistRoutes } from "./workspace/watchlists";
+
+// The one place where features are wired together.
+
+/** What a process keeps when its role changes. */
+export type Node = Pick<NodeServices, "options" | "log" | "metrics" | "db" | "identity" | "isSandbox">;
+
+/** How the nodes reach each other during one owner's term. */
+export interface Term {
+  nats: NatsConnection;
+  subject: string;
+}
+
+export interface Role {
+  url: string;
+  services?: Services;
+  /** Cuts every client off at once, so that none is given an answer that may be wrong. */
+  silence(): void;
+  stop(): Promise<void>;
+}
+
+function serveAnyUser(node: Node, app: FastifyInstance, onStop: CleanUps["add"]): NodeServices {
+  node.metrics?.timeRequests(app);
+  const route = createRoute(app, (token) => node.identity.sessions.authenticate(token));
+  const services: NodeServices = { ...node, route, onStop, userEvents: new EventEmitter(), personalData: [] };
+  addIdentityRoutes(services);
+  addWatchlistRoutes(services);
+  addSettingsRoutes(services);
+  return services;
+}
+
+function listen(app: FastifyInstance, services: NodeServices, topics: TopicSource): Promise<string> {
+  services.onStop(() => app.close());
+  startRelay(app.server, services, topics);
+  return app.listen({ host: services.options.host, port: services.options.port });
+}
+
+/** Runs the feed, the broker's session and every account. A lone server is always the owner. */
+export const startOwner = (node: Node, fence?: Fence, term?: Term): Promise<Role> =>
+  CleanUps.guard(async (onStop) => {
+    const { options, log } = node;
+    const db = fence ? await openStore(accountsStore, options, fence) : node.db;
+    if (fence) onStop(() => db.destroy());
+
+    const app = await createApp(options, log);
+    await serveOpenApi(app);
+    const market = new Market(await openFeed(options, log), options.rules);
+    const channels = marketChannels();
+    const topics = new Topics(market, channels, log);
+    onStop(() => topics.stop());
+    const services: Services = { ...serveAnyUser(node, app, onStop), db, market, channels, topics };
+
+    // These follow the market, so they start first and miss none of its trades.
+    const history = await startHistory(services);
+    await startPush(services);
+    await startTrading(services);
+    await resumeMarket(services);
+
+    services.route(getHealth, () => sql`select 1`.execute(db).then(() => DONE));
+    addInstrumentRoutes(services, history);
+    await addChartRoutes(services);
+    await addPrivacyRoutes(services);
+    await startBilling(services);
+    await startContent(services);
+
+    const url = await listen(app, services, topics);
+    const stopServingFollowers = term && serveFollowers(term.nats, term.subject, app, services);
+    onStop(() => stopServingFollowers?.());
+    function silence() {
+      stopServingFollowers?.();
+      app.server.closeAllConnections();
+    }
+    return { url, services, silence };
+  });
+
+/** Holds streams and signs users in, and passes everything else to the owner. */
+export const startFollower = (node: Node, term: Term): Promise<Role> =>
+  CleanUps.guard(async (onStop) => {
+    const app = await createApp(node.options, node.log);
+    const services = serveAnyUser(node, app, onStop);
+    const follower = new Follower(term.nats, term.subject, services.userEvents);
+    onStop(() => follower.stop());
+    await follower.forwardOtherCalls(app);
+    const url = await listen(app, services, follower.topics);
+    return { url, silence: () => app.server.closeAllConnections() };
+  });
