@@ -1,0 +1,42 @@
+"worklet";
+
+import { PRICE_SCALE, type Price } from "@pregao/core";
+import type { Chart, Wording } from "./scene";
+
+/** The app's own formatter cannot be called from the UI thread. */
+export function numberLabel({ group, point }: Wording, value: number, decimals: number): string {
+  const fixed = Math.abs(value).toFixed(decimals);
+  const [whole = "", fraction] = fixed.split(".");
+  const sign = value < 0 && Number(fixed) !== 0 ? "−" : "";
+  return sign + whole.replace(/\B(?=(\d{3})+$)/g, group) + (fraction ? point + fraction : "");
+}
+
+export const priceLabel = (chart: Chart, price: Price): string =>
+  numberLabel(chart.wording, price / PRICE_SCALE, chart.terms.decimals);
+
+/** An indicator's value or a volume, which may be of any size. */
+export function valueLabel(wording: Wording, value: number): string {
+  const size = Math.abs(value);
+  if (size < 1e4) {
+    const decimals = Number.isInteger(value) || size >= 1000 ? 0 : size < 0.1 ? 4 : size < 10 ? 2 : 1;
+    return numberLabel(wording, value, decimals);
+  }
+  const power = Math.min(3, Math.floor(Math.log10(size) / 3));
+  return numberLabel(wording, value / 1000 ** power, 1) + wording.magnitudes[power - 1];
+}
+
+const twoDigits = (value: number): string => String(value).padStart(2, "0");
+
+export function dateParts(wording: Wording, wallMs: number) {
+  const date = new Date(wallMs);
+  const month = wording.months[date.getUTCMonth()] as string;
+  return {
+    year: String(date.getUTCFullYear()),
+    month,
+    day: `${date.getUTCDate()} ${month}`,
+    time: `${twoDigits(date.getUTCHours())}:${twoDigits(date.getUTCMinutes())}`,
+  };
+}
+
+/** A colour at an opacity, given as two hexadecimal digits. */
+export const faded = (color: string, alpha: string): string => color.slice(0, 7) + alpha;

@@ -1,0 +1,88 @@
+"worklet";
+
+import { PRICE_SCALE } from "@pregao/core";
+import { dateParts, priceLabel, valueLabel } from "../labels";
+import { DAY_RANK, rankSpanning } from "../ranks";
+import type { Chart, Pane, Pen } from "../scene";
+import { TIME_AXIS_HEIGHT, visibleBars, xOf, yOf } from "../viewport";
+
+const PRICE_LABEL_GAP = 36;
+const STUDY_LABEL_GAP = 24;
+const TIME_LABEL_GAP = 52;
+const LABEL_HALF_HEIGHT = 7;
+export const AXIS_INSET = 7;
+
+/** Round values at least `gap` points apart. Prices fall on ticks. */
+export function axisValues(chart: Chart, pane: Pane, gap: number, tick: number): number[] {
+  const leastStep = ((pane.max - pane.min) / pane.height) * gap;
+  const fits = (step: number) =>
+    step >= leastStep && (tick === 0 || ((step * PRICE_SCALE) / tick + 1e-9) % 1 < 1e-6);
+  const step = chart.axisSteps.find(fits);
+  if (!step || pane.height <= 0) return [];
+  const first = Math.ceil(pane.min / step);
+  return Array.from(
+    { length: Math.floor(pane.max / step) - first + 1 },
+    (_, place) => (first + place) * step,
+  );
+}
+
+export function paintValueAxis(chart: Chart, pane: Pane, pen: Pen): void {
+  const isPrices = pane === chart.panes[0];
+  const guides = isPrices ? [] : (pane.studies[0]?.guides ?? []);
+  const values =
+    guides.length > 1
+      ? guides
+      : axisValues(
+          chart,
+          pane,
+          isPrices ? PRICE_LABEL_GAP : STUDY_LABEL_GAP,
+          isPrices ? chart.terms.tick : 0,
+        );
+  let previousY = -Infinity;
+  for (const value of values) {
+    const y = Math.round(yOf(pane, value));
+    if (y < pane.top + LABEL_HALF_HEIGHT || y > pane.top + pane.height - LABEL_HALF_HEIGHT) continue;
+    pen.ink(guides.includes(value) ? chart.colors.selected : chart.colors.line);
+    pen.rect(0, y, chart.plotWidth, 1);
+    if (Math.abs(y - previousY) < 2 * LABEL_HALF_HEIGHT) continue;
+    previousY = y;
+    pen.ink(chart.colors.muted);
+    const label = isPrices ? priceLabel(chart, value * PRICE_SCALE) : valueLabel(chart.wording, value);
+    pen.text(label, chart.plotWidth + AXIS_INSET, y);
+  }
+  pen.ink(chart.colors.selected);
+  pen.rect(0, pane.top + pane.height, chart.width, 1);
+}
+
+/** The bars that get a label: those that open the longest periods come first, and none crowds another. */
+export function labelledBars(chart: Chart): number[] {
+  const { rank } = chart.bars.columns;
+  const gap = TIME_LABEL_GAP / chart.view.barWidth;
+  const leastRank = chart.style === "bricks" ? 1 : Math.max(0, rankSpanning(gap, chart.intervalMs) - 1);
+  const [first, last] = visibleBars(chart);
+  const candidates: number[] = [];
+  for (let index = first; index <= last; index++)
+    if ((rank[index] as number) >= leastRank) candidates.push(index);
+  candidates.sort((a, b) => (rank[b] as number) - (rank[a] as number) || a - b);
+  const chosen: number[] = [];
+  for (const index of candidates)
+    if (chosen.every((other) => Math.abs(other - index) >= gap)) chosen.push(index);
+  return chosen;
+}
+
+export function paintTimeAxis(chart: Chart, pen: Pen): void {
+  const { rank, wallMs } = chart.bars.columns;
+  const bottom = chart.height - TIME_AXIS_HEIGHT;
+  for (const index of labelledBars(chart)) {
+    const { year, month, day, time } = dateParts(chart.wording, wallMs[index] as number);
+    const date = [day, month, year][(rank[index] as number) - DAY_RANK];
+    const label = date ?? time;
+    const x = Math.round(xOf(chart, index));
+    const half = pen.measure(label, Boolean(date)) / 2;
+    if (x < half || x > chart.plotWidth) continue;
+    pen.ink(chart.colors.line);
+    if (date) pen.rect(x, 0, 1, bottom);
+    pen.ink(chart.colors.muted);
+    pen.text(label, x - half, bottom + TIME_AXIS_HEIGHT / 2, Boolean(date));
+  }
+}

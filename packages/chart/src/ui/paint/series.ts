@@ -1,0 +1,145 @@
+"worklet";
+
+import { faded } from "../labels";
+import type { Chart, Pen, Profile } from "../scene";
+import { barsPerColumn, boxOf, visibleBars, xOf, yOf, yOfPrice } from "../viewport";
+import { paintTimeAxis, paintValueAxis } from "./axes";
+import { paintLine, paintStudy } from "./plots";
+
+const VOLUME_SHARE = 0.13;
+const PROFILE_SHARE = 0.3;
+const MIN_PROFILE_ROW = 5;
+/** Below this width a body cannot be told from its wick. */
+const MIN_BODY_WIDTH = 2.5;
+
+interface Candle {
+  x: number;
+  open: number;
+  high: number;
+  low: number;
+  close: number;
+  qty: number;
+  isPartial: boolean;
+}
+
+/** Bars narrower than a point are merged. Groups start at fixed indexes, so they do not shimmer in a pan. */
+export function visibleCandles(chart: Chart): Candle[] {
+  const { open, high, low, close, qty, isPartial } = chart.bars.columns;
+  const [first, last] = visibleBars(chart);
+  const size = barsPerColumn(chart);
+  const candles: Candle[] = [];
+  for (let start = first - (first % size); start <= last; start += size) {
+    const end = Math.min(start + size, chart.bars.length) - 1;
+    let highest = -Infinity;
+    let lowest = Infinity;
+    let total = 0;
+    for (let index = start; index <= end; index++) {
+      if ((high[index] as number) > highest) highest = high[index] as number;
+      if ((low[index] as number) < lowest) lowest = low[index] as number;
+      total += qty[index] as number;
+    }
+    candles.push({
+      x: xOf(chart, start + (size - 1) / 2),
+      open: open[start] as number,
+      high: highest,
+      low: lowest,
+      close: close[end] as number,
+      qty: total,
+      isPartial: isPartial[end] === 1,
+    });
+  }
+  return candles;
+}
+
+/** Edges fall on the screen's own pixels, which keeps candles sharp. */
+function paintCandles(chart: Chart, pen: Pen): void {
+  const { pixelRatio, style } = chart;
+  const pane = chart.panes[0];
+  const snap = (value: number) => Math.round(value * pixelRatio) / pixelRatio;
+  const pitch = chart.view.barWidth * barsPerColumn(chart);
+  const hasBody = pitch >= MIN_BODY_WIDTH;
+  const wing = hasBody ? snap((pitch * (style === "bricks" ? 0.92 : 0.72) - 1) / 2) : 0;
+  const width = 1 + 2 * wing;
+  const candles = visibleCandles(chart);
+  const qtyScale = (pane.height * VOLUME_SHARE) / candles.reduce((most, { qty }) => Math.max(most, qty), 1);
+
+  for (const side of ["buy", "sell"] as const) {
+    const color = chart.colors[side];
+    const ofSide = candles.filter(({ open, close }) => close >= open === (side === "buy"));
+    pen.ink(faded(color, "40"));
+    for (const { x, qty } of ofSide)
+      pen.rect(snap(x - 0.5) - wing, pane.height - qty * qtyScale, width, qty * qtyScale);
+    if (style === "line") continue;
+
+    pen.ink(color);
+    for (const candle of ofSide) {
+      const x = snap(candle.x - 0.5);
+      const highY = snap(yOf(pane, candle.high));
+      if (style === "candles" || !hasBody)
+        pen.rect(x, highY, 1, Math.max(1, snap(yOf(pane, candle.low)) - highY));
+      if (!hasBody) continue;
+      const top = snap(yOf(pane, Math.max(candle.open, candle.close)));
+      const height = Math.max(1, snap(yOf(pane, Math.min(candle.open, candle.close))) - top);
+      pen.rect(x - wing, top, width, height);
+      if (!candle.isPartial || height <= 2) continue;
+      pen.ink(chart.colors.background);
+      pen.rect(x - wing + 1, top + 1, width - 2, height - 2);
+      pen.ink(color);
+    }
+  }
+}
+
+function paintProfile(chart: Chart, profile: Profile, pen: Pen): void {
+  const { colors, terms } = chart;
+  const tickHeight = yOfPrice(chart, 0) - yOfPrice(chart, terms.tick);
+  const ticksPerRow = Math.ceil(MIN_PROFILE_ROW / tickHeight);
+  const rowSpan = ticksPerRow * terms.tick;
+  const rows: Profile["levels"] = [];
+  for (const level of profile.levels) {
+    const price = level.price - (level.price % rowSpan);
+    if (rows[rows.length - 1]?.price !== price) rows.push({ price, qty: 0, buyQty: 0, sellQty: 0 });
+    const row = rows[rows.length - 1] as typeof level;
+    row.qty += level.qty;
+    row.buyQty += level.buyQty;
+    row.sellQty += level.sellQty;
+  }
+
+  const scale = (chart.plotWidth * PROFILE_SHARE) / rows.reduce((most, { qty }) => Math.max(most, qty), 1);
+  for (const { price, qty, buyQty, sellQty } of rows) {
+    const top = yOfPrice(chart, price + rowSpan - terms.tick / 2);
+    const alpha = price + rowSpan > profile.valueLow && price <= profile.valueHigh ? "59" : "26";
+    const parts = [
+      [colors.buy, buyQty],
+      [colors.sell, sellQty],
+      [colors.muted, qty - buyQty - sellQty],
+    ] as const;
+    let x = 0;
+    for (const [color, part] of parts) {
+      pen.ink(faded(color, alpha));
+      pen.rect(x, top, part * scale, ticksPerRow * tickHeight - 1);
+      x += part * scale;
+    }
+  }
+  const y = yOfPrice(chart, profile.pointOfControl);
+  pen.ink(faded(colors.warning, "B3"));
+  pen.rect(0, y - 0.5, chart.plotWidth, 1);
+  pen.text("POC", chart.plotWidth * PROFILE_SHARE + 4, y - 8);
+}
+
+/** The grid, the axes, the bars and the indicators. */
+export function paintSeries(chart: Chart, pen: Pen): void {
+  if (chart.bars.length === 0) return;
+  paintTimeAxis(chart, pen);
+  for (const pane of chart.panes) {
+    paintValueAxis(chart, pane, pen);
+    pen.clip(boxOf(chart, pane), () => {
+      if (pane === chart.panes[0]) {
+        if (chart.profile) paintProfile(chart, chart.profile, pen);
+        paintCandles(chart, pen);
+        const closes = { style: "line", color: chart.colors.accent, shift: 0 } as const;
+        if (chart.style === "line") paintLine(chart, pane, chart.bars.columns.close, closes, pen);
+      }
+      for (const study of pane.studies) paintStudy(chart, pane, study, pen);
+    });
+  }
+}
