@@ -1,7 +1,9 @@
+import { Accounts } from "./account/accounts";
 import { Api, type ApiOptions } from "./api";
 import { Connection, type ConnectionOptions } from "./connection";
 import type { RequestFrame } from "./market/frames";
 import { MarketStore } from "./market/market-store";
+import { OrderDesk } from "./orders/order-desk";
 
 export interface TerminalOptions extends Omit<ApiOptions, "token">, ConnectionOptions {
   requestFrame: RequestFrame;
@@ -13,11 +15,15 @@ export class Terminal {
   readonly api: Api;
   readonly connection: Connection;
   readonly market: MarketStore;
+  readonly accounts: Accounts;
+  readonly desk: OrderDesk;
 
   constructor(options: TerminalOptions) {
     this.api = new Api(options);
     this.connection = new Connection(options);
     this.market = new MarketStore(this.connection, options.requestFrame);
+    this.accounts = new Accounts(this.api, this.connection);
+    this.desk = new OrderDesk(this.api, this.connection, this.accounts, options.randomId);
   }
 
   start(): void {
@@ -27,5 +33,7 @@ export class Terminal {
   /** A stopped terminal cannot be started again. */
   stop(): void {
     this.connection.stop();
+    this.desk.stop();
+    this.accounts.expire();
   }
 }

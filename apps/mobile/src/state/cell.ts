@@ -10,3 +10,7 @@ const ignoreChanges = () => () => {};
 /** Like `useCell`, but lets go while `isWanted` is false, so that what is off screen is not subscribed. */
 export const useCellWhile = <Value>(isWanted: boolean, cell: Readable<Value>): Value =>
   useSyncExternalStore(isWanted ? cell.subscribe : ignoreChanges, cell.get);
+
+/** Like `useCell`, but renders only when the part that `select` picks changes. */
+export const useSelected = <Value, Part>(cell: Readable<Value>, select: (value: Value) => Part): Part =>
+  useSyncExternalStore(cell.subscribe, () => select(cell.get()));

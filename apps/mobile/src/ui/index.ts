@@ -2,6 +2,7 @@ export { Button, type ButtonTone, IconButton } from "./button";
 export { Chip } from "./chip";
 export { confirm, dismissConfirm } from "./confirm";
 export { Field } from "./field";
+export { Figure } from "./figure";
 export { fontFiles } from "./fonts";
 export { Icon, type IconName } from "./icon";
 export type { InputHandle } from "./input";

@@ -18,6 +18,8 @@ interface ScreenProps {
   /** Without one there is no header. */
   title?: ReactNode;
   back?: boolean;
+  /** Uses the whole width, as a phone on its side should. */
+  wide?: boolean;
   /** Tabs or a search box. Connection banners lie over the content below it and leave it readable. */
   toolbar?: ReactNode;
   children: ReactNode;
@@ -26,7 +28,7 @@ interface ScreenProps {
 // A screen opened by its address has nothing behind it.
 const goBack = () => (router.canGoBack() ? router.back() : router.replace("/"));
 
-export function Screen({ title, back, toolbar, children }: ScreenProps) {
+export function Screen({ title, back, wide, toolbar, children }: ScreenProps) {
   const t = useTexts(texts);
   const styles = useStyles();
   const { action, strip, overlay } = use(ScreenChrome);
@@ -39,7 +41,7 @@ export function Screen({ title, back, toolbar, children }: ScreenProps) {
   };
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <View style={[styles.column, safeArea]}>
+      <View style={[styles.column, wide && styles.wide, safeArea]}>
         {title !== undefined && (
           <>
             <View style={[styles.header, back && styles.headerWithBack]}>
@@ -71,6 +73,7 @@ export function Screen({ title, back, toolbar, children }: ScreenProps) {
 const useStyles = makeStyles(({ colours }) => ({
   screen: { flex: 1, backgroundColor: colours.background },
   column: { flex: 1, width: "100%", maxWidth: COLUMN_WIDTH, alignSelf: "center" },
+  wide: { maxWidth: "100%" },
   header: {
     minHeight: 56,
     flexDirection: "row",

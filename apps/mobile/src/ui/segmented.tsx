@@ -16,7 +16,7 @@ interface SegmentedProps<Value> {
   label: string;
   options: readonly { value: Value; label: string; tone?: keyof typeof inks }[];
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }

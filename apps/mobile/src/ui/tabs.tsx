@@ -6,7 +6,7 @@ import { Touchable } from "./touchable";
 interface TabsProps<Value> {
   tabs: readonly { value: Value; label: string }[];
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 /** The underlined tabs at the top of a screen. */

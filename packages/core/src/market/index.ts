@@ -1,1 +1,3 @@
 export * from "./market-data";
+export * from "./price-input";
+export * from "./tape-rows";

@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { useFormat, useTexts } from "../../i18n";
 import { useConnection } from "../../session";
 import { type Colour, Icon, makeStyles, margins, Text, useTheme } from "../../ui";
+import { describeProblem, useAccount } from "../ticket";
 import { texts } from "./texts";
 
 function Banner({ ground, title, detail }: { ground: Colour; title: string; detail?: string }) {
@@ -30,6 +31,7 @@ export function ConnectionBanner() {
   const t = useTexts(texts);
   const format = useFormat();
   const { status, lastHeardMs, isFeedStale } = useConnection();
+  const { blockedBy } = useAccount();
   if (!useIsFocused()) return null;
   if (status === "disconnected") {
     const detail =
@@ -37,7 +39,7 @@ export function ConnectionBanner() {
     return <Banner ground="sell" title={t("disconnected")} detail={detail} />;
   }
   if (isFeedStale) return <Banner ground="warning" title={t("stale")} detail={t("staleHint")} />;
-  return null;
+  return blockedBy ? <Banner ground="warning" title={describeProblem(blockedBy)} /> : null;
 }
 
 const useStyles = makeStyles(() => ({

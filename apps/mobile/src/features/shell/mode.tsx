@@ -1,24 +1,19 @@
-import type { FeedKind, Mode } from "@pregao/core";
+import type { FeedKind } from "@pregao/core";
 import { View } from "react-native";
 import { useTexts } from "../../i18n";
-import { useConnection, useMode, useSession } from "../../session";
-import { confirm, makeStyles, margins, Segmented, Text } from "../../ui";
+import { useConnection, useMode } from "../../session";
+import { makeStyles, margins, Segmented, Text } from "../../ui";
 import { texts } from "./texts";
+import { useSwitchMode } from "./use-switch-mode";
 
 export function ModeSwitch() {
   const t = useTexts(texts);
-  const { setMode } = useSession();
-
-  async function choose(mode: Mode) {
-    const question = { title: t("goReal.title"), body: t("goReal.body"), confirmLabel: t("goReal.confirm") };
-    if (mode === "sim" || (await confirm(question))) setMode(mode);
-  }
-
+  const switchMode = useSwitchMode();
   return (
     <Segmented
       label={t("mode.label")}
       value={useMode()}
-      onChange={choose}
+      onChange={switchMode}
       options={[
         { value: "real", label: t("mode.real"), tone: "accent" },
         { value: "sim", label: t("mode.sim"), tone: "simulator" },

@@ -1,5 +1,7 @@
 import { Stack } from "expo-router";
 import { ScreenChrome, useTheme } from "../../ui";
+import { usePush } from "../alerts/use-push";
+import { useAccountToasts } from "../ticket";
 import { ConnectionBanner } from "./connection-banner";
 import { ModeStrip, ModeSwitch } from "./mode";
 import { useLicenceRouting } from "./use-licence-routing";
@@ -9,6 +11,8 @@ const chrome = { action: <ModeSwitch />, strip: <ModeStrip />, overlay: <Connect
 /** What runs for as long as someone is signed in, whichever screen shows. */
 function SignedInEffects() {
   useLicenceRouting();
+  useAccountToasts();
+  usePush();
   return null;
 }
 

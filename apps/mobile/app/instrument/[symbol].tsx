@@ -1,0 +1,1 @@
+export { InstrumentScreen as default } from "../../src/features/instrument/instrument-screen";

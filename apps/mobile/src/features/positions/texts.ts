@@ -1,0 +1,32 @@
+import { defineTexts } from "../../i18n";
+
+export const texts = defineTexts({
+  pt: {
+    title: "Posição",
+    empty: "Nenhuma posição hoje.",
+    total: "Total do dia",
+    open: "Aberto",
+    realized: "Realizado",
+    fees: "Taxas estimadas",
+    net: "Líquido",
+    average: "Preço médio",
+    last: "Último",
+    flat: "Zerada",
+    flatten: "Zerar",
+    flattenSymbol: "Zerar {{symbol}}",
+  },
+  en: {
+    title: "Position",
+    empty: "No positions today.",
+    total: "Day total",
+    open: "Open P/L",
+    realized: "Realised",
+    fees: "Estimated fees",
+    net: "Net",
+    average: "Average",
+    last: "Last",
+    flat: "Flat",
+    flatten: "Zero",
+    flattenSymbol: "Zero {{symbol}}",
+  },
+});

@@ -1,0 +1,77 @@
+import { Cell } from "@pregao/client";
+import { type InstrumentClass, TAPE_VIEWS, type TapeView } from "@pregao/core";
+import { useState } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { useFormat, useTexts } from "../../i18n";
+import { useConnection } from "../../session";
+import { useCell } from "../../state/cell";
+import { Button, Chip, EmptyState, margins, Sheet, Stepper, Text } from "../../ui";
+import { useInstrument } from "../instrument/context";
+import { texts } from "./texts";
+import { TradeList } from "./trade-list";
+
+const PRESET_LOTS = [1, 5, 10, 50, 100];
+
+// These outlive the tab, which is unmounted whenever another is shown.
+const chosenView = new Cell<TapeView>("analytic");
+const minQtyByClass = new Cell<Partial<Record<InstrumentClass, number>>>({});
+
+export function TapeTab() {
+  const t = useTexts(texts);
+  const format = useFormat();
+  const { watched } = useInstrument();
+  const aggressor = useConnection().source?.aggressor;
+  const view = useCell(chosenView);
+  const minQty = useCell(minQtyByClass)[watched.class] ?? 1;
+  const setMinQty = (qty: number) => minQtyByClass.set({ ...minQtyByClass.get(), [watched.class]: qty });
+  const [isFiltering, setFiltering] = useState(false);
+
+  if (aggressor === "unavailable") return <EmptyState icon="info" title={t("unavailable")} />;
+  return (
+    <>
+      <View style={styles.toolbar}>
+        <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.chips}>
+          {TAPE_VIEWS.map((name) => (
+            <Chip
+              key={name}
+              label={t(`view.${name}`)}
+              selected={name === view}
+              onPress={() => chosenView.set(name)}
+            />
+          ))}
+        </ScrollView>
+        <Chip
+          label={t("minQty", { qty: format.volume(minQty) })}
+          selected={minQty > 1}
+          onPress={() => setFiltering(true)}
+        />
+      </View>
+      {aggressor === "inferred" && (
+        <Text size="label" colour="warning" align="center">
+          {t("inferred")}
+        </Text>
+      )}
+      <TradeList key={`${view} ${minQty}`} view={view} minQty={minQty} />
+      <Sheet open={isFiltering} title={t("minQtyTitle")} onClose={() => setFiltering(false)}>
+        <View style={styles.presets}>
+          {PRESET_LOTS.map((lots) => (lots === 1 ? 1 : lots * watched.lot)).map((qty) => (
+            <Chip
+              key={qty}
+              label={qty === 1 ? t("showAll") : format.quantity(qty)}
+              selected={qty === minQty}
+              onPress={() => setMinQty(qty)}
+            />
+          ))}
+        </View>
+        <Stepper label={t("minQtyTitle")} value={minQty} step={watched.lot} min={1} onChange={setMinQty} />
+        <Button label={t("done")} tone="primary" onPress={() => setFiltering(false)} />
+      </Sheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { flexDirection: "row", gap: 6, paddingHorizontal: margins.instrument },
+  chips: { gap: 6 },
+  presets: { flexDirection: "row", flexWrap: "wrap", columnGap: 6 },
+});

@@ -1,0 +1,10 @@
+export { AccountGate } from "./account-gate";
+export { CrossSheet } from "./cross-sheet";
+export { ModifySheet } from "./modify-sheet";
+export { movedTo, restingPrice } from "./order-price";
+export { PriceField, priceIn } from "./price-field";
+export { texts as ticketTexts } from "./texts";
+export { useTrader } from "./trader";
+export * from "./use-account";
+export { useAccountToasts } from "./use-account-toasts";
+export { describeOrder, describeProblem, describeReason } from "./words";

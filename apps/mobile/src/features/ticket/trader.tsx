@@ -1,0 +1,181 @@
+import type { Outcome, Ticket } from "@pregao/client";
+import {
+  checkOrderRules,
+  describeInstrument,
+  isMatching,
+  type Mode,
+  type Order,
+  type OrderTerms,
+  positionSymbolOf,
+  type Quote,
+  sideSign,
+} from "@pregao/core";
+import type { OrderChange } from "@pregao/protocol";
+import { useMemo } from "react";
+import { currentFormat } from "../../i18n";
+import { haptics } from "../../platform";
+import { useSession } from "../../session";
+import { confirm, toast } from "../../ui";
+import { OrderSummary } from "./order-summary";
+import { describeOrder, describeProblem, describeRefusal, t } from "./words";
+
+function complain(title: string, body: string): false {
+  haptics.error();
+  toast({ tone: "error", title, body });
+  return false;
+}
+
+const oppositePrice = ({ side }: OrderTerms, quote: Quote | undefined) =>
+  side === "buy" ? quote?.ask : quote?.bid;
+
+/** Says so when a limit order would trade at once instead of resting. */
+function executionWarnings(terms: OrderTerms, quote: Quote | undefined): string[] {
+  const opposite = oppositePrice(terms, quote);
+  if (terms.type !== "limit" || !terms.price || !opposite || !quote || !isMatching(quote.phase)) return [];
+  const price = currentFormat().price(opposite, describeInstrument(terms.symbol));
+  return (terms.price - opposite) * sideSign(terms.side) >= 0 ? [t("executesNow", { price })] : [];
+}
+
+/** The one way to trade from any screen: it checks, asks where it should, sends, and says what went wrong. */
+class Trader {
+  constructor(private readonly session: ReturnType<typeof useSession>) {}
+
+  /**
+   * The ticket's mode is the one shown when the finger came down. `ask` overrides one-tap trading: `never`
+   * is for a sheet that is itself the confirmation. Answers whether the server took the order.
+   */
+  async place(ticket: Ticket, ask: "always" | "never" | "bySetting" = "bySetting"): Promise<boolean> {
+    const quote = this.quote(ticket.symbol);
+    if (!this.obeysRules(ticket, quote?.last ?? null, t("notSent"))) return false;
+
+    const warnings = executionWarnings(ticket, quote);
+    if (quote?.phase === "closed")
+      warnings.push(t(ticket.validity === "day" ? "sessionClosed" : "willBeHeld"));
+    const mustAsk =
+      ask === "always" || (ask === "bySetting" && (warnings.length > 0 || !this.isOneTap(ticket.mode)));
+    const question = {
+      title: describeOrder(ticket),
+      body: <OrderSummary ticket={ticket} marketPrice={oppositePrice(ticket, quote)} warnings={warnings} />,
+      confirmLabel: t(`act.${ticket.side}`),
+      tone: ticket.side,
+    };
+    const approve = async () => (!mustAsk || (await confirm(question))) && this.maySend(ticket.mode);
+    return this.report(ticket, await this.session.terminal.desk.place(ticket, approve));
+  }
+
+  /** Answers false when the order keeps its old terms. */
+  async modify(order: Order, change: OrderChange): Promise<boolean> {
+    const amended = { ...order, ...change };
+    const quote = this.quote(order.symbol);
+    const refused = t("notice.modify_refused");
+    // A triggered stop works as a plain limit, whatever its trigger was.
+    const terms = order.isTriggered
+      ? ({ ...amended, type: "limit", stopPrice: undefined } as const)
+      : amended;
+    if (order.type !== "market" && !this.obeysRules(terms, null, refused)) return false;
+
+    const [warning] = change.price === undefined ? [] : executionWarnings(terms, quote);
+    const question = { title: describeOrder(amended), body: warning, confirmLabel: t("modify.confirm") };
+    if ((warning && !(await confirm(question))) || !this.maySend(order.mode)) return false;
+    return this.attempt(refused, order.symbol, this.session.terminal.desk.modify(order, change));
+  }
+
+  cancel(order: Order): Promise<boolean> {
+    haptics.tick();
+    return this.attempt(t("notice.cancel_refused"), order.symbol, this.session.terminal.desk.cancel(order));
+  }
+
+  async cancelAll(mode: Mode, symbol: string): Promise<void> {
+    const { orders, heldQty } = this.holding(mode, symbol);
+    const isProtective = ({ type, side }: Order) => type === "stop_limit" && sideSign(side) * heldQty < 0;
+    const warning = orders.some(isProtective) ? t("cancelAll.unprotected") : "";
+    const question = {
+      title: t("cancelAll.title", { symbol }),
+      body: `${t("cancelAll.body", { count: orders.length })} ${warning}`,
+      confirmLabel: t("cancelAll.confirm"),
+    };
+    if (warning && !(await confirm(question))) return;
+    // Sent even when none is known here, as one may be on its way.
+    if (
+      await this.attempt(
+        t("notice.cancel_refused"),
+        symbol,
+        this.session.terminal.desk.cancelAll(mode, symbol),
+      )
+    ) {
+      toast({ title: t(orders.length > 0 ? "cancelAll.done" : "cancelAll.none", { symbol }) });
+    }
+  }
+
+  async exit(
+    kind: "flatten" | "reverse",
+    mode: Mode,
+    symbol: string,
+    ask = !this.isOneTap(mode),
+  ): Promise<void> {
+    const { heldQty } = this.holding(mode, symbol);
+    const question = {
+      title: t(`${kind}.title`, { symbol }),
+      body: t(`${kind}.body`),
+      confirmLabel: t(`${kind}.confirm`),
+    };
+    if (heldQty === 0) toast({ title: t("noPosition", { symbol }) });
+    if (heldQty === 0 && kind === "reverse") return;
+    if ((ask && heldQty !== 0 && !(await confirm(question))) || !this.maySend(mode)) return;
+    await this.attempt(t("notice.exit_refused"), symbol, this.session.terminal.desk.exit(kind, mode, symbol));
+  }
+
+  private quote(symbol: string): Quote | undefined {
+    const quote = this.session.terminal.market.quote(symbol);
+    return quote.isFresh.get() ? quote.get() : undefined;
+  }
+
+  private holding(mode: Mode, symbol: string) {
+    const held = positionSymbolOf(symbol);
+    const { working, positions } = this.session.terminal.accounts.of(mode).view.get();
+    return {
+      orders: working.filter((order) => positionSymbolOf(order.symbol) === held),
+      heldQty: positions.find((position) => position.symbol === held)?.qty ?? 0,
+    };
+  }
+
+  private isOneTap(mode: Mode): boolean {
+    return this.session.settings.get().oneTap[mode === "real" ? "real" : "sim"];
+  }
+
+  private obeysRules(terms: OrderTerms, last: number | null, title: string): boolean {
+    const [breach] = checkOrderRules(terms, describeInstrument(terms.symbol), last);
+    return !breach || complain(title, describeProblem(breach.code, terms.symbol));
+  }
+
+  private maySend(mode: Mode): boolean {
+    if (mode !== this.session.mode.get()) return complain(t("notSent"), t("modeChanged"));
+    if (this.session.terminal.connection.state.get().status !== "live")
+      return complain(t("notSent"), t("offline"));
+    haptics.tick();
+    return true;
+  }
+
+  private attempt(failureTitle: string, symbol: string, command: Promise<unknown>): Promise<boolean> {
+    return command.then(
+      () => true,
+      (error) => complain(failureTitle, describeRefusal(error, symbol)),
+    );
+  }
+
+  /** Fills and rejections are announced from the account, so that they are told once wherever they came from. */
+  private report(ticket: Ticket, outcome: Outcome): boolean {
+    if (outcome.status === "refused")
+      return complain(t("notSent"), describeRefusal(outcome.error, ticket.symbol));
+    if (outcome.status === "lost") return complain(t("lost"), describeOrder(ticket));
+    if (outcome.status === "unsent") return false;
+    const isResting = outcome.orders.every(({ status }) => status === "open" || status === "pending");
+    if (isResting) toast({ title: t("sent"), body: describeOrder(ticket) });
+    return outcome.orders.every(({ status }) => status !== "rejected");
+  }
+}
+
+export function useTrader(): Trader {
+  const session = useSession();
+  return useMemo(() => new Trader(session), [session]);
+}

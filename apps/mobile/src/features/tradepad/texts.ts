@@ -1,0 +1,16 @@
+import { defineTexts } from "../../i18n";
+
+export const texts = defineTexts({
+  pt: {
+    side: "Lado",
+    orderQty: "Quantidade da ordem",
+    review: { buy: "Revisar compra", sell: "Revisar venda" },
+    use: { bid: "Compra", last: "Último", ask: "Venda" },
+  },
+  en: {
+    side: "Side",
+    orderQty: "Order quantity",
+    review: { buy: "Review buy", sell: "Review sell" },
+    use: { bid: "Bid", last: "Last", ask: "Ask" },
+  },
+});
