@@ -55,7 +55,7 @@ test("an expired contract offers its successor, and a failed save is undone and 
   await fillList(user, ["WINZ26", "WINFUT"]);
   await open();
   await expect(page.getByTestId("watchlist-WINZ26")).toContainText("Vencido em 16/12/2026");
-  await expect(page.getByTestId("watchlist-WINFUT")).toContainText(/WING27.*186\.440/);
+  await expect(page.getByTestId("watchlist-WINFUT")).toContainText(/G27.*186\.440/);
 
   await page.route("**/api/watchlists/*", (route) => route.abort(), { times: 1 });
   await page.getByRole("button", { name: "Trocar por WING27" }).tap();

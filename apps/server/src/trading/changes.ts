@@ -1,7 +1,7 @@
 import { type Account, type FillRecord, isWorking, type OrderRecord, type Step } from "@pregao/core";
 import type { Database } from "../storage/database";
 import { commandKeyOf, nextId } from "./ids";
-import { ERASED, WORKING } from "./queries";
+import { deleteFills, ERASED, WORKING } from "./queries";
 import type { TradingTables } from "./tables";
 import type { Write } from "./venues/venue";
 
@@ -54,7 +54,7 @@ export class Changes {
   /** Erased orders stay stored, unlisted, so that a repeated `clientId` still makes no second order. */
   addReset(accountId: string): void {
     this.addWrite(async (trx) => {
-      await trx.deleteFrom("fills").where("accountId", "=", accountId).execute();
+      await deleteFills(trx, accountId);
       await trx
         .updateTable("orders")
         .set({ listedUnder: ERASED })

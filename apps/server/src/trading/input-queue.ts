@@ -7,6 +7,7 @@ import type { Write } from "./venues/venue";
 
 const MAX_BATCH_INPUTS = 500;
 const MAX_WAITING_INPUTS = 20_000;
+const MAX_GATHER_MS = 10;
 const RETRY_DELAY_MS = 500;
 
 export interface Job {
@@ -63,10 +64,20 @@ export class InputQueue {
 
   private async drain(): Promise<void> {
     do {
-      await nextTurn();
+      await this.gather();
       await this.run(this.takeBatch());
     } while (this.waiting.length > 0);
     this.draining = undefined;
+  }
+
+  /** Waits only while more inputs keep arriving, so a crowd shares a commit and a lone order is not delayed. */
+  private async gather(): Promise<void> {
+    const deadlineMs = performance.now() + MAX_GATHER_MS;
+    let count: number;
+    do {
+      count = this.waiting.length;
+      await nextTurn();
+    } while (this.waiting.length > count && performance.now() < deadlineMs);
   }
 
   private takeBatch(): Job[] {

@@ -5,14 +5,14 @@ import type { PersonalData } from "../services";
 import type { Database } from "../storage/database";
 import type { Desk } from "./desk";
 import { markPosition } from "./market-view";
-import { loadAccounts, parseFill, parseOrder } from "./queries";
+import { deleteFills, fillsOf, loadAccounts, parseFill, parseOrder } from "./queries";
 
 const hasRealExposure = ({ mode, working, positions }: Account): boolean =>
   mode === "real" && (working.size > 0 || Object.values(positions).some(({ qty }) => qty !== 0));
 
 /** Covers the user's accounts on every market, not only the one that is running. */
 export function tradingPersonalData(db: Database, desk: Desk): PersonalData {
-  const accountsOf = (userId: string) => db.selectFrom("accounts").where("userId", "=", userId);
+  const accountsOf = (userId: string, from = db) => from.selectFrom("accounts").where("userId", "=", userId);
 
   async function exportAccount(id: string, { positions }: Account, isRunning: boolean) {
     const orders = await db
@@ -21,12 +21,7 @@ export function tradingPersonalData(db: Database, desk: Desk): PersonalData {
       .where("accountId", "=", id)
       .orderBy("id")
       .execute();
-    const fills = await db
-      .selectFrom("fills")
-      .selectAll()
-      .where("accountId", "=", id)
-      .orderBy("serial")
-      .execute();
+    const fills = await fillsOf(db, id).orderBy("serial").execute();
     const unmarked = isRunning ? undefined : { last: null, openPnl: 0 };
     return getAccount.response.encode({
       orders: orders.map(parseOrder),
@@ -65,8 +60,9 @@ export function tradingPersonalData(db: Database, desk: Desk): PersonalData {
     erase: (userId) =>
       desk.forgetSimulator(userId, () =>
         db.transaction().execute(async (trx) => {
-          const simulated = accountsOf(userId).where("mode", "=", "sim").select("id");
-          for (const table of ["orders", "fills", "exitCommands"] as const) {
+          const simulated = accountsOf(userId, trx).where("mode", "=", "sim").select("id");
+          for (const { id } of await simulated.execute()) await deleteFills(trx, id);
+          for (const table of ["orders", "exitCommands"] as const) {
             await trx.deleteFrom(table).where("accountId", "in", simulated).execute();
           }
           await trx.deleteFrom("accounts").where("id", "in", simulated).execute();

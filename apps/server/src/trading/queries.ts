@@ -72,19 +72,33 @@ export async function finishedOrders(db: Database, accountId: string, day: IsoDa
   return rows.map(parseOrder);
 }
 
-const fillsOf = (db: Database, accountId: string) =>
-  db.selectFrom("fills").selectAll().where("accountId", "=", accountId);
+const orderIdsOf = (db: Database, accountId: string) =>
+  db.selectFrom("orders").select("id").where("accountId", "=", accountId);
+
+/** Fills are indexed by their order, so an account's are reached through its orders. */
+export const fillsOf = (db: Database, accountId: string) =>
+  db.selectFrom("fills").selectAll().where("orderId", "in", orderIdsOf(db, accountId));
+
+export const deleteFills = (db: Database, accountId: string) =>
+  db.deleteFrom("fills").where("orderId", "in", orderIdsOf(db, accountId)).execute();
+
+/** An order that filled on `day` is still working or is listed under that day. */
+const fillsOn = (db: Database, accountId: string, day: IsoDate) =>
+  db
+    .selectFrom("fills")
+    .selectAll()
+    .where("orderId", "in", orderIdsOf(db, accountId).where("listedUnder", "in", [WORKING, day]))
+    .where("day", "=", day);
 
 /** The day's latest fills that stand, oldest first. */
 export async function latestFills(db: Database, accountId: string, day: IsoDate, limit: number) {
-  const standing = fillsOf(db, accountId).where("day", "=", day).where("isBusted", "=", 0);
+  const standing = fillsOn(db, accountId, day).where("isBusted", "=", 0);
   return (await standing.orderBy("serial", "desc").limit(limit).execute()).reverse().map(parseFill);
 }
 
 /** The fills with these ids and, given `day`, all of that day's, oldest first. */
 export async function findFills(db: Database, accountId: string, ids: string[], day?: IsoDate) {
-  const rows = await fillsOf(db, accountId)
-    .where((eb) => eb.or([eb("id", "in", ids), ...(day ? [eb("day", "=", day)] : [])]))
-    .execute();
-  return rows.sort((a, b) => (a.serial < b.serial ? -1 : 1)).map(parseFill);
+  const named = db.selectFrom("fills").selectAll().where("id", "in", ids).where("accountId", "=", accountId);
+  const found = day ? named.union(fillsOn(db, accountId, day)) : named;
+  return (await found.orderBy("serial").execute()).map(parseFill);
 }

@@ -73,7 +73,8 @@ export const tradingMigrations: Migrations = {
         .addColumn("isBusted", "integer", required)
         .addPrimaryKeyConstraint("fillsKey", ["id", "accountId"])
         .execute();
-      await schema.createIndex("fillsByDay").on("fills").columns(["accountId", "day", "serial"]).execute();
+      // Order ids rise with time, so a commit appends to this index instead of rewriting a page per account.
+      await schema.createIndex("fillsByOrder").on("fills").column("orderId").execute();
       await schema
         .createTable("exitCommands")
         .addColumn("commandKey", "text", primaryKey)

@@ -21,6 +21,7 @@ import { texts } from "./texts";
 
 export const ROW_HEIGHT = 68;
 const SPARKLINE_REFRESH_MS = 60_000;
+const ROOT_LENGTH = 3;
 
 interface QuoteRowProps extends Pick<ViewProps, "accessibilityActions" | "onAccessibilityAction"> {
   symbol: string;
@@ -102,7 +103,7 @@ function LiveRow({ instrument, standsFor, isVisible, ...actions }: LiveRowProps)
       <View style={styles.left}>
         <Text size="price" weight="bold" numberOfLines={1}>
           {symbol}
-          {standsFor && <Text size="label" colour="muted">{`  ${standsFor}`}</Text>}
+          {standsFor && <Text size="label" colour="muted">{`  ${standsFor.slice(ROOT_LENGTH)}`}</Text>}
         </Text>
         <Text size="label" colour="muted" numberOfLines={1}>
           {format.price(quote?.bid, instrument)} / {format.price(quote?.ask, instrument)}
