@@ -71,11 +71,11 @@ test("the ladder keeps still under a finger, and follows the price afterwards", 
   touch,
 }) => {
   const cell = button(page, "Comprar a 37,50");
-  const before = await centreOf(cell);
+  const before = await cell.boundingBox();
   await touch.down(cell);
   server.bridge.pin("PETR4", 38.0, 38.01);
   await expect(page.getByTestId("last-price")).toHaveText("38,01");
-  expect(await centreOf(cell)).toEqual(before);
+  expect(await cell.boundingBox()).toEqual(before);
   await touch.up();
   await expect(button(page, "Comprar a 38,00")).toBeInViewport();
   expect((await ordersOf(user)).filter(({ price }) => price !== 37.5)).toEqual([]);

@@ -10,6 +10,8 @@ import { Follower } from "./cluster/follower";
 import { serveFollowers } from "./cluster/followers";
 import { startContent } from "./content";
 import { startHistory } from "./history";
+import { Archive } from "./history/archive";
+import { historyStore } from "./history/tables";
 import { createApp } from "./http/app";
 import { serveOpenApi } from "./http/openapi";
 import { createRoute } from "./http/route";
@@ -76,20 +78,24 @@ export const startOwner = (node: Node, fence?: Fence, term?: Term): Promise<Role
 
     const app = await createApp(options, log);
     await serveOpenApi(app);
-    const market = new Market(await openFeed(options, log), options.rules);
+    const archive = new Archive(await openStore(historyStore, options));
+    onStop(() => archive.db.destroy());
+    const market = new Market(await openFeed(options, archive, log), options.rules);
+    // While an import holds the file, recording gives up and tries later, instead of stalling the server.
+    if (!options.database) await sql`pragma busy_timeout = 10`.execute(archive.db);
     const channels = marketChannels();
     const topics = new Topics(market, channels, log);
     onStop(() => topics.stop());
     const services: Services = { ...serveAnyUser(node, app, onStop), db, market, channels, topics };
 
     // These follow the market, so they start first and miss none of its trades.
-    const history = await startHistory(services);
+    const historyOf = startHistory(services, archive);
     await startPush(services);
     await startTrading(services);
     await resumeMarket(services);
 
     services.route(getHealth, () => sql`select 1`.execute(db).then(() => DONE));
-    addInstrumentRoutes(services, history);
+    addInstrumentRoutes(services, historyOf(market));
     await addChartRoutes(services);
     await addPrivacyRoutes(services);
     await startBilling(services);

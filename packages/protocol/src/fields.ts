@@ -57,7 +57,7 @@ export const instantField: z.ZodType<EpochMs, string> = z.codec(
   },
 );
 
-const YEAR_2100_SECONDS = 4_102_444_800;
+export const YEAR_2100_SECONDS = 4_102_444_800;
 
 /** Seconds since 1970, possibly with a fraction. The bound catches milliseconds sent by mistake. */
 export const secondsField: z.ZodType<EpochMs, number> = z.codec(

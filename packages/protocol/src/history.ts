@@ -1,7 +1,16 @@
 import { type Bar, TIMEFRAMES } from "@pregao/core";
 import { z } from "zod";
 import { endpoint } from "./endpoint";
-import { averagePriceField, limitField, priceField, secondsField, symbolField } from "./fields";
+import {
+  averagePriceField,
+  limitField,
+  priceField,
+  secondsField,
+  symbolField,
+  YEAR_2100_SECONDS,
+} from "./fields";
+
+const querySecondsField = z.coerce.number<number>().min(0).max(YEAR_2100_SECONDS);
 
 export const barSchema = z.codec(
   z.object({
@@ -54,7 +63,7 @@ export const getCandles = endpoint({
     symbol: symbolField,
     timeframe: z.enum(TIMEFRAMES),
     limit: limitField(50_000).optional(),
-    before: z.coerce.number<number>().optional(),
+    before: querySecondsField.optional(),
   }),
   response: z.array(barSchema),
 });
@@ -66,4 +75,70 @@ export const getSparkline = endpoint({
   access: "licensed",
   query: z.object({ symbol: symbolField }),
   response: z.array(priceField),
+});
+
+/** On `bars:TIMEFRAME`: the forming bar and any just closed. Each replaces the bar with its time. */
+export const barsMessageSchema = z.object({ t: z.string(), s: z.string(), bars: z.array(barSchema) });
+
+const levelsField = z.array(
+  z.object({ price: priceField, qty: z.number(), buyQty: z.number(), sellQty: z.number() }),
+);
+
+const stretchSchema = z.object({ symbol: symbolField, from: querySecondsField, to: querySecondsField });
+
+export const getProfile = endpoint({
+  method: "GET",
+  path: "/profile",
+  summary: "Volume by price from `from` up to `to` (seconds), lowest price first",
+  access: "licensed",
+  query: stretchSchema,
+  response: z.object({
+    levels: levelsField,
+    /** Some bars had no trades on record, so their volume was spread over their range. */
+    isEstimated: z.boolean(),
+  }),
+});
+
+export const getFootprint = endpoint({
+  method: "GET",
+  path: "/footprint",
+  summary: "Volume by price within each of up to 200 intraday bars whose trades are on record",
+  access: "licensed",
+  query: stretchSchema.extend({ timeframe: z.enum(TIMEFRAMES).exclude(["D", "W"]) }),
+  response: z.array(z.object({ t: secondsField, levels: levelsField })),
+});
+
+/** On `volumes`: today's volume at each price in a snapshot, and afterwards only at prices that traded. */
+export const volumesMessageSchema = z.object({
+  t: z.literal("volumes"),
+  s: z.string(),
+  levels: z.array(z.tuple([priceField, z.number()])),
+});
+
+export const RECENT_FLOW_MINUTES = 5;
+
+const byWindow = <Figures extends z.ZodType>(figures: Figures) => ({
+  s: z.string(),
+  day: figures,
+  recent: figures,
+});
+
+/** On `aggression`: quantity taken by buyers and by sellers, today and in the last minutes. */
+export const aggressionMessageSchema = z.object({
+  t: z.literal("aggression"),
+  ...byWindow(z.object({ buyQty: z.number(), sellQty: z.number() })),
+});
+
+const brokerBalanceSchema = z.object({
+  broker: z.number(),
+  balance: z.number(),
+  qty: z.number(),
+  avgPrice: averagePriceField,
+});
+export type BrokerBalance = z.output<typeof brokerBalanceSchema>;
+
+/** On `brokers`: net quantity bought, largest buyer first, with the average price of the side that it leans to. */
+export const brokersMessageSchema = z.object({
+  t: z.literal("brokers"),
+  ...byWindow(z.array(brokerBalanceSchema)),
 });

@@ -1,3 +1,90 @@
+import { basename } from "node:path";
+import { fromPrice } from "@pregao/core";
+import { Presets, SingleBar } from "cli-progress";
 import type { Command } from "commander";
+import { Archive } from "../history/archive";
+import { importFile } from "../history/import/import-file";
+import type { ReadOptions } from "../history/import/table";
+import { type DayRow, historyStore } from "../history/tables";
+import { openStore } from "../storage/store";
+import {
+  databaseFlag,
+  dataFlag,
+  dateOrderFlag,
+  flag,
+  locationOf,
+  type StorageFlags,
+  switchFlag,
+} from "./flags";
 
-export function addImportCommand(_program: Command): void {}
+type Flags = StorageFlags & ReadOptions & { json: boolean };
+
+const MAX_DAYS_LISTED = 20;
+
+const decimal = (price: number) => Number(fromPrice(price).toFixed(6));
+
+const totalsOf = (day: DayRow) => ({
+  symbol: day.symbol,
+  date: day.date,
+  trades: day.tradeCount || null,
+  qty: day.qty,
+  open: decimal(day.open),
+  high: decimal(day.high),
+  low: decimal(day.low),
+  close: decimal(day.close),
+});
+
+/** One line for each symbol and day. Where files overlap, it is the most complete one, as charts choose. */
+function distinctDays(days: DayRow[]): DayRow[] {
+  const keyOf = ({ symbol, date }: DayRow) => `${symbol} ${date}`;
+  const best = new Map(days.toSorted((a, b) => a.qty - b.qty).map((day) => [keyOf(day), day]));
+  return [...best.values()].sort((a, b) => (keyOf(a) < keyOf(b) ? -1 : 1));
+}
+
+function summarise(days: DayRow[]): void {
+  if (days.length <= MAX_DAYS_LISTED) console.table(days.map(totalsOf));
+  const sum = (part: "tradeCount" | "qty") => days.reduce((total, day) => total + day[part], 0);
+  const counts = {
+    Symbols: new Set(days.map(({ symbol }) => symbol)).size,
+    days: new Set(days.map(({ date }) => date)).size,
+    trades: sum("tradeCount"),
+    quantity: sum("qty"),
+  };
+  const given = Object.entries(counts).filter(([, count]) => count > 0);
+  console.log(`${given.map(([name, count]) => `${name}: ${count.toLocaleString("en")}`).join(", ")}.`);
+}
+
+async function importFiles(paths: string[], flags: Flags) {
+  const archive = new Archive(await openStore(historyStore, locationOf(flags)));
+  const imported: DayRow[][] = [];
+  try {
+    for (const path of paths) {
+      const bar = new SingleBar(
+        { format: "{bar} {percentage}% {name}", clearOnComplete: true },
+        Presets.shades_classic,
+      );
+      bar.start(1, 0, { name: basename(path) });
+      const { days } = await importFile(archive, path, flags, (share) => bar.update(share)).finally(() =>
+        bar.stop(),
+      );
+      imported.push(days);
+    }
+  } finally {
+    await archive.db.destroy();
+  }
+  const days = distinctDays(imported.flat());
+  if (flags.json) console.log(JSON.stringify(days.map(totalsOf)));
+  else summarise(days);
+}
+
+export function addImportCommand(program: Command): void {
+  program
+    .command("import <file...>")
+    .description("load files of trades or bars, zipped or not, for charts and replay")
+    .addOption(flag("--symbol <symbol>", "the symbol, for a file that names none"))
+    .addOption(dateOrderFlag())
+    .addOption(switchFlag("--json", "print each symbol and day's totals as JSON"))
+    .addOption(dataFlag())
+    .addOption(databaseFlag())
+    .action(importFiles);
+}

@@ -1,23 +1,27 @@
-import { brasilia, MINUTE_MS, toPrice } from "@pregao/core";
-import { Command } from "commander";
-import { afterEach, expect, it, vi } from "vitest";
-import { addIndicatorCommand } from "./indicator";
+import { rm, writeFile } from "node:fs/promises";
+import { join } from "node:path";
+import { afterAll, beforeAll, expect, it } from "vitest";
+import { runCli } from "../testing/cli";
+import { tempFolder } from "../testing/server";
 
-const bars = [10, 11, 10, 12].map(toPrice).map((price, i) => ({
-  timeMs: brasilia.instant("2027-01-05", "09:00") + i * MINUTE_MS,
-  ...{ open: price, high: price, low: price, close: price },
-  ...{ qty: 100, buyQty: 0, sellQty: 0, tradeCount: 0, turnover: 100 * price },
-}));
+let folder: string;
+beforeAll(async () => {
+  folder = await tempFolder();
+  const rows = [10, 11, 10, 12].map(
+    (price, at) => `WING27;05/01/2027;09:0${at}:00;${`${price};`.repeat(4)}${20 * price};100`,
+  );
+  await writeFile(join(folder, "bars.csv"), rows.toReversed().join("\n"));
+});
+afterAll(() => rm(folder, { recursive: true }));
 
 async function indicator(...args: string[]): Promise<string> {
-  const log = vi.spyOn(console, "log").mockImplementation(() => {});
-  const program = new Command();
-  addIndicatorCommand(program, async (_file, symbol = "PETR4") => ({ symbol, bars }));
-  await program.parseAsync(["indicator", ...args], { from: "user" });
-  return log.mock.lastCall[0];
+  const { code, stdout, stderr } = await runCli([
+    "indicator",
+    ...args.map((arg) => arg.replace("bars.csv", join(folder, "$&"))),
+  ]);
+  if (code !== 0) throw new Error(stderr);
+  return stdout.trimEnd();
 }
-
-afterEach(() => vi.restoreAllMocks());
 
 it("lists the catalogue when given nothing", async () => {
   const catalogue = JSON.parse(await indicator());

@@ -1,4 +1,4 @@
-import { type Bar, brasilia, describeInstrument, HOUR_MS } from "@pregao/core";
+import { brasilia, describeInstrument, HOUR_MS } from "@pregao/core";
 import {
   BarColumns,
   findIndicator,
@@ -8,10 +8,9 @@ import {
   resolveParams,
 } from "@pregao/indicators";
 import type { Command } from "commander";
-import { dataFlag, flag } from "./flags";
-
-/** Gives a bar file's bars, oldest first. `symbol` chooses among several, or names the bars of a file with none. */
-export type BarFileReader = (file: string, symbol?: string) => Promise<{ symbol: string; bars: Bar[] }>;
+import { readBarFile } from "../history/import/read-file";
+import type { ReadOptions } from "../history/import/table";
+import { dataFlag, dateOrderFlag, flag } from "./flags";
 
 const NEEDS: Record<Need, string> = {
   volume: "traded quantity",
@@ -59,13 +58,12 @@ const timeCell = (timeMs: number): string =>
 const valueCell = (value = Number.NaN): string =>
   Number.isNaN(value) ? "" : String(Number(value.toPrecision(14)));
 
-export function addIndicatorCommand(program: Command, readBarFile?: BarFileReader): void {
-  async function print(request: string | undefined, file: string | undefined, flags: { symbol?: string }) {
+export function addIndicatorCommand(program: Command): void {
+  async function print(request: string | undefined, file: string | undefined, flags: ReadOptions) {
     if (request === undefined) return console.log(JSON.stringify(catalogue(), null, 2));
     const { definition, params } = parseRequest(request);
     if (file === undefined) throw new Error(`Name a bar file, as in "pregao indicator ${request} bars.csv".`);
-    if (!readBarFile) throw new Error("This build has no reader for bar files.");
-    const { symbol, bars } = await readBarFile(file, flags.symbol);
+    const { symbol, bars } = await readBarFile(file, flags);
     const { outputs, noData } = new RunningIndicator(definition, BarColumns.from(bars), params, {
       reaisPerPoint: describeInstrument(symbol).centavosPerPoint / 100,
     });
@@ -84,6 +82,7 @@ export function addIndicatorCommand(program: Command, readBarFile?: BarFileReade
     .argument("[code[:p,p...]]", "the indicator and its parameters, as in rsi:14")
     .argument("[file]", "a file of bars")
     .addOption(flag("--symbol <symbol>", "the symbol, where the file has several or names none"))
+    .addOption(dateOrderFlag())
     .addOption(dataFlag())
     .action(print);
 }

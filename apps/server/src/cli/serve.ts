@@ -5,7 +5,7 @@ import type { Command } from "commander";
 import { z } from "zod";
 import type { ServerOptions } from "../options";
 import type { RunningServer } from "../server";
-import { databaseFlag, dataFlag, flag } from "./flags";
+import { databaseFlag, dataFlag, flag, switchFlag } from "./flags";
 import { readRules } from "./rules-file";
 
 type Flags = Omit<ServerOptions, "dataDir" | "rules" | "env" | "clock" | "webRoot"> & {
@@ -70,11 +70,7 @@ export function addServeCommand(program: Command): void {
         z.url({ protocol: /^https?$/ }),
       ),
     )
-    .addOption(
-      flag("--online [yes|no]", "use public sources for news, currencies, indices and events", z.stringbool())
-        .preset("yes")
-        .default(false),
-    )
+    .addOption(switchFlag("--online", "use public sources for news, currencies, indices and events"))
     .addOption(
       flag("--max-streams-per-user <n>", "streams that one user may hold open", number.int().min(1)).default(
         8,

@@ -2,6 +2,7 @@ import type {
   Bar,
   Book,
   EpochMs,
+  FlowBar,
   Instrument,
   IsoDate,
   MarketSource,
@@ -30,6 +31,8 @@ export interface QuoteUpdate {
 /** Where a feed delivers what it has validated and turned into integers. */
 export interface FeedSink {
   trade(symbol: string, trade: Trade): void;
+  /** The exchange has cancelled a trade that was delivered before. */
+  bust(symbol: string, trade: Trade): void;
   book(symbol: string, book: Book): void;
   quote(symbol: string, update: QuoteUpdate): void;
 }
@@ -60,6 +63,12 @@ export interface Feed {
   symbols?(): Iterable<string>;
   /** Called when something first needs a symbol. The function returned is called when nothing does. */
   want?(symbol: string): () => void;
+  /** Whether the feed makes up this symbol's prices, so that stored real ones must not be shown with them. */
+  invents?(symbol: string): boolean;
+  /** Set by a replay: the minutes of its day that came before it began to play. */
+  earlierBars?(symbol: string, date: IsoDate): Promise<FlowBar[]>;
+  /** False for a day of which `pastBars` has only the daily bar. */
+  hasMinuteBars?(dayMs: EpochMs): boolean;
   /** Bars that start in [fromMs, toMs), oldest first, from a feed that knows its past. */
   pastBars?(symbol: string, size: "1m" | "D", fromMs: EpochMs, toMs: EpochMs): Promise<Bar[]>;
 }

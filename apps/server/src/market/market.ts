@@ -20,6 +20,8 @@ const TICK_INTERVAL_MS = 250;
 
 export interface SymbolListener {
   trade?(trade: Trade, state: SymbolState): void;
+  /** A recent trade, by its number, was cancelled. */
+  bust?(seq: number): void;
   /** The book or the quote changed other than by a trade. */
   prices?(state: SymbolState): void;
 }
@@ -42,6 +44,7 @@ export class Market
   extends EventEmitter<{
     /** Every trade of every symbol, after the symbol's own listeners. */
     trade: [state: SymbolState, trade: Trade];
+    bust: [state: SymbolState, trade: Trade];
     /** Time has passed: phases, the day or staleness may have changed. */
     tick: [];
   }>
@@ -140,6 +143,13 @@ export class Market
     state.applyTrade(trade);
     for (const listener of listeners) listener.trade?.(trade, state);
     this.emit("trade", state, trade);
+  }
+
+  bust(symbol: string, trade: Trade): void {
+    const { state, listeners } = this.todaysEntry(symbol);
+    const seq = state.applyBust(trade);
+    if (seq !== undefined) for (const listener of listeners) listener.bust?.(seq);
+    this.emit("bust", state, trade);
   }
 
   book(symbol: string, book: Book): void {

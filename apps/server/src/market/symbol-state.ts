@@ -75,6 +75,17 @@ export class SymbolState {
     this.quoteVersion++;
   }
 
+  /** Leaves the trade in its place with a quantity of 0, and answers its number if it is still recent. */
+  applyBust(trade: Trade): number | undefined {
+    this.volume -= trade.qty;
+    this.quoteVersion++;
+    const at = this.trades.lastIndexOf(trade);
+    if (at < 0) return undefined;
+    this.trades[at] = { ...trade, qty: 0 };
+    this.last = this.trades.findLast(({ qty }) => qty > 0)?.price ?? this.last;
+    return this.tradeSeq - (this.trades.length - 1 - at);
+  }
+
   applyBook(book: Book): void {
     this.book = book;
     this.hasDepth = true;

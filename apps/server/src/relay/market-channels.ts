@@ -42,24 +42,30 @@ const openBooks: OpenChannel = (market, symbol) => {
 const openTrades: OpenChannel = (market, symbol) => {
   const source = pricedAs(symbol, market.tradingDay());
   let pending: Trade[] = [];
-  const close = market.watch(source, { trade: (trade) => pending.push(trade) });
+  let bustSeqs: number[] = [];
+  const close = market.watch(source, {
+    trade: (trade) => pending.push(trade),
+    bust: (seq) => bustSeqs.push(seq),
+  });
 
   function endingWithLatest(trades: Trade[]): Batch {
     const firstSeq = (market.state(source)?.tradeSeq ?? 0) - trades.length + 1;
     return (format) =>
       format === "compact"
         ? [encodeTrades(symbol, trades, firstSeq)]
-        : trades.map((trade, at) => plainTrade(symbol, trade, firstSeq + at));
+        : trades.flatMap((trade, at) => (trade.qty > 0 ? plainTrade(symbol, trade, firstSeq + at) : []));
   }
 
   return {
     close,
     snapshot: () => endingWithLatest(market.state(source)?.recentTrades() ?? []),
     takeChanges() {
-      if (pending.length === 0) return undefined;
-      const trades = pending;
+      if (pending.length + bustSeqs.length === 0) return undefined;
+      const trades = endingWithLatest(pending);
+      const busts = bustSeqs.map((seq) => ({ t: "bust", s: symbol, seq }));
       pending = [];
-      return endingWithLatest(trades);
+      bustSeqs = [];
+      return (format) => [...trades(format), ...busts];
     },
   };
 };

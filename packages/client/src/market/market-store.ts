@@ -41,7 +41,8 @@ export class MarketStore {
       let isAwaitingSnapshot = true;
       return this.follow<CompactTrades>(symbol, "trade", (batch) => {
         if (isAwaitingSnapshot && !batch.snapshot) return;
-        isAwaitingSnapshot = !log.add(batch);
+        if (batch.t === "bust") log.bust(batch.seq);
+        else isAwaitingSnapshot = !log.add(batch);
         if (isAwaitingSnapshot) this.subscriptions.requestSnapshot(symbol, "trade");
         else changed(() => log.view());
       });

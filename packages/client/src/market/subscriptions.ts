@@ -12,7 +12,7 @@ export class Subscriptions {
   constructor(private readonly connection: Connection) {
     connection.onMessage((message) => {
       if (message.t === "ready" || message.t === "licence") this.requestAll();
-      const topic = this.topics.get(keyOf(message.s, message.t));
+      const topic = this.topics.get(keyOf(message.s, message.t === "bust" ? "trade" : message.t));
       if (topic) for (const follower of topic.followers) follower(message as never);
     });
   }

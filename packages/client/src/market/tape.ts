@@ -53,6 +53,13 @@ export class TapeLog {
     return true;
   }
 
+  /** A cancelled trade keeps its place with a quantity of 0, and readers start afresh. */
+  bust(seq: number): void {
+    const trade = this.trades[seq - this.firstSeq];
+    if (trade) this.trades[seq - this.firstSeq] = { ...trade, qty: 0 };
+    this.run++;
+  }
+
   private trim(): void {
     if (this.trades.length <= 2 * KEPT_TRADES) return;
     this.firstSeq += this.trades.length - KEPT_TRADES;

@@ -1,1 +1,3 @@
 export * from "./bar";
+export * from "./flow";
+export * from "./timeframes";

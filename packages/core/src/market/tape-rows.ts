@@ -46,6 +46,8 @@ export class TapeRows {
   ) {}
 
   add(trade: Trade): void {
+    // A cancelled trade.
+    if (trade.qty === 0) return;
     const { growing } = this;
     if (growing && continuesRow[this.view](growing, trade)) {
       this.growing = merge(growing, trade);

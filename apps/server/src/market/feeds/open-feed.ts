@@ -1,9 +1,12 @@
 import type { Logger } from "pino";
+import type { Archive } from "../../history/archive";
+import { importFile } from "../../history/import/import-file";
 import type { ServerOptions } from "../../options";
 import type { Feed } from "../feed";
 import { BridgeFeed } from "./bridge";
 import { DemoFeed } from "./demo";
-import { openReplayFeed } from "./replay";
+import { ReplayFeed } from "./replay";
+import { storedRecording } from "./replay/recording";
 
 function addressOf(feed: string): { host: string; port: number } {
   const url = URL.canParse(feed) ? new URL(feed) : undefined;
@@ -12,10 +15,17 @@ function addressOf(feed: string): { host: string; port: number } {
   return { host: url.hostname.replace(/^\[|\]$/g, ""), port: Number(url.port) };
 }
 
-export async function openFeed(options: ServerOptions, log: Logger): Promise<Feed> {
+async function openReplay(file: string, { speed, clock }: ServerOptions, archive: Archive, log: Logger) {
+  const { id, days } = await importFile(archive, file);
+  const traded = days.filter(({ hasTrades }) => hasTrades);
+  if (traded.length === 0) throw new Error(`${file} holds bars, and a replay needs trades.`);
+  return new ReplayFeed(`replay-${id}`, await storedRecording(archive, traded), speed, clock, log);
+}
+
+export async function openFeed(options: ServerOptions, archive: Archive, log: Logger): Promise<Feed> {
   const { feed, clock } = options;
   if (feed === "demo") return new DemoFeed(clock);
-  if (feed.startsWith("replay:")) return openReplayFeed(feed.slice("replay:".length), options, log);
+  if (feed.startsWith("replay:")) return openReplay(feed.slice("replay:".length), options, archive, log);
   if (feed.startsWith("tcp://")) return new BridgeFeed(addressOf(feed), clock, log);
   throw new Error("--feed must be demo, replay:FILE or tcp://HOST:PORT.");
 }

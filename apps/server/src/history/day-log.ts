@@ -1,0 +1,93 @@
+import {
+  addTradeToBar,
+  type Bar,
+  barStartMs,
+  type EpochMs,
+  extendBar,
+  Flow,
+  type FlowBar,
+  openFlowBar,
+  regroupBars,
+  type Trade,
+} from "@pregao/core";
+
+/** One symbol's day, built a trade at a time, in minutes. */
+export class DayLog {
+  /** Oldest first. */
+  readonly minutes: FlowBar[] = [];
+  readonly flow = new Flow();
+  /** Rises with every change. */
+  version = 0;
+  /** Minutes changed since this was last emptied. */
+  readonly unsaved = new Set<FlowBar>();
+
+  private latestMs: EpochMs = 0;
+
+  /** A negative `qty` takes a cancelled trade back out. */
+  add(trade: Trade): void {
+    const startMs = barStartMs("1m", trade.timeMs);
+    let minute = this.minutes.at(-1);
+    if (minute?.bar.timeMs !== startMs)
+      minute = this.find(startMs) ?? this.insert(openFlowBar(startMs, trade.price));
+
+    const { close, qty } = minute.bar;
+    addTradeToBar(minute, trade);
+    // A trade reported late counts, but it is not its minute's close.
+    if (trade.timeMs < this.latestMs && qty > 0 && trade.qty > 0) minute.bar.close = close;
+    this.latestMs = Math.max(this.latestMs, trade.timeMs);
+    this.flow.addTrade(trade);
+    this.unsaved.add(minute);
+    this.version++;
+  }
+
+  /** Takes in what traded before this log began. */
+  addEarlier(minutes: FlowBar[]): void {
+    for (const earlier of minutes) {
+      if (earlier.flow) this.flow.addFlow(earlier.flow);
+      const same = this.find(earlier.bar.timeMs);
+      if (!same) {
+        this.insert(earlier);
+        continue;
+      }
+      extendBar(earlier.bar, same.bar);
+      same.bar = earlier.bar;
+      if (earlier.flow) same.flow?.addFlow(earlier.flow);
+    }
+    this.version++;
+  }
+
+  /** Takes a feed's own bars for the minutes in which no trade was heard. */
+  fillGaps(bars: Bar[]): void {
+    const known = new Set(this.minutes.map(({ bar }) => bar.timeMs));
+    const missing = bars.filter(({ timeMs }) => !known.has(timeMs));
+    if (missing.length === 0) return;
+    this.minutes.push(...missing.map((bar) => ({ bar })));
+    this.minutes.sort((a, b) => a.bar.timeMs - b.bar.timeMs);
+    this.version++;
+  }
+
+  since(fromMs: EpochMs): FlowBar[] {
+    return this.minutes.slice(this.minutes.findLastIndex(({ bar }) => bar.timeMs < fromMs) + 1);
+  }
+
+  total(): Bar | undefined {
+    return regroupBars(
+      this.minutes.map(({ bar }) => bar),
+      "D",
+    )[0];
+  }
+
+  private find(startMs: EpochMs): FlowBar | undefined {
+    const minute = this.minutes.findLast(({ bar }) => bar.timeMs <= startMs);
+    return minute?.bar.timeMs === startMs ? minute : undefined;
+  }
+
+  private insert(minute: FlowBar): FlowBar {
+    this.minutes.splice(
+      this.minutes.findLastIndex(({ bar }) => bar.timeMs < minute.bar.timeMs) + 1,
+      0,
+      minute,
+    );
+    return minute;
+  }
+}

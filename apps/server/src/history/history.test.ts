@@ -1,0 +1,195 @@
+import { rm, writeFile } from "node:fs/promises";
+import { join } from "node:path";
+import { brasilia, MINUTE_MS, TIMEFRAMES } from "@pregao/core";
+import { describe, expect, onTestFinished, test } from "vitest";
+import { openStore } from "../storage/store";
+import { OPEN_MARKET_MS } from "../testing/bridge";
+import { startTestServer, tempFolder } from "../testing/server";
+import { hasRealData, realDataFile } from "../testing/shared-data";
+import { Archive } from "./archive";
+import { importFile } from "./import/import-file";
+import { historyStore } from "./tables";
+import { barSamples, tradeSamples } from "./testing/samples";
+
+async function started(options = {}) {
+  const server = await startTestServer(options);
+  onTestFinished(() => server.stop());
+  const user = await server.addUser();
+  const candles = async (symbol: string, timeframe: string, more = "") =>
+    (await user.get(`/candles?symbol=${symbol}&timeframe=${timeframe}${more}`)).body;
+  async function load(path: string) {
+    const archive = new Archive(await openStore(historyStore, server.options));
+    await importFile(archive, path).finally(() => archive.db.destroy());
+  }
+  return { server, user, candles, load };
+}
+
+async function sample(name: string) {
+  const folder = await tempFolder();
+  onTestFinished(() => rm(folder, { recursive: true }));
+  await writeFile(join(folder, name), { ...tradeSamples, ...barSamples }[name]);
+  return join(folder, name);
+}
+
+const seconds = (date: string, time?: string) => brasilia.instant(date, time) / 1000;
+const total = (items, part: string) => items.reduce((sum, item) => sum + item[part], 0);
+
+test("the forming bar joins stored history across a restart, with nothing lost or counted twice", async () => {
+  const { server, user, candles } = await started();
+  server.bridge.trade("PETR4", 37.5, 100);
+  server.bridge.trade("PETR4", 37.7, 200, { agg: "sell" });
+  await server.feedRead();
+  await server.restart();
+  server.bridge.trade("PETR4", 37.4, 400, { agg: "rlp" });
+  await server.feedRead();
+
+  const forming = {
+    t: OPEN_MARKET_MS / 1000,
+    o: 37.5,
+    h: 37.7,
+    l: 37.4,
+    c: 37.4,
+    v: 700,
+    bv: 100,
+    sv: 200,
+    n: 3,
+  };
+  expect(await candles("PETR4", "5m")).toMatchObject([forming]);
+  const stream = await user.stream();
+  stream.send({ t: "sub", s: "PETR4", ch: ["bars:1m", "bars:W"] });
+  await expect.poll(() => stream.ofType("bars:1m")[0]?.bars).toMatchObject([forming]);
+
+  server.bridge.trade("PETR4", 37.45, 100);
+  server.bridge.timeMs += MINUTE_MS;
+  server.bridge.trade("PETR4", 37.6, 1000);
+  await expect
+    .poll(() => stream.ofType("bars:W").at(-1)?.bars)
+    .toMatchObject([{ t: seconds("2027-01-04"), v: 1800 }]);
+  const streamed = () => [
+    ...new Map(stream.ofType("bars:1m").flatMap(({ bars }) => bars.map((bar) => [bar.t, bar]))).values(),
+  ];
+  await expect.poll(streamed).toEqual(await candles("PETR4", "1m"));
+});
+
+test("pages back through days and weeks, and a series follows its front contract", async () => {
+  const { server, candles } = await started();
+  for (const [date, symbol, price] of [
+    ["2027-02-12", "WING27", 180_000],
+    ["2027-02-16", "WING27", 181_000],
+    ["2027-02-17", "WING27", 170_000],
+    ["2027-02-17", "WINJ27", 184_000],
+  ]) {
+    server.bridge.timeMs = brasilia.instant(date, "10:30");
+    server.bridge.trade(symbol, price, 1);
+  }
+  await server.feedRead();
+  await server.restart();
+  expect((await candles("WINFUT", "60m")).map(({ c }) => c)).toEqual([180_000, 181_000, 184_000]);
+  expect(await candles("WINFUT", "W", "&limit=1")).toMatchObject([
+    { t: seconds("2027-02-15"), o: 181_000, c: 184_000, v: 2 },
+  ]);
+  expect(await candles("WINFUT", "W", `&before=${seconds("2027-02-15")}`)).toMatchObject([{ c: 180_000 }]);
+  expect(await candles("WINFUT", "60m", `&limit=1&before=${seconds("2027-02-17", "10:00")}`)).toMatchObject([
+    { c: 181_000 },
+  ]);
+});
+
+test("imported bars serve every timeframe that they fit, and the symbol becomes searchable", async () => {
+  const { user, candles, load } = await started();
+  await load(await sample("WDOZ26_M5.csv"));
+  expect(await candles("WDOZ26", "2m")).toEqual([]);
+  expect(await candles("WDOZ26", "15m")).toMatchObject([
+    { t: seconds("2026-11-17", "09:00"), o: 5400, c: 5410, v: 3700 },
+  ]);
+  expect((await user.get("/instruments?q=WDOZ")).body).toMatchObject([{ symbol: "WDOZ26" }]);
+  const { body } = await user.get(
+    `/profile?symbol=WDOZ26&from=${seconds("2026-11-17")}&to=${seconds("2026-11-18")}`,
+  );
+  expect([body.isEstimated, Math.round(total(body.levels, "qty"))]).toEqual([true, 3700]);
+});
+
+test("the demo has a past, and never mixes in real prices", async () => {
+  const { candles, load } = await started({ feed: "demo" });
+  const day = `&limit=1&before=${seconds("2026-11-18")}`;
+  const before = await candles("PETR4", "D", day);
+  await load(await sample("b3-2020.csv"));
+  expect(await candles("PETR4", "D", day)).toEqual(before);
+  for (const timeframe of ["1m", "60m", "D"])
+    expect(await candles("WINFUT", timeframe, "&limit=100")).toHaveLength(100);
+});
+
+test("a cancelled trade leaves the bars and the tape", async () => {
+  const { server, user, candles } = await started();
+  const { market } = server.services;
+  const trade = {
+    timeMs: OPEN_MARKET_MS,
+    price: 3750,
+    qty: 100,
+    buyBroker: 3,
+    sellBroker: 8,
+    aggressor: "buy",
+  };
+  const wrong = { ...trade, price: 3900 };
+  await server.feedRead();
+  const stream = await user.stream();
+  stream.send({ t: "sub", s: "PETR4" });
+  await expect.poll(() => stream.ofType("quote").length).toBe(1);
+  for (const each of [trade, wrong]) market.trade("PETR4", each);
+  market.bust("PETR4", wrong);
+  expect(await candles("PETR4", "1m")).toMatchObject([{ h: 37.5, c: 37.5, v: 100, n: 1 }]);
+  await expect.poll(() => stream.ofType("bust")).toEqual([{ t: "bust", s: "PETR4", seq: 2 }]);
+  expect(stream.ofType("quote").at(-1)).toMatchObject({ last: 37.5, vol: 100 });
+});
+
+describe("a replayed file", () => {
+  test("starts at its first trade, shows nothing later, and resumes after a restart", async () => {
+    const { server, user, candles } = await started({ feed: `replay:${await sample("PETR4_ticks.csv")}` });
+    const quote = () => server.services.market.currentQuote("PETR4");
+    expect(quote()).toMatchObject({ last: 3760, bid: 3759, ask: 3760, volume: 1500, phase: "open" });
+    expect(server.services.market.source).toEqual({ kind: "replay", aggressor: "inferred", book: "top" });
+    expect(await candles("PETR4", "D")).toMatchObject([{ v: 1500 }]);
+
+    const order = {
+      clientId: "a",
+      mode: "sim",
+      symbol: "PETR4",
+      side: "buy",
+      type: "limit",
+      qty: 100,
+      price: 37.45,
+      validity: "day",
+    };
+    await user.post("/orders", order);
+    server.clock.offsetMs += 3 * MINUTE_MS;
+    await expect
+      .poll(async () => (await user.get("/positions?mode=sim")).body)
+      .toMatchObject([{ qty: 100, openPnl: -5 }]);
+
+    await server.restart();
+    expect(brasilia.time(server.services.market.nowMs())).toMatch(/^10:03/);
+    expect(quote()).toMatchObject({ open: 3750, last: 3740, volume: 1900 });
+    server.clock.offsetMs += 10 * MINUTE_MS;
+    await expect.poll(quote).toMatchObject({ last: 3755, volume: 2000, phase: "closed" });
+    expect((await candles("PETR4", "1m")).map(({ v }) => v)).toEqual([1500, 400, 100]);
+  });
+
+  test.skipIf(!hasRealData)("real PETR4 candles agree with the day's totals in every timeframe", async () => {
+    const { server, candles } = await started({
+      feed: `replay:${realDataFile("trades/PETR4_20201109.zip")}`,
+      speed: 1e6,
+    });
+    async function expectTotals() {
+      for (const timeframe of TIMEFRAMES) {
+        const bars = await candles("PETR4", timeframe, "&limit=1000");
+        const range = [Math.max(...bars.map(({ h }) => h)), Math.min(...bars.map(({ l }) => l))];
+        expect([total(bars, "n"), total(bars, "v"), bars[0].o, ...range, bars.at(-1).c]).toEqual([
+          185_022, 164_904_100, 21.11, 22.69, 21.04, 21.61,
+        ]);
+      }
+    }
+    await expect.poll(() => server.services.market.phase("PETR4"), { timeout: 50_000 }).toBe("closed");
+    await expectTotals();
+    await server.restart({ feed: server.bridge.feed });
+    await expectTotals();
+  });
+});

@@ -1,0 +1,172 @@
+import { createHash, randomUUID } from "node:crypto";
+import { createReadStream } from "node:fs";
+import { basename } from "node:path";
+import { pipeline } from "node:stream/promises";
+import { type Bar, brasilia, DAY_MS, MINUTES_PER_DAY, regroupBars } from "@pregao/core";
+import { LIVE_MARKET_ID } from "../../market/feed";
+import { nextId } from "../../trading/ids";
+import type { Archive } from "../archive";
+import { DayLog } from "../day-log";
+import type { DayRow } from "../tables";
+import { TICKS_PER_BLOCK, type Tick } from "../ticks";
+import { barMinutesOf } from "./bar-rows";
+import { describeFault, type FileContents, readMarketFile } from "./read-file";
+import type { ReadOptions } from "./table";
+import { FileError, type OnProgress } from "./texts";
+import type { SpooledDay } from "./tick-spool";
+
+/** The share of the progress bar that reading takes. Storing takes the rest. */
+const READING_SHARE = 0.7;
+const EMPTY_BAR: Bar = {
+  timeMs: 0,
+  open: 0,
+  high: 0,
+  low: 0,
+  close: 0,
+  qty: 0,
+  buyQty: 0,
+  sellQty: 0,
+  tradeCount: 0,
+  turnover: 0,
+};
+
+/** The name and the flags count too, since they can decide the symbol and the dates. */
+async function digestOf(path: string, { symbol, dateOrder }: ReadOptions): Promise<string> {
+  const hash = createHash("sha1").update(JSON.stringify([symbol ?? basename(path), dateOrder]));
+  await pipeline(createReadStream(path, { highWaterMark: 2 ** 20 }), hash);
+  return hash.digest("hex");
+}
+
+async function storeTicks(archive: Archive, importId: string, spooled: SpooledDay): Promise<void> {
+  const { symbol, date, source } = spooled;
+  const day: DayRow = {
+    ...EMPTY_BAR,
+    ...source,
+    id: nextId(),
+    marketId: LIVE_MARKET_ID,
+    importId,
+    symbol,
+    date,
+    barMinutes: 1,
+    hasTrades: 1,
+  };
+  await archive.saveDays([day]);
+  const log = new DayLog();
+  let block: Tick[] = [];
+  // One block is compressed on another thread while the next is put together.
+  let saving = Promise.resolve();
+  for (const tick of spooled.ticks()) {
+    if (tick.qty > 0) log.add(tick);
+    if (block.push(tick) < TICKS_PER_BLOCK) continue;
+    await saving;
+    saving = archive.saveTicks(day.id, block);
+    block = [];
+  }
+  await saving;
+  if (block.length > 0) await archive.saveTicks(day.id, block);
+  await archive.saveBars(day.id, log.minutes);
+  const total = log.total();
+  await (total
+    ? archive.saveDays([{ ...day, ...total }])
+    : archive.db.deleteFrom("days").where("id", "=", day.id).execute());
+}
+
+async function storeBars(archive: Archive, importId: string, symbol: string, bars: Bar[], isDaily: boolean) {
+  const barMinutes = barMinutesOf(bars, isDaily);
+  const common = {
+    marketId: LIVE_MARKET_ID,
+    importId,
+    symbol,
+    barMinutes,
+    hasTrades: 0,
+    aggressor: "unavailable",
+    book: "unavailable",
+  } as const;
+  const days = regroupBars(bars, "D").map((total) => ({
+    ...total,
+    ...common,
+    id: nextId(),
+    date: brasilia.date(total.timeMs),
+  }));
+  await archive.saveDays(days);
+  if (barMinutes === MINUTES_PER_DAY) return;
+  let from = 0;
+  for (const { id, timeMs } of days) {
+    let to = from;
+    while ((bars[to]?.timeMs ?? Number.POSITIVE_INFINITY) < timeMs + DAY_MS) to++;
+    await archive.saveBars(
+      id,
+      bars.slice(from, to).map((bar) => ({ bar })),
+    );
+    from = to;
+  }
+}
+
+async function store(
+  archive: Archive,
+  importId: string,
+  { spool, series, isDaily }: FileContents,
+  onProgress: OnProgress,
+) {
+  const jobs = [
+    ...[...spool.days.values()].map((day) => () => storeTicks(archive, importId, day)),
+    ...[...series.entries()].map(
+      ({ symbol, bars }) =>
+        () =>
+          storeBars(archive, importId, symbol, bars, isDaily),
+    ),
+  ];
+  for (const [at, job] of jobs.entries()) {
+    await job();
+    onProgress((at + 1) / jobs.length);
+  }
+}
+
+const daysOf = ({ db }: Archive, importId: string) =>
+  db.selectFrom("days").selectAll().where("importId", "=", importId).execute();
+
+/** A day at a time, so that a server on the same file never waits long. */
+async function discard(archive: Archive, importId: string): Promise<void> {
+  for (const { id } of await daysOf(archive, importId))
+    await archive.db.deleteFrom("days").where("id", "=", id).execute();
+  await archive.db.deleteFrom("imports").where("id", "=", importId).execute();
+}
+
+async function importOnce(archive: Archive, path: string, options: ReadOptions, onProgress: OnProgress) {
+  const { db } = archive;
+  const digest = await digestOf(path, options);
+  const done = await db.selectFrom("imports").select("id").where("digest", "=", digest).executeTakeFirst();
+  if (done) return { id: done.id, days: await daysOf(archive, done.id) };
+
+  const killed = db
+    .selectFrom("imports")
+    .select("id")
+    .where("digest", "is", null)
+    .where("startedAtMs", "<", Date.now() - DAY_MS);
+  for (const { id } of await killed.execute()) await discard(archive, id);
+
+  const contents = await readMarketFile(path, options, (share) => onProgress(share * READING_SHARE));
+  const id = randomUUID();
+  try {
+    await db.insertInto("imports").values({ id, startedAtMs: Date.now(), digest: null }).execute();
+    await store(archive, id, contents, (share) => onProgress(READING_SHARE + share * (1 - READING_SHARE)));
+    const days = await daysOf(archive, id);
+    if (days.length === 0) throw new FileError("it has no trades or bars");
+    await db.updateTable("imports").set({ digest }).where("id", "=", id).execute();
+    return { id, days };
+  } catch (error) {
+    await discard(archive, id);
+    throw error;
+  } finally {
+    contents.spool.close();
+  }
+}
+
+/** Stores a file of trades or bars, whole or not at all. A file that is already stored is not read again. */
+export const importFile = (
+  archive: Archive,
+  path: string,
+  options: ReadOptions = {},
+  onProgress: OnProgress = () => undefined,
+) =>
+  importOnce(archive, path, options, onProgress).catch((error) => Promise.reject(describeFault(path, error)));

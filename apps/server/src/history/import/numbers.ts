@@ -1,0 +1,39 @@
+import { fromPrice, type Instrument, MAX_PRICE, numberReadings, PRICE_SCALE, type Price } from "@pregao/core";
+import { FileError } from "./texts";
+
+const MAX_QTY = 2 ** 53;
+
+function readings(text: string, what: string): number[] {
+  const found = numberReadings(text.replace(/^R\$/, ""));
+  if (found.length === 0)
+    throw new FileError(text === "" ? `the ${what} is missing` : `the ${what} "${text}" is not a number`);
+  return found;
+}
+
+/** For quantities and sums of money, "1.156" and "1,156" are thousands. */
+export const readAmount = (text: string, what: string): number => Math.max(...readings(text, what));
+
+export function readWhole(text: string, what: string, max = MAX_QTY): number {
+  const plain = Number(text);
+  const value = /^\d+$/.test(text) ? plain : readAmount(text, what);
+  if (!Number.isInteger(value)) throw new FileError(`the ${what} "${text}" is not a whole number`);
+  if (value > max) throw new FileError(`the ${what} "${text}" is too large`);
+  return value;
+}
+
+/**
+ * One mark before three digits is settled by the instrument: "120.005" is thousands for a future, and "21,110"
+ * is decimals for a share. An index option can be either, so there the layout's own decimal mark decides.
+ * The result may fall between hundredths, as adjusted prices do.
+ */
+export function readFilePrice(text: string, instrument: Instrument, decimalMark: "." | ","): Price {
+  const found = readings(text, "price");
+  const isFuture =
+    instrument.kind === "future" ||
+    instrument.kind === "continuous" ||
+    /^(WIN|IND|WDO|DOL)$/.test(instrument.symbol);
+  const isThousands = isFuture || (instrument.decimals === 0 && !text.includes(decimalMark));
+  const decimal = isThousands ? Math.max(...found) : Math.min(...found);
+  if (decimal > fromPrice(MAX_PRICE)) throw new FileError(`the price "${text}" is too large`);
+  return Math.round(decimal * PRICE_SCALE * 1e4) / 1e4;
+}

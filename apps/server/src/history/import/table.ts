@@ -1,0 +1,181 @@
+import {
+  brasilia,
+  describeInstrument,
+  type EpochMs,
+  type Instrument,
+  type IsoDate,
+  type Price,
+  SYMBOL_PATTERN,
+} from "@pregao/core";
+import Papa from "papaparse";
+import { type Column, type Layout, layoutOf } from "./layouts";
+import { readFilePrice } from "./numbers";
+import { FileError } from "./texts";
+import { type DateOrder, dateOrderOf, looksLikeDate, readDate, readTime, splitDateTime } from "./times";
+
+const SEPARATORS = [";", "\t", ",", "|"];
+const MAX_LINES_BEFORE_TABLE = 50;
+const MAX_REMEMBERED = 100_000;
+
+export interface ReadOptions {
+  /** Names the symbol of a file that does not. */
+  symbol?: string;
+  dateOrder?: DateOrder;
+}
+
+const parseRows = (text: string, delimiter: string): string[][] =>
+  Papa.parse<string[]>(text, { delimiter, newline: "\n" }).data;
+
+function symbolFromName(name: string): string | undefined {
+  const words = name
+    .toUpperCase()
+    .replace(/\.\w+$/, "")
+    .split(/[^A-Z0-9]+/);
+  return words.find((word) => describeInstrument(word).kind !== "other") ?? words.find(Boolean);
+}
+
+/** Files repeat the same few symbols, dates and prices millions of times. */
+function remembering<Value>(read: (text: string) => Value): (text: string) => Value {
+  const known = new Map<string, Value>();
+  let latest: { text: string; value: Value } | undefined;
+  return (text) => {
+    if (text === latest?.text) return latest.value;
+    if (known.size > MAX_REMEMBERED) known.clear();
+    const value = known.get(text) ?? read(text);
+    known.set(text, value);
+    latest = { text, value };
+    return value;
+  };
+}
+
+/** A table of a known layout, and the row of it that is being read. */
+export class Table {
+  line = 0;
+  private cells: string[] = [];
+  private dateOrder: DateOrder | undefined;
+
+  private readonly instrumentOf = remembering((text) => {
+    const symbol = text.toUpperCase();
+    if (!SYMBOL_PATTERN.test(symbol))
+      throw new FileError(text ? `"${text}" is not a symbol` : "the symbol is missing. Add --symbol");
+    const instrument = describeInstrument(symbol);
+    const decimalMark = this.layout.kind === "trades" || this.layout.isProfit ? "," : ".";
+    return { instrument, priceOf: remembering((price) => readFilePrice(price, instrument, decimalMark)) };
+  });
+
+  private readonly dayOf = remembering((text) => {
+    const [dateText, timeText] = splitDateTime(text);
+    const date = readDate(dateText, this.dateOrder);
+    return { date, timeText, midnightMs: brasilia.instant(date) };
+  });
+
+  private constructor(
+    readonly layout: Layout,
+    private readonly separator: string,
+    /** The header, or the first row where there is none. */
+    private readonly firstLine: { number: number; cells: string[] },
+    private readonly fallbackSymbol: string,
+  ) {}
+
+  /** Finds the table in a file's first lines, below any title. */
+  static find(start: string, fileName: string, options: ReadOptions): Table {
+    for (const [at, line] of start.split("\n", MAX_LINES_BEFORE_TABLE).entries()) {
+      const splits = SEPARATORS.map((separator) => ({
+        separator,
+        cells: (parseRows(line, separator)[0] ?? []).map((cell) => cell.trim()),
+      }));
+      for (const { separator, cells } of splits) {
+        const layout = layoutOf(cells);
+        if (!layout) continue;
+        const table = new Table(
+          layout,
+          separator,
+          { number: at + 1, cells },
+          options.symbol ?? symbolFromName(fileName) ?? "",
+        );
+        table.dateOrder = options.dateOrder ?? table.dateOrderIn(start);
+        return table;
+      }
+      // A row of data is no title, and skipping it would lose it without a word.
+      if (splits.some(({ cells }) => cells.filter(Boolean).length >= 5 && cells.some(looksLikeDate))) {
+        throw new FileError(
+          "this row fits no known layout of trades or bars. Is a column or the header missing?",
+          at + 1,
+        );
+      }
+    }
+    throw new FileError("no table of trades or bars was found. See docs/import.md for the layouts");
+  }
+
+  /** Calls `onRow` with each row of data in `piece` as the current one. */
+  read(piece: string, onRow: () => void): void {
+    const { firstLine, layout } = this;
+    const rows = parseRows(piece, this.separator);
+    // The piece's last newline starts no row.
+    if (rows.at(-1)?.join("") === "") rows.pop();
+    for (const cells of rows) {
+      this.line++;
+      this.cells = cells;
+      if (this.line < firstLine.number + Number(layout.hasHeader) || this.isFiller()) continue;
+      if (cells.length > layout.width && cells.slice(layout.width).some((cell) => cell.trim() !== "")) {
+        throw new FileError(
+          `the row has ${cells.length} cells where ${layout.width} were expected. Is "${this.separator}" also inside a number?`,
+        );
+      }
+      onRow();
+    }
+  }
+
+  has(column: Column): boolean {
+    return this.layout.columns[column] !== undefined;
+  }
+
+  text(column: Column): string {
+    const at = this.layout.columns[column];
+    return at === undefined ? "" : (this.cells[at]?.trim() ?? "");
+  }
+
+  get firstCell(): string {
+    return this.cells.find(Boolean)?.trim() ?? "";
+  }
+
+  instrument(): Instrument {
+    return this.symbolReader().instrument;
+  }
+
+  price(column: Column): Price {
+    return this.symbolReader().priceOf(this.text(column));
+  }
+
+  /** With `isTimeNeeded` false, a row with only a date is at midnight. */
+  when(isTimeNeeded = true): { date: IsoDate; midnightMs: EpochMs; timeMs: EpochMs } {
+    const { date, midnightMs, timeText } = this.dayOf(this.dateText());
+    const time = this.has("date") && this.has("time") ? this.text("time") : timeText;
+    const isDaily = time === "" && !isTimeNeeded && !(this.has("date") && this.has("time"));
+    return { date, midnightMs, timeMs: midnightMs + (isDaily ? 0 : readTime(time)) };
+  }
+
+  private symbolReader() {
+    return this.instrumentOf(this.has("symbol") ? this.text("symbol") : this.fallbackSymbol);
+  }
+
+  private dateText(): string {
+    return this.text(this.has("date") ? "date" : "time");
+  }
+
+  /** An empty row, or the header again where two exports were joined. */
+  private isFiller(): boolean {
+    const { cells, firstLine, layout } = this;
+    if (cells.every((cell) => cell.trim() === "")) return true;
+    return layout.hasHeader && firstLine.cells.every((name, at) => name === (cells[at]?.trim() ?? ""));
+  }
+
+  private dateOrderIn(start: string): DateOrder | undefined {
+    for (const cells of parseRows(start, this.separator)) {
+      this.cells = cells;
+      const order = dateOrderOf(this.dateText());
+      if (order) return order;
+    }
+    return this.layout.isProfit && this.separator === ";" ? "dmy" : undefined;
+  }
+}

@@ -1,0 +1,170 @@
+import { addDays, brasilia, DAY_MS, type EpochMs, type IsoDate, type Trade } from "@pregao/core";
+import type { Logger } from "pino";
+import { LIVE_MARKET_ID } from "../market/feed";
+import type { Market } from "../market/market";
+import type { SymbolState } from "../market/symbol-state";
+import { Archive } from "./archive";
+import { DayLog } from "./day-log";
+import { TICKS_PER_BLOCK, type Tick } from "./ticks";
+
+export const RECORDED_TRADE_DAYS = 30;
+/** Ticks wait for a block worth compressing, but not for longer than this many saves. */
+const SAVES_PER_BLOCK = 30;
+/** While storage fails, ticks beyond this are dropped from the recording. Bars still count them. */
+const MAX_UNSAVED_TICKS = 1_000_000;
+
+interface Entry {
+  id: string;
+  symbol: string;
+  date: IsoDate;
+  midnightMs: EpochMs;
+  log: DayLog;
+  /** Settles once what traded earlier that day is in the log. */
+  ready: Promise<void>;
+  ticks: Tick[];
+}
+
+/** Keeps the log of each day that a market trades, and stores it unless the market is itself a replay. */
+export class Recorder {
+  private readonly entries = new Map<string, Entry>();
+  private readonly latestBySymbol = new Map<string, Entry>();
+  private saveCount = 0;
+
+  constructor(
+    private readonly market: Market,
+    private readonly archive: Archive,
+    private readonly log: Logger,
+  ) {
+    market.on("trade", (state, trade) => this.record(state, trade));
+    market.on("bust", (state, trade) => this.record(state, { ...trade, qty: -trade.qty }));
+  }
+
+  /** The log at once, though its earlier part may still be loading. */
+  logOf(symbol: string, date: IsoDate): DayLog {
+    return this.entry(symbol, date).log;
+  }
+
+  /** The log with all that is known of the day. */
+  async completeLog(symbol: string, date: IsoDate): Promise<DayLog> {
+    const { log, ready, midnightMs } = this.entry(symbol, date);
+    await ready;
+    log.fillGaps((await this.market.feed.pastBars?.(symbol, "1m", midnightMs, midnightMs + DAY_MS)) ?? []);
+    return log;
+  }
+
+  datesLogged(symbol: string): IsoDate[] {
+    const latest = this.latestBySymbol.get(symbol);
+    return latest
+      ? [addDays(latest.date, -1), latest.date].filter((date) => this.entries.has(`${symbol} ${date}`))
+      : [];
+  }
+
+  /** What fails to be stored is tried again at the next call. */
+  async save(isLast = false): Promise<void> {
+    const isBlockDue = isLast || ++this.saveCount % SAVES_PER_BLOCK === 0;
+    const today = brasilia.date(this.market.nowMs());
+    for (const [key, entry] of this.entries) {
+      if (!this.market.feed.earlierBars) await this.saveEntry(entry, isBlockDue || entry.date !== today);
+      const isUnused = entry.log.minutes.length === 0 && !this.market.state(entry.symbol);
+      const isSaved = this.market.feed.earlierBars || entry.log.unsaved.size + entry.ticks.length === 0;
+      if (!isUnused && !(entry.date < today && isSaved)) continue;
+      this.entries.delete(key);
+      if (this.latestBySymbol.get(entry.symbol) === entry) this.latestBySymbol.delete(entry.symbol);
+    }
+  }
+
+  /** Bars of real prices stay for good. Their trades, and the demo's own days, do not. */
+  async forgetOldDays(): Promise<void> {
+    const { db } = this.archive;
+    const today = brasilia.date(this.market.nowMs());
+    const recorded = this.archive.days(this.market.id).where("importId", "is", null);
+    const isLive = this.market.id === LIVE_MARKET_ID;
+    const old = isLive
+      ? recorded.where("hasTrades", "=", 1).where("date", "<", addDays(today, -RECORDED_TRADE_DAYS))
+      : recorded.where("date", "<", today);
+    for (const { id } of await old.select("id").execute()) {
+      await db.deleteFrom("blocks").where("dayId", "=", id).execute();
+      await (isLive
+        ? db.updateTable("days").set({ hasTrades: 0 }).where("id", "=", id).execute()
+        : db.deleteFrom("days").where("id", "=", id).execute());
+      await new Promise(setImmediate);
+    }
+  }
+
+  private record({ symbol, bid, ask }: SymbolState, trade: Trade): void {
+    let entry = this.latestBySymbol.get(symbol);
+    if (!entry || trade.timeMs < entry.midnightMs || trade.timeMs >= entry.midnightMs + DAY_MS) {
+      entry = this.entry(symbol, brasilia.date(trade.timeMs));
+      this.latestBySymbol.set(symbol, entry);
+    }
+    entry.log.add(trade);
+    const isKept =
+      this.market.id === LIVE_MARKET_ID && trade.qty > 0 && entry.ticks.length < MAX_UNSAVED_TICKS;
+    if (isKept) entry.ticks.push({ ...trade, bid: bid ?? 0, ask: ask ?? 0 });
+  }
+
+  private entry(symbol: string, date: IsoDate): Entry {
+    const key = `${symbol} ${date}`;
+    const existing = this.entries.get(key);
+    if (existing) return existing;
+    const id = `${this.market.id} ${key}`;
+    const log = new DayLog();
+    const earlier = this.market.feed.earlierBars?.(symbol, date) ?? this.archive.flowBars(id);
+    const entry = {
+      id,
+      symbol,
+      date,
+      log,
+      midnightMs: brasilia.instant(date),
+      ticks: [],
+      ready: earlier.then((bars) => log.addEarlier(bars)),
+    };
+    entry.ready.catch((error) => {
+      // Saving a log that lacks its earlier part would overwrite that part, so the day is opened again.
+      this.log.error(error, "A day's stored bars could not be read");
+      this.entries.delete(key);
+      this.latestBySymbol.delete(symbol);
+    });
+    this.entries.set(key, entry);
+    return entry;
+  }
+
+  private async saveEntry(
+    { id, symbol, date, log, ready, ticks }: Entry,
+    isBlockDue: boolean,
+  ): Promise<void> {
+    await ready;
+    const minutes = [...log.unsaved];
+    const total = minutes.length > 0 && log.total();
+    if (total) {
+      log.unsaved.clear();
+      const hasTrades = this.market.id === LIVE_MARKET_ID ? 1 : 0;
+      const day = {
+        ...total,
+        id,
+        marketId: this.market.id,
+        importId: null,
+        symbol,
+        date,
+        barMinutes: 1,
+        hasTrades,
+      } as const;
+      try {
+        await this.archive.db.transaction().execute(async (trx) => {
+          const archive = new Archive(trx);
+          await archive.saveDays([{ ...day, aggressor: this.market.source.aggressor, book: "top" }]);
+          await archive.saveBars(id, minutes);
+        });
+      } catch (error) {
+        for (const minute of minutes) log.unsaved.add(minute);
+        throw error;
+      }
+      await new Promise(setImmediate);
+    }
+    while (ticks.length >= (isBlockDue ? 1 : TICKS_PER_BLOCK)) {
+      const block = ticks.slice(0, TICKS_PER_BLOCK);
+      await this.archive.saveTicks(id, block);
+      ticks.splice(0, block.length);
+    }
+  }
+}

@@ -1,0 +1,55 @@
+import { promisify } from "node:util";
+import { constants, deflateRaw, inflateRaw } from "node:zlib";
+import { AGGRESSORS, type EpochMs, type Price, type Trade } from "@pregao/core";
+
+/** A trade with the best prices at that moment, or with a `qty` of 0 only those. A price of 0 is unknown. */
+export interface Tick extends Trade {
+  bid: Price;
+  ask: Price;
+}
+
+export const TICKS_PER_BLOCK = 4096;
+
+/** A tick is this many 32-bit integers, the first of which is its time since some base. */
+export const TICK_WIDTH = 8;
+
+export function writeTick(into: Int32Array, at: number, tick: Tick, baseMs: EpochMs): void {
+  into[at] = tick.timeMs - baseMs;
+  into[at + 1] = tick.price;
+  into[at + 2] = tick.qty;
+  into[at + 3] = tick.buyBroker;
+  into[at + 4] = tick.sellBroker;
+  into[at + 5] = AGGRESSORS.indexOf(tick.aggressor);
+  into[at + 6] = tick.bid;
+  into[at + 7] = tick.ask;
+}
+
+export const readTick = (from: Int32Array, at: number, baseMs: EpochMs): Tick => ({
+  timeMs: baseMs + (from[at] ?? 0),
+  price: from[at + 1] ?? 0,
+  qty: from[at + 2] ?? 0,
+  buyBroker: from[at + 3] ?? 0,
+  sellBroker: from[at + 4] ?? 0,
+  aggressor: AGGRESSORS[from[at + 5] ?? 0] ?? "unknown",
+  bid: from[at + 6] ?? 0,
+  ask: from[at + 7] ?? 0,
+});
+
+export async function packTicks(ticks: readonly Tick[]) {
+  const firstMs = ticks.reduce(
+    (earliest, { timeMs }) => Math.min(earliest, timeMs),
+    Number.POSITIVE_INFINITY,
+  );
+  const lastMs = ticks.reduce((latest, { timeMs }) => Math.max(latest, timeMs), 0);
+  const numbers = new Int32Array(ticks.length * TICK_WIDTH);
+  for (const [at, tick] of ticks.entries()) writeTick(numbers, at * TICK_WIDTH, tick, firstMs);
+  const data = await promisify(deflateRaw)(numbers, { level: constants.Z_BEST_SPEED });
+  return { firstMs, lastMs, tickCount: ticks.length, data };
+}
+
+export async function unpackTicks({ firstMs, data }: { firstMs: EpochMs; data: Buffer }): Promise<Tick[]> {
+  const numbers = new Int32Array(new Uint8Array(await promisify(inflateRaw)(data)).buffer);
+  return Array.from({ length: numbers.length / TICK_WIDTH }, (_, at) =>
+    readTick(numbers, at * TICK_WIDTH, firstMs),
+  );
+}
