@@ -7,7 +7,7 @@ export interface StudyLook extends Pick<Study, "title" | "note"> {
   placement?: "price" | "pane";
 }
 
-export const resolveColor = (color: IndicatorColor, palette: Palette): string =>
+const resolveColor = (color: IndicatorColor, palette: Palette): string =>
   color.startsWith("#") ? color : palette[color as keyof Palette];
 
 /** How to draw a series' indicators, whose outputs are its patches' `values` in the same order. */

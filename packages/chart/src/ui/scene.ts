@@ -54,6 +54,8 @@ export interface Profile {
   pointOfControl: Price;
   valueLow: Price;
   valueHigh: Price;
+  /** Some bars had no trades on record, so their volume was spread over their range. */
+  isEstimated: boolean;
 }
 
 export interface Plot extends Pick<Output, "style" | "colorBy"> {
@@ -98,6 +100,7 @@ export interface Wording {
   /** The initials of open, high, low, close and volume. */
   ohlcv: string[];
   bars: string;
+  estimated: string;
 }
 
 /** All that the JavaScript thread tells the chart, besides its bars. */

@@ -123,7 +123,11 @@ function paintProfile(chart: Chart, profile: Profile, pen: Pen): void {
   const y = yOfPrice(chart, profile.pointOfControl);
   pen.ink(faded(colors.warning, "B3"));
   pen.rect(0, y - 0.5, chart.plotWidth, 1);
-  pen.text("POC", chart.plotWidth * PROFILE_SHARE + 4, y - 8);
+  pen.text(
+    profile.isEstimated ? `POC (${chart.wording.estimated})` : "POC",
+    chart.plotWidth * PROFILE_SHARE + 4,
+    y - 8,
+  );
 }
 
 /** The grid, the axes, the bars and the indicators. */

@@ -1,0 +1,98 @@
+import { type Price, SIDES, type Side, sideSign } from "@pregao/core";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { useFormat, useTexts } from "../../../i18n";
+import { useTerminal } from "../../../session";
+import { useSelected } from "../../../state/cell";
+import { Button, Row, Sheet } from "../../../ui";
+import type { InstrumentDesk } from "../../instrument/context";
+import { PriceField, priceIn, useTrader, useTradingState } from "../../ticket";
+import { texts } from "../texts";
+import type { PickedPrice } from "./use-chart-trading";
+
+/** How far past its trigger a stop's limit is set, so that a fast market still fills it. */
+const STOP_SLACK_TICKS = 10;
+
+interface PriceSheetProps extends PickedPrice {
+  desk: InstrumentDesk;
+  onClose(): void;
+}
+
+/** What can be done at a price that was long-pressed. */
+export function PriceSheet(props: PriceSheetProps) {
+  const { qty, traded } = props.desk;
+  const title = useTexts(texts)("trading.title", { qty: useFormat().quantity(qty), symbol: traded.symbol });
+  return (
+    <Sheet title={title} onClose={props.onClose}>
+      <Orders {...props} />
+    </Sheet>
+  );
+}
+
+function Orders({ mode, price: picked, desk: { traded, qty, openCross }, onClose }: PriceSheetProps) {
+  const t = useTexts(texts);
+  const format = useFormat();
+  const trader = useTrader();
+  const { canEnter } = useTradingState(traded.symbol);
+  const last = useSelected(useTerminal().market.quote(traded.symbol), (quote) => quote?.last);
+  const [text, setText] = useState(format.price(picked, traded));
+  const price = priceIn(text, traded);
+  const limitOfStop = (side: Side, trigger: Price) =>
+    Math.max(traded.tick, trigger + sideSign(side) * STOP_SLACK_TICKS * traded.tick);
+
+  function place(side: Side, isStop: boolean) {
+    if (price === undefined) return;
+    onClose();
+    const terms = isStop
+      ? ({ type: "stop_limit", stopPrice: price, price: limitOfStop(side, price) } as const)
+      : ({ type: "limit", price } as const);
+    void trader.place({ mode, symbol: traded.symbol, side, qty, validity: "day", ...terms });
+  }
+
+  // All four keep their places as the market moves, so that a thumb never lands on another order.
+  return (
+    <>
+      <PriceField
+        label={t("trading.price")}
+        instrument={traded}
+        text={text}
+        onChange={setText}
+        near={picked}
+      />
+      <View style={styles.sides}>
+        {SIDES.map((side) => {
+          const canStop = price !== undefined && (price - (last ?? price)) * sideSign(side) > 0;
+          const stopLimit = canStop ? format.price(limitOfStop(side, price), traded) : undefined;
+          return (
+            <View key={side} style={styles.side}>
+              <Button
+                tone={side}
+                label={t(`trading.${side}Limit`)}
+                detail={format.price(price, traded)}
+                disabled={!canEnter || price === undefined}
+                onPress={() => place(side, false)}
+              />
+              <Button
+                tone={side}
+                label={t(`trading.${side}Stop`)}
+                detail={stopLimit && t("trading.stopLimit", { price: stopLimit })}
+                disabled={!canEnter || !canStop}
+                onPress={() => place(side, true)}
+              />
+            </View>
+          );
+        })}
+      </View>
+      <Row
+        label={t("trading.cross")}
+        disabled={!canEnter}
+        onPress={() => {
+          onClose();
+          openCross();
+        }}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ sides: { flexDirection: "row", gap: 8 }, side: { flex: 1, gap: 8 } });

@@ -1,0 +1,2 @@
+/** A browser always turns with the phone. */
+export const allowRotation = (): (() => void) => () => {};
