@@ -22,6 +22,7 @@ import { resumeMarket } from "./market/market-time";
 import { addInstrumentRoutes } from "./market/routes";
 import { addPrivacyRoutes } from "./privacy";
 import { startPush } from "./push";
+import { announceEvents } from "./push/events";
 import { marketChannels } from "./relay/market-channels";
 import { startRelay } from "./relay/relay";
 import type { TopicSource } from "./relay/source";
@@ -99,7 +100,7 @@ export const startOwner = (node: Node, fence?: Fence, term?: Term): Promise<Role
     await addChartRoutes(services);
     await addPrivacyRoutes(services);
     await startBilling(services);
-    await startContent(services);
+    announceEvents(services, await startContent(services));
 
     const url = await listen(app, services, topics);
     const stopServingFollowers = term && serveFollowers(term.nats, term.subject, app, services);

@@ -3,9 +3,6 @@ import { doneSchema, endpoint } from "./endpoint";
 import { idField, instantField, moneyField, textField } from "./fields";
 import { userSchema } from "./identity";
 
-export * from "./privacy";
-export * from "./push";
-
 const PHONE_STORES = ["apple", "google"] as const;
 const STORES = [...PHONE_STORES, "test"] as const;
 export type PhoneStoreName = (typeof PHONE_STORES)[number];

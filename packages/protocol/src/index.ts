@@ -6,6 +6,8 @@ export * from "./fields";
 export * from "./history";
 export * from "./identity";
 export * from "./instruments";
+export * from "./privacy";
+export * from "./push";
 export * from "./stream/compact";
 export * from "./stream/messages";
 export * from "./stream/plain";

@@ -81,6 +81,9 @@ function createFormat({ group, point, magnitudes, date }: Conventions) {
     day,
     /** 06/01/2027, from an instant. */
     date: (timeMs: EpochMs): string => day(brasilia.date(timeMs)),
+    /** 06/01/2027 13:39 */
+    dateTime: (timeMs: EpochMs): string =>
+      `${day(brasilia.date(timeMs))} ${brasilia.time(timeMs).slice(0, 5)}`,
   };
 }
 

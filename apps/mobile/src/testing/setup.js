@@ -18,3 +18,35 @@ jest.mock("react-native-reanimated/mock", () => jest.requireActual("react-native
 
 // The real sheet waits for a layout, which never comes under Jest.
 jest.mock("@gorhom/bottom-sheet", () => ({ __esModule: true, ...require("@gorhom/bottom-sheet/mock") }));
+
+jest.mock("expo-notifications", () => ({
+  AndroidImportance: { HIGH: 6 },
+  getPermissionsAsync: jest.fn(async () => ({ granted: false })),
+  requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  getExpoPushTokenAsync: jest.fn(async () => ({ data: "ExponentPushToken[phone]" })),
+  getLastNotificationResponse: jest.fn(() => null),
+  addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  unregisterForNotificationsAsync: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
+}));
+
+// The error codes are the library's own. Its calls need a store.
+jest.mock("expo-iap", () => ({
+  ErrorCode: jest.requireActual("../../../../node_modules/expo-iap/build/types").ErrorCode,
+  initConnection: jest.fn(async () => true),
+  fetchProducts: jest.fn(async () => [
+    { type: "subs", displayPrice: "R$ 599,90", subscriptionOffers: [{ offerTokenAndroid: "offer" }] },
+  ]),
+  requestPurchase: jest.fn(async () => null),
+  finishTransaction: jest.fn(async () => {}),
+  restorePurchases: jest.fn(async () => {}),
+  getAvailablePurchases: jest.fn(async () => []),
+  purchaseUpdatedListener: jest.fn(() => ({ remove() {} })),
+  purchaseErrorListener: jest.fn(() => ({ remove() {} })),
+}));
+
+jest.mock("expo-secure-store");
+jest.mock("expo-network", () => ({ addNetworkStateListener: () => ({ remove() {} }) }));

@@ -10,6 +10,7 @@ import type {
   Price,
   Trade,
 } from "@pregao/core";
+import type { NewsItem } from "@pregao/protocol";
 import type { ClockReading } from "./tables";
 
 /** The parts of a quote that a feed has news of. Null says that a side of the book is empty. */
@@ -63,6 +64,8 @@ export interface Feed {
   symbols?(): Iterable<string>;
   /** Called when something first needs a symbol. The function returned is called when nothing does. */
   want?(symbol: string): () => void;
+  /** The vendor's own recent stories. */
+  news?(): NewsItem[];
   /** Whether the feed makes up this symbol's prices, so that stored real ones must not be shown with them. */
   invents?(symbol: string): boolean;
   /** Set by a replay: the minutes of its day that came before it began to play. */

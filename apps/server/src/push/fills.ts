@@ -1,5 +1,6 @@
 import { describeInstrument, type EpochMs, fromPrice, HOUR_MS, type Order } from "@pregao/core";
-import type { Language, Push } from "./queue";
+import type { Language } from "@pregao/protocol";
+import type { Push } from "./queue";
 
 const WORDS = {
   pt: {

@@ -152,3 +152,16 @@ test("without the operator's setting no device is taken and nothing is queued", 
   await queue(user);
   expect(await rowsOf("pushMessages")).toEqual([]);
 });
+
+test("a high-importance event is announced shortly before, once, in the user's language", async () => {
+  const user = await userWithPhone({ language: "en" });
+  nowMs = brasilia.instant("2027-01-27", "18:22");
+  const data = { kind: "event", date: "2027-01-27", eventId: "copom-2027-01-27" };
+  await expect.poll(() => sentTo(user)).toMatchObject([{ title: "Copom: Selic rate decision", data }]);
+
+  await server.restart();
+  await queue(user, "after the restart");
+  await expect
+    .poll(() => sentTo(user).map(({ title }) => title))
+    .toEqual(["Copom: Selic rate decision", "title"]);
+});

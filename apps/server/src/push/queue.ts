@@ -1,13 +1,11 @@
 import { randomUUID } from "node:crypto";
 import type { EpochMs } from "@pregao/core";
-import type { PushDevice, PushTarget } from "@pregao/protocol";
+import type { Language, PushTarget } from "@pregao/protocol";
 import type { Services } from "../services";
 import type { Database } from "../storage/database";
 import { readSettings } from "../workspace/settings";
 
 const MAX_UNSENT_PER_DEVICE = 50;
-
-export type Language = PushDevice["language"];
 
 export interface Push {
   /** An unsent message on the same topic is replaced, so ten partial fills are not ten notifications. */

@@ -13,7 +13,7 @@ export function ModeSwitch() {
     <Segmented
       label={t("mode.label")}
       value={useMode()}
-      onChange={switchMode}
+      onChange={(mode) => void switchMode(mode)}
       options={[
         { value: "real", label: t("mode.real"), tone: "accent" },
         { value: "sim", label: t("mode.sim"), tone: "simulator" },

@@ -11,7 +11,6 @@ export const texts = defineTexts({
       body: "As próximas ordens vão para a B3 e movimentam dinheiro de verdade.",
       confirm: "Operar na conta real",
     },
-    realUnavailable: {
       title: "Conta real indisponível",
       no_broker: "Este servidor não tem corretora configurada.",
       feed_not_live: "As cotações deste servidor não são em tempo real.",
@@ -42,7 +41,6 @@ export const texts = defineTexts({
       body: "Your next orders go to B3 and move real money.",
       confirm: "Trade for real",
     },
-    realUnavailable: {
       title: "Real mode unavailable",
       no_broker: "This server has no broker configured.",
       feed_not_live: "This server's prices are not live.",

@@ -1,9 +1,11 @@
 import type { Logger } from "pino";
+import { readSourceSettings } from "../../content/sources/fetch-source";
 import type { Archive } from "../../history/archive";
 import { importFile } from "../../history/import/import-file";
 import type { ServerOptions } from "../../options";
 import type { Feed } from "../feed";
 import { BridgeFeed } from "./bridge";
+import { DelayedFeed } from "./delayed";
 import { DemoFeed } from "./demo";
 import { ReplayFeed } from "./replay";
 import { storedRecording } from "./replay/recording";
@@ -26,6 +28,7 @@ export async function openFeed(options: ServerOptions, archive: Archive, log: Lo
   const { feed, clock } = options;
   if (feed === "demo") return new DemoFeed(clock);
   if (feed.startsWith("replay:")) return openReplay(feed.slice("replay:".length), options, archive, log);
+  if (feed === "delayed") return new DelayedFeed(readSourceSettings(options.env), clock, log);
   if (feed.startsWith("tcp://")) return new BridgeFeed(addressOf(feed), clock, log);
-  throw new Error("--feed must be demo, replay:FILE or tcp://HOST:PORT.");
+  throw new Error("--feed must be demo, replay:FILE, tcp://HOST:PORT, cedro://HOST:PORT or delayed.");
 }

@@ -1,0 +1,112 @@
+import { act, screen, waitFor } from "@testing-library/react-native";
+import * as Store from "expo-iap";
+import * as Notifications from "expo-notifications";
+import { router } from "expo-router";
+import * as SecureStore from "expo-secure-store";
+import { Platform } from "react-native";
+import { openApp, press, signIn, user } from "./testing/phone";
+
+test("sign-in masks the CPF and refuses a wrong one without a request", async () => {
+  await openApp();
+  await signIn("52998224726");
+  expect(screen.getByLabelText("CPF")).toHaveDisplayValue("529.982.247-26");
+  expect(screen.getByText(/CPF inválido/)).toBeOnTheScreen();
+  expect(fetch).not.toHaveBeenCalled();
+});
+
+test("signing in keeps the token in the keychain, and every screen then renders", async () => {
+  const { stream } = await openApp();
+  await signIn();
+  expect(await screen.findByText("PETR4")).toBeOnTheScreen();
+  expect(SecureStore.setItemAsync).toHaveBeenCalledWith("token", "secret", expect.anything());
+  const source = { kind: "demo", aggressor: "reported", book: "depth" };
+  await act(async () =>
+    stream({ t: "ready", source, ts: 1_799_254_800, speed: 1, day: "2027-01-06", stale: false }),
+  );
+
+  for (const [path, text] of [
+    ["/orders", "Nenhuma ordem aberta."],
+    ["/positions", "Nenhuma posição hoje."],
+    ["/markets", "Commodities"],
+    ["/settings", "Quantidade padrão"],
+    ["/instrument/PETR4?tab=dom", "Preço médio"],
+    ["/instrument/VALE3?tab=tape", "Agrupado"],
+    ["/instrument/ITUB4?tab=tradepad", "Revisar compra"],
+  ]) {
+    await act(async () => router.navigate(path));
+    expect(await screen.findByText(text)).toBeOnTheScreen();
+  }
+});
+
+describe("buying in the phone's store", () => {
+  const unlicensed = { ...user, isLicensed: false, licenceType: null, licenceExpiresAt: null };
+  const purchase = { productId: "yearly", purchaseState: "purchased", purchaseToken: "receipt" };
+
+  async function checkOut(receiptAnswer: object) {
+    const subscription = null;
+    const app = await openApp({
+      "/me": unlicensed,
+      "/subscription": { user: unlicensed, subscription },
+      "/subscription/receipts": receiptAnswer,
+    });
+    await signIn();
+    expect(await screen.findByText("R$ 599,90")).toBeOnTheScreen();
+    await press("Assinar");
+    await waitFor(() => expect(Store.requestPurchase).toHaveBeenCalled());
+    return app;
+  }
+  const storeSays = (listener, news: object) => act(async () => jest.mocked(listener).mock.lastCall[0](news));
+
+  test("binds the purchase to the user, and finishes it only once the server has taken it", async () => {
+    const { sent } = await checkOut({ user, subscription: null });
+    expect(jest.mocked(Store.requestPurchase).mock.lastCall[0].request).toMatchObject({
+      apple: { appAccountToken: user.id },
+      google: { obfuscatedAccountId: user.id, subscriptionOffers: [{ offerToken: "offer" }] },
+    });
+    await storeSays(Store.purchaseUpdatedListener, purchase);
+    expect(await screen.findByText("PETR4")).toBeOnTheScreen();
+    expect(sent.at(-1).body).toEqual({
+      store: Platform.OS === "ios" ? "apple" : "google",
+      receipt: "receipt",
+    });
+    expect(Store.finishTransaction).toHaveBeenCalledWith({ purchase, isConsumable: false });
+  });
+
+  test.each([
+    ["refused by the server", Store.purchaseUpdatedListener, purchase, /pertence a outra conta/],
+    [
+      "pending",
+      Store.purchaseUpdatedListener,
+      { ...purchase, purchaseState: "pending" },
+      /Pagamento pendente/,
+    ],
+    ["cancelled", Store.purchaseErrorListener, { code: "user-cancelled" }, /Compra cancelada/],
+  ])("a purchase that is %s stays on Subscribe, unfinished", async (_how, listener, news, notice) => {
+    await checkOut({ code: "purchase_of_another_account", message: "" });
+    await storeSays(listener, news);
+    expect(await screen.findByText(notice)).toBeOnTheScreen();
+    expect(Store.finishTransaction).not.toHaveBeenCalled();
+  });
+});
+
+test("permission to notify is asked only on enabling, and a tap opens its event", async () => {
+  const { sent } = await openApp();
+  await signIn();
+  await press("Ajustes", "tab");
+  await screen.findByText("Notificações");
+  expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
+  await press("Notificações", "switch");
+  await waitFor(() =>
+    expect(sent).toContainEqual({
+      method: "PUT",
+      path: "/push/device",
+      body: { token: "ExponentPushToken[phone]", language: "pt" },
+    }),
+  );
+  expect(Notifications.requestPermissionsAsync).toHaveBeenCalledTimes(1);
+
+  const data = { kind: "event", date: "2027-01-27", eventId: "copom-2027-01-27" };
+  const [onTap] = jest.mocked(Notifications.addNotificationResponseReceivedListener).mock.lastCall;
+  await act(async () => onTap({ notification: { request: { content: { data } } } }));
+  expect(await screen.findByText("27/01/2027")).toBeOnTheScreen();
+});
