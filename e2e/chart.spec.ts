@@ -132,6 +132,13 @@ test.describe("on a pinned market", () => {
   }) => {
     await open("/instrument/PETR4");
     const { at } = await view(page);
+    // Chromium spends the tap after a fling on stopping it, so the finger rests before it lifts.
+    async function slide(from, to) {
+      await touch.down(from);
+      await touch.moveTo(to);
+      await touch.moveTo(to);
+      await touch.up();
+    }
     const drawings = async () => (await layoutOf(user)).drawings;
     const tools = {
       Tendência: "trend",
@@ -148,7 +155,8 @@ test.describe("on a pinned market", () => {
       await sheetButton(page, name).tap();
       await expect(button(page, "Parar de desenhar")).toBeVisible();
       if (tool === "horizontal" || tool === "text") await touch.tap(at(37.68, 60));
-      else await touch.drag(at(37.45, 100), at(37.58, 240));
+      else if (tool === "trend") await slide(at(37.45, 100), at(37.58, 240));
+      else for (const point of [at(37.45, 100), at(37.58, 240)]) await touch.tap(point);
       if (tool === "channel") await touch.tap(at(37.4, 170));
       if (tool === "text") {
         await page.getByLabel("Anotação").fill("Topo");
@@ -163,7 +171,7 @@ test.describe("on a pinned market", () => {
       { text: "Topo", color: "#A678F0" },
     ]);
 
-    await touch.drag(at(37.68, 60), at(37.33, 60));
+    await slide(at(37.68, 60), at(37.33, 60));
     await expect.poll(async () => (await drawings())[7].points[0].p).toBeCloseTo(37.33, 1);
     await page.getByRole("switch", { name: "Travar" }).tap();
     await expect(button(page, "Apagar desenho")).toBeDisabled();

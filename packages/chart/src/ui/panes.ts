@@ -6,6 +6,7 @@ import { TIME_AXIS_HEIGHT, visibleBars } from "./viewport";
 
 const STUDY_PANE_SHARE = 0.2;
 const ALL_STUDY_PANES_SHARE = 0.6;
+const LEGEND_ROOM = 60;
 const MIN_TICKS_IN_VIEW = 12;
 
 type Range = Pick<Pane, "min" | "max">;
@@ -33,7 +34,7 @@ function padded({ min, max }: Range, leastSpan: number, below: number, above: nu
   return { min: middle - span * (0.5 + below), max: middle + span * (0.5 + above) };
 }
 
-function priceRange(chart: Chart): Range {
+function priceRange(chart: Chart, height: number): Range {
   const { low, high, close } = chart.bars.columns;
   const range = { min: Infinity, max: -Infinity };
   const isLine = chart.style === "line";
@@ -45,7 +46,7 @@ function priceRange(chart: Chart): Range {
     const value = line.price / PRICE_SCALE;
     if (value >= reach.min && value <= reach.max) include(range, value);
   }
-  return padded(range, leastSpan, 0.18, 0.16);
+  return padded(range, leastSpan, 0.18, Math.max(0.16, LEGEND_ROOM / Math.max(height, LEGEND_ROOM)));
 }
 
 function studyRange(chart: Chart, study: Study): Range {
@@ -69,7 +70,7 @@ export function arrangePanes(chart: Chart): void {
   // A price must not move under a finger that is about to trade at it.
   const grab = chart.touch?.grab.kind;
   const isHeld = grab === "pending" || grab === "order" || grab === "pick" || grab === "drawing";
-  const { min, max } = isHeld ? chart.panes[0] : (chart.view.range ?? priceRange(chart));
+  const { min, max } = isHeld ? chart.panes[0] : (chart.view.range ?? priceRange(chart, priceHeight));
   chart.panes = [
     { top: 0, height: priceHeight, min, max, studies: chart.studies.filter((study) => study.isOverlay) },
     ...below.map((study, place) => ({

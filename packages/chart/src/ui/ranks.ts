@@ -3,7 +3,7 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@pregao/core";
 
 /** A bar's rank is the longest of these periods that it opens. The last three are day, month and year. */
-export const RANK_PERIODS_MS = [
+const RANK_PERIODS_MS = [
   ...[1, 5, 15, 30, 60, 180].map((minutes) => minutes * MINUTE_MS),
   DAY_MS,
   30 * DAY_MS,

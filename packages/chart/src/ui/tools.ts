@@ -6,6 +6,7 @@ import type { Anchor, Chart, Drawing, Point, Tool } from "./scene";
 import { barAt, clamp, indexAt, indexOfTime, pointOf, priceAt, timeOfIndex, yOf, yOfPrice } from "./viewport";
 
 const FIBONACCI_RATIOS = [0, 0.236, 0.382, 0.5, 0.618, 0.786, 1];
+const ROOM_FOR_ALL_RATIOS = 110;
 const TOUCH_REACH = 18;
 const HANDLE_REACH = 24;
 const SNAP_REACH = 14;
@@ -86,6 +87,8 @@ export const TOOLS: Record<Tool, ToolRecord> = {
         return { y: yOfPrice(chart, price), text };
       });
       const left = Math.max(4, Math.min(a.x, b.x));
+      const isCrowded = Math.abs(a.y - b.y) < ROOM_FOR_ALL_RATIOS;
+      const named = levels.filter((_, place) => !isCrowded || place % 3 === 0);
       return {
         lines: levels.map(({ y }) => [
           { x: a.x, y },
@@ -93,7 +96,7 @@ export const TOOLS: Record<Tool, ToolRecord> = {
         ]),
         area: cornersOf(a, b),
         labels:
-          left > Math.max(a.x, b.x) ? [] : levels.map(({ y, text }) => ({ x: left + 4, y: y - 8, text })),
+          left > Math.max(a.x, b.x) ? [] : named.map(({ y, text }) => ({ x: left + 4, y: y - 8, text })),
       };
     },
   },

@@ -1,6 +1,6 @@
 "worklet";
 
-import { PRICE_SCALE, type Price } from "@pregao/core";
+import { MAX_PRICE, PRICE_SCALE, type Price } from "@pregao/core";
 import type { Anchor, Box, Chart, Pane, Point } from "./scene";
 
 export const TIME_AXIS_HEIGHT = 22;
@@ -31,7 +31,9 @@ export const yOfPrice = (chart: Chart, price: Price): number => yOf(chart.panes[
 
 /** The nearest price that can be traded. */
 export function priceAt({ panes, terms: { tick } }: Chart, y: number): Price {
-  return Math.max(1, Math.round((valueAt(panes[0], y) * PRICE_SCALE) / tick)) * tick;
+  return (
+    clamp(Math.round((valueAt(panes[0], y) * PRICE_SCALE) / tick), 1, Math.floor(MAX_PRICE / tick)) * tick
+  );
 }
 
 export const boxOf = (chart: Chart, pane: Pane): Box => ({

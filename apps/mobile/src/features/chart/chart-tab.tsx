@@ -13,12 +13,12 @@ export function ChartTab() {
     structuralSharing: false,
     async queryFn() {
       await loadSkia();
-      const { LoadedChart } = await import("./loaded-chart");
-      return { LoadedChart };
+      const { LoadedChart, loadFonts } = await import("./loaded-chart");
+      return { LoadedChart, fonts: await loadFonts() };
     },
   });
   useEffect(allowRotation, []);
 
-  if (data) return <data.LoadedChart />;
+  if (data) return <data.LoadedChart fonts={data.fonts} />;
   return isError ? <ErrorState onRetry={refetch} /> : <Loading />;
 }

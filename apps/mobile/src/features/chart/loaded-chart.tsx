@@ -1,11 +1,11 @@
 import type { ChartEvent } from "@pregao/chart";
 import { Cell } from "@pregao/client";
 import type { ChartContent } from "@pregao/protocol";
-import { useFont } from "@shopify/react-native-skia";
-import { useMemo, useState } from "react";
+
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { haptics } from "../../platform";
-import { ErrorState, fontFiles, fontSizes, Loading } from "../../ui";
+import { ErrorState, Loading } from "../../ui";
 import { useInstrument } from "../instrument/context";
 import { ChartCanvas } from "./canvas/chart-canvas";
 import type { Fonts } from "./canvas/skia-pen";
@@ -25,12 +25,11 @@ import { PriceSheet } from "./trading/price-sheet";
 import { useChartTrading } from "./trading/use-chart-trading";
 import { useScene } from "./use-scene";
 
-export function LoadedChart() {
+export { loadFonts } from "./canvas/load-fonts";
+
+export function LoadedChart({ fonts }: { fonts: Fonts }) {
   const { query, layout, change } = useLayout(useInstrument().watched.symbol);
-  const regular = useFont(fontFiles.Inter_400Regular, fontSizes.label);
-  const bold = useFont(fontFiles.Inter_600SemiBold, fontSizes.label);
-  const fonts = useMemo(() => regular && bold && { regular, bold }, [regular, bold]);
-  if (layout && fonts) return <Workspace layout={layout} fonts={fonts} onChange={change} />;
+  if (layout) return <Workspace layout={layout} fonts={fonts} onChange={change} />;
   return query.isError ? <ErrorState onRetry={query.refetch} /> : <Loading />;
 }
 

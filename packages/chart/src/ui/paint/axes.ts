@@ -13,7 +13,7 @@ const LABEL_HALF_HEIGHT = 7;
 export const AXIS_INSET = 7;
 
 /** Round values at least `gap` points apart. Prices fall on ticks. */
-export function axisValues(chart: Chart, pane: Pane, gap: number, tick: number): number[] {
+function axisValues(chart: Chart, pane: Pane, gap: number, tick: number): number[] {
   const leastStep = ((pane.max - pane.min) / pane.height) * gap;
   const fits = (step: number) =>
     step >= leastStep && (tick === 0 || ((step * PRICE_SCALE) / tick + 1e-9) % 1 < 1e-6);
@@ -48,14 +48,18 @@ export function paintValueAxis(chart: Chart, pane: Pane, pen: Pen): void {
     previousY = y;
     pen.ink(chart.colors.muted);
     const label = isPrices ? priceLabel(chart, value * PRICE_SCALE) : valueLabel(chart.wording, value);
-    pen.text(label, chart.plotWidth + AXIS_INSET, y);
+    pen.text(
+      isPrices || Math.abs(value) >= 1 ? label : label.replace(/(?!^)0+$/, ""),
+      chart.plotWidth + AXIS_INSET,
+      y,
+    );
   }
   pen.ink(chart.colors.selected);
   pen.rect(0, pane.top + pane.height, chart.width, 1);
 }
 
 /** The bars that get a label: those that open the longest periods come first, and none crowds another. */
-export function labelledBars(chart: Chart): number[] {
+function labelledBars(chart: Chart): number[] {
   const { rank } = chart.bars.columns;
   const gap = TIME_LABEL_GAP / chart.view.barWidth;
   const leastRank = chart.style === "bricks" ? 1 : Math.max(0, rankSpanning(gap, chart.intervalMs) - 1);

@@ -134,9 +134,11 @@ export function paintMarks(chart: Chart, pen: Pen): void {
       paintDrawing(chart, { tool: chart.tool, points: chart.draft }, true, pen);
     paintFills(chart, pen);
   });
-  paintLastPrice(chart, pen);
+  // Orders come last, so that nothing hides the price of one being dragged.
   const taken: Box[] = [];
-  for (const line of chart.lines) paintPriceLine(chart, line, taken, pen);
+  for (const line of chart.lines) if (line.kind === "position") paintPriceLine(chart, line, taken, pen);
+  paintLastPrice(chart, pen);
+  for (const line of chart.lines) if (line.kind === "order") paintPriceLine(chart, line, taken, pen);
   if (showsNow(chart)) return;
 
   const { x, y } = nowButton(chart);

@@ -49,7 +49,7 @@ function traces(
 }
 
 /** Drops the vertices that lie on a straight stretch, in one pass, since each segment costs a draw. */
-export function simplified(trace: number[]): number[] {
+function simplified(trace: number[]): number[] {
   let [fromX = 0, fromY = 0] = trace;
   const kept = [fromX, fromY];
   let leastSlope = -Infinity;

@@ -31,6 +31,11 @@ export function createPen(skia: Skia, fonts: Fonts): SkiaPen {
   const inks = new Map<string, Inks>();
   const advances = { regular: new Map<string, number>(), bold: new Map<string, number>() };
   const box = skia.XYWHRect(0, 0, 0, 0);
+  for (const font of [fonts.regular, fonts.bold]) {
+    // Otherwise each letter is moved to a whole point, and words are spaced unevenly.
+    font.setSubpixel(true);
+    font.setLinearMetrics(true);
+  }
   let canvas: SkCanvas;
   let ink: Inks;
 

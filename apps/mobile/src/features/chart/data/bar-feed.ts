@@ -1,5 +1,5 @@
 import { Cell, type Terminal } from "@pregao/client";
-import type { Bar, Timeframe } from "@pregao/core";
+import { type Bar, SECOND_MS, type Timeframe } from "@pregao/core";
 import { barsMessageSchema, getCandles } from "@pregao/protocol";
 
 const FIRST_PAGE_BARS = 600;
@@ -39,7 +39,7 @@ export class BarFeed {
     const { market, connection } = this.terminal;
     let snapshots = 0;
     const isLiveAtStart = connection.state.get().status === "live";
-    if (isLiveAtStart || connection.state.get().status === "disconnected") void this.load();
+    void this.load();
     const unfollow = market.follow(this.symbol, `bars:${this.timeframe}`, (message) => {
       // A later snapshot follows a break in the stream, during which whole bars may have passed.
       if (message.snapshot && (snapshots++ > 0 || !isLiveAtStart)) void this.load();
@@ -76,7 +76,7 @@ export class BarFeed {
       return;
     const load = this.loads;
     this.status.set("loadingOlder");
-    const older = await this.page(limit, oldest.timeMs);
+    const older = await this.page(limit, oldest.timeMs / SECOND_MS);
     if (load !== this.loads) return;
     if (!older) return this.status.set("olderFailed");
     this.hasOlder = older.length === limit;

@@ -1,6 +1,6 @@
 import { describeProfile } from "@pregao/chart";
 import type { Readable } from "@pregao/client";
-import { barStartMs, MINUTE_MS, minutesIn } from "@pregao/core";
+import { barStartMs, MINUTE_MS, minutesIn, SECOND_MS } from "@pregao/core";
 import { type ChartContent, getProfile } from "@pregao/protocol";
 import { useEffect } from "react";
 import { useTerminal } from "../../../session";
@@ -31,7 +31,8 @@ export function useProfile(
       if (shown === `${from} ${to}` && !(isDue && isForming)) return;
 
       isBusy = true;
-      const traded = await api.call(getProfile, { query: { symbol, from, to } }).catch(() => undefined);
+      const query = { symbol, from: from / SECOND_MS, to: to / SECOND_MS };
+      const traded = await api.call(getProfile, { query }).catch(() => undefined);
       isBusy = false;
       if (isStopped) return;
       // A profile of other bars would mislead, so a failure shows none until the next try.

@@ -2,7 +2,7 @@ import type { EpochMs } from "@pregao/core";
 import { findIndicator, type IndicatorDefinition, resolveParams } from "@pregao/indicators";
 import { type ChartIndicator, MAX_CHART_INDICATORS } from "@pregao/protocol";
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { useLanguage, useTexts } from "../../../i18n";
 import { Button, Chip, Sheet, Text, TOUCH_SIZE } from "../../../ui";
 import { SWATCHES } from "../swatches";
@@ -78,7 +78,12 @@ export function IndicatorsSheet({ indicators, firstInViewMs, onChange, onClose }
   });
   return (
     <Sheet key="catalogue" tall title={t("indicators.title")} onClose={onClose}>
-      <View style={[styles.chips, styles.added]}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.added}
+      >
         {chips.length === 0 && <Text colour="muted">{t("indicators.none")}</Text>}
         {chips.map(({ place, title }) => (
           <Chip
@@ -90,7 +95,7 @@ export function IndicatorsSheet({ indicators, firstInViewMs, onChange, onClose }
             onPress={() => setEditing(place)}
           />
         ))}
-      </View>
+      </ScrollView>
       <Catalogue
         added={indicators.map(({ code }) => code)}
         isFull={indicators.length >= MAX_CHART_INDICATORS}
@@ -101,7 +106,7 @@ export function IndicatorsSheet({ indicators, firstInViewMs, onChange, onClose }
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: "row", flexWrap: "wrap", columnGap: 6 },
-  added: { minHeight: TOUCH_SIZE, alignItems: "center", marginBottom: -8 },
+  chips: { flexDirection: "row", gap: 8 },
+  added: { minHeight: TOUCH_SIZE, alignItems: "center", gap: 6 },
   button: { flex: 1 },
 });
