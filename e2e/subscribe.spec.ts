@@ -43,7 +43,7 @@ test("a licence that ends mid-session leads to Subscribe, from where a position 
   server.bridge.timeMs += 1000;
   server.bridge.pin("PETR4", 37.51, 37.52);
   await expect(page).toHaveURL(/\/subscribe$/);
-  await button(page, /^Posições · Simulador/).tap();
+  await button(page, /^Posições abertas · Simulador/).tap();
   await button(page, "Zerar PETR4").tap();
   await sheetButton(page, "Zerar").tap();
   await expect

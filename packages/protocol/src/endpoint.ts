@@ -16,6 +16,8 @@ export interface Endpoint {
   query?: z.ZodType;
   body?: z.ZodType;
   response: z.ZodType;
+  /** Set where the answer is text of this type, not JSON. */
+  textType?: string;
 }
 
 export const endpoint = <const E extends Endpoint>(definition: E): E => definition;

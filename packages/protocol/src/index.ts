@@ -1,3 +1,4 @@
+export * from "./alerts";
 export * from "./billing";
 export * from "./charts";
 export * from "./content";
@@ -6,8 +7,10 @@ export * from "./fields";
 export * from "./history";
 export * from "./identity";
 export * from "./instruments";
+export * from "./practice";
 export * from "./privacy";
 export * from "./push";
+export * from "./results";
 export * from "./stream/compact";
 export * from "./stream/messages";
 export * from "./stream/plain";

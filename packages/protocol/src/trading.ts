@@ -1,4 +1,14 @@
-import { ORDER_REASONS, ORDER_STATUSES, ORDER_TYPES, SIDES, VALIDITIES } from "@pregao/core";
+import {
+  EXIT_ROLES,
+  INSTRUMENT_CLASSES,
+  LOCK_REASONS,
+  NOTICE_CODES,
+  ORDER_REASONS,
+  ORDER_STATUSES,
+  ORDER_TYPES,
+  SIDES,
+  VALIDITIES,
+} from "@pregao/core";
 import { z } from "zod";
 import { doneSchema, endpoint } from "./endpoint";
 import {
@@ -15,6 +25,34 @@ import {
 /** Sending a `clientId` again returns the first answer and never acts twice. */
 const commandSchema = z.object({ clientId: idField, mode: modeField });
 
+const ticksField = z.int().min(1).max(100_000);
+
+const bracketSchema = z
+  .strictObject({
+    targetTicks: ticksField,
+    stopTicks: ticksField,
+    trailTicks: ticksField,
+    breakevenTicks: ticksField,
+    stopOffsetTicks: z.int().min(0).max(10_000),
+    chase: z.boolean(),
+  })
+  .partial()
+  .refine(
+    (terms) => terms.targetTicks ?? terms.stopTicks ?? terms.trailTicks ?? terms.breakevenTicks,
+    "A bracket needs a target or a stop",
+  );
+
+const amountField = moneyField.refine((money) => money > 0 && money < 1e14, "An amount is above zero");
+
+const limitsSchema = z
+  .strictObject({
+    dailyLoss: amountField,
+    dailyGoal: amountField,
+    positionCaps: z.partialRecord(z.enum(INSTRUMENT_CLASSES), z.int().min(1)),
+    flattenAt: z.iso.time({ precision: -1 }),
+  })
+  .partial();
+
 const orderRequestSchema = commandSchema.extend({
   symbol: symbolField,
   side: z.enum(SIDES),
@@ -23,6 +61,7 @@ const orderRequestSchema = commandSchema.extend({
   price: priceField.optional(),
   stopPrice: priceField.optional(),
   validity: z.enum(VALIDITIES),
+  bracket: bracketSchema.optional(),
 });
 export type OrderRequest = z.output<typeof orderRequestSchema>;
 
@@ -36,6 +75,7 @@ const orderSchema = orderRequestSchema.extend({
   reasonCode: z.enum(ORDER_REASONS).optional(),
   rejectReason: z.string().optional(),
   isCross: z.boolean(),
+  role: z.enum(EXIT_ROLES).optional(),
   isHeld: z.boolean(),
   isTriggered: z.boolean(),
   revision: z.number(),
@@ -160,6 +200,25 @@ export const reversePosition = endpoint({
   access: "licensed",
 });
 
+export const protectPosition = endpoint({
+  method: "PUT",
+  path: "/positions/:symbol/bracket",
+  summary: "Gives an open position exits, counted from its average price, in place of any that it had",
+  access: "user",
+  params: bySymbol,
+  body: byMode.extend({ bracket: bracketSchema }),
+  response: doneSchema,
+});
+
+export const configureAccount = endpoint({
+  method: "PATCH",
+  path: "/account",
+  summary: "Replaces a mode's daily limits, or turns the simulator's realistic fills on or off",
+  access: "user",
+  body: byMode.extend({ limits: limitsSchema.optional(), hasRealisticFills: z.boolean().optional() }),
+  response: doneSchema,
+});
+
 export const getAccount = endpoint({
   method: "GET",
   path: "/account",
@@ -172,6 +231,10 @@ export const getAccount = endpoint({
     positions: z.array(positionSchema),
     /** Why this mode takes no new orders at present. */
     blockedBy: z.enum(ORDER_REASONS).optional(),
+    limits: limitsSchema,
+    /** The limit that was reached today. */
+    lockedBy: z.enum(LOCK_REASONS).optional(),
+    hasRealisticFills: z.boolean(),
   }),
 });
 
@@ -191,7 +254,7 @@ export const accountEventSchema = z.discriminatedUnion("t", [
   z.object({
     t: z.literal("notice"),
     mode: modeField,
-    code: z.enum(["modify_refused", "cancel_refused", "stop_jumped", "fill_busted"]),
+    code: z.enum(NOTICE_CODES),
     symbol: z.string(),
     orderId: z.string().optional(),
     message: z.string(),

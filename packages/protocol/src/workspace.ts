@@ -53,6 +53,23 @@ export const deleteWatchlist = endpoint({
 
 const defaultQtyField = z.int().min(1).max(1_000_000);
 
+export const BRACKET_UNITS = ["ticks", "points", "reais"] as const;
+
+const distanceField = z.number().positive().max(1e7).optional();
+
+/** Distances in the user's own unit. They become ticks when an order is sent, for its instrument and size. */
+const bracketPresetSchema = z.object({
+  name: textField(24),
+  unit: z.enum(BRACKET_UNITS),
+  target: distanceField,
+  stop: distanceField,
+  trail: distanceField,
+  breakeven: distanceField,
+});
+export type BracketPreset = z.output<typeof bracketPresetSchema>;
+
+export const MAX_BRACKET_PRESETS = 12;
+
 const settingsSchema = z.object({
   defaultQty: z.record(z.enum(INSTRUMENT_CLASSES), defaultQtyField),
   /** Whether a tap sends an order without asking first, with real money and with simulated money. */
@@ -62,6 +79,7 @@ const settingsSchema = z.object({
   theme: z.enum(["dark", "light", "system"]),
   colourBlind: z.boolean(),
   pushAlerts: z.boolean(),
+  bracketPresets: z.array(bracketPresetSchema).max(MAX_BRACKET_PRESETS),
 });
 export type Settings = z.output<typeof settingsSchema>;
 
@@ -82,6 +100,7 @@ export const defaultSettings: Settings = {
   theme: "dark",
   colourBlind: false,
   pushAlerts: false,
+  bracketPresets: [],
 };
 
 const settingsChangeSchema = settingsSchema

@@ -31,9 +31,9 @@ export const notifications = {
       if (target) listener(target);
     }
     Notifications.setNotificationHandler({
-      // While the app is open a fill already has its toast.
+      // While the app is open a fill or an alert already has its toast.
       async handleNotification(notification) {
-        const shows = targetOf(notification)?.kind !== "order";
+        const shows = targetOf(notification)?.kind === "event";
         return {
           shouldShowBanner: shows,
           shouldShowList: true,

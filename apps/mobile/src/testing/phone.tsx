@@ -26,10 +26,21 @@ export async function openApp(overrides = {}) {
     "/watchlists": [{ id: "w", userId: "u", name: "", symbols: ["PETR4"] }],
     "/subscription/plan": { productId: "yearly", stores: ["apple", "google"], testPrice: 1 },
     "/subscription": { user, subscription: null },
-    "/account": { orders: [], fills: [], positions: [] },
+    "/account": { orders: [], fills: [], positions: [], limits: {}, hasRealisticFills: false },
     "/push": { isAvailable: true },
     "/push/device": { ok: true },
     "/brokers": {},
+    "/markets/tickers": [
+      {
+        code: "USD/BRL",
+        name: "Dólar",
+        group: "currency",
+        last: 5.4,
+        changePct: 0,
+        ts: "2027-01-06T17:00:00Z",
+        source: "Demo",
+      },
+    ],
     ...overrides,
   };
   const sent = [];

@@ -112,7 +112,8 @@ export class Follower {
     if (message.kind === "changes") this.topics.takeChanges(message.key, body);
     else if (message.kind === "snapshot") this.topics.takeSnapshot(message.key, body);
     else if (message.kind === "dropped") this.topics.drop(message.key);
-    else if (message.kind === "account") this.userEvents.emit("account", message.userId, message.event);
+    else if (message.kind === "alert") this.userEvents.emit("alert", message.userId, message.event);
+    else if ("event" in message) this.userEvents.emit(message.kind, message.userId, message.event);
     else if (message.kind === "access") this.userEvents.emit("access", message.userId, true);
     else if (message.kind === "response") {
       const { connection: _, "transfer-encoding": __, ...headers } = message.headers;

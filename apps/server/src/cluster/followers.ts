@@ -101,7 +101,10 @@ export function serveFollowers(nats: NatsConnection, term: string, app: FastifyI
       followers.get(linkId)?.link.receive(part.data);
     },
   });
-  services.userEvents.on("account", (userId, event) => tellAll({ kind: "account", userId, event }));
+  for (const kind of ["account", "replayAccount"] as const) {
+    services.userEvents.on(kind, (userId, event) => tellAll({ kind, userId, event }));
+  }
+  services.userEvents.on("alert", (userId, event) => tellAll({ kind: "alert", userId, event }));
   services.userEvents.on("access", (userId) => tellAll({ kind: "access", userId }));
 
   return () => {

@@ -1,5 +1,5 @@
 import type { NatsConnection } from "@nats-io/transport-node";
-import type { AccountEvent, StreamFormat } from "@pregao/protocol";
+import type { AccountEvent, AlertEvent, StreamFormat } from "@pregao/protocol";
 import type { TopicName } from "../relay/source";
 
 /** Half of NATS's default limit on a message. */
@@ -23,7 +23,8 @@ export type ToOwner =
 export type ToFollower =
   | { kind: "response"; id: number; status: number; headers: Headers }
   | { kind: "snapshot" | "changes" | "dropped"; key: string }
-  | { kind: "account"; userId: string; event: AccountEvent }
+  | { kind: "account" | "replayAccount"; userId: string; event: AccountEvent }
+  | { kind: "alert"; userId: string; event: AlertEvent }
   | { kind: "access"; userId: string };
 
 export interface LinkHandlers<Message> {

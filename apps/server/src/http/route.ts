@@ -46,7 +46,9 @@ export function createRoute(
       handler: async (request, reply) => {
         const caller = request.getDecorator<Caller | null>("caller");
         const call = { params: request.params, query: request.query, body: request.body, request, reply };
-        return handler({ ...call, ...caller } as Parameters<typeof handler>[0]);
+        const answer = await handler({ ...call, ...caller } as Parameters<typeof handler>[0]);
+        if (endpoint.textType) reply.type(`${endpoint.textType}; charset=utf-8`);
+        return answer;
       },
     });
   };

@@ -15,6 +15,7 @@ import { describeUser, findUserByCpf } from "./users";
 export interface Identity {
   sessions: Sessions;
   demo?: DemoSignIn;
+  isLicensed(userId: string): Promise<boolean>;
   signIn(cpf: string, password: string, address: string): Promise<{ token: string; user: User }>;
 }
 
@@ -44,6 +45,10 @@ export async function createIdentity(
   return {
     sessions,
     demo,
+    async isLicensed(userId) {
+      const user = await db.selectFrom("users").selectAll().where("id", "=", userId).executeTakeFirst();
+      return user !== undefined && describeUser(user, clock.nowMs()).isLicensed;
+    },
     async signIn(maskedCpf, password, address) {
       const cpf = cpfDigits(maskedCpf);
       const user = await limit.attempt(cpf, address, () =>

@@ -13,6 +13,7 @@ import {
   tradingDayAt,
 } from "@pregao/core";
 import type { Feed, FeedSink, QuoteUpdate, Schedule } from "./feed";
+import { PriceRanges } from "./price-ranges";
 import { SymbolState } from "./symbol-state";
 import type { ClockReading } from "./tables";
 
@@ -50,6 +51,7 @@ export class Market
   }>
   implements FeedSink
 {
+  readonly ranges = new PriceRanges();
   private readonly entries = new Map<string, Entry>();
   private readonly schedule: Schedule;
   private day = { second: Number.NaN, value: "" };
@@ -141,6 +143,7 @@ export class Market
   trade(symbol: string, trade: Trade): void {
     const { state, listeners } = this.todaysEntry(symbol);
     state.applyTrade(trade);
+    this.ranges.add(symbol, trade);
     for (const listener of listeners) listener.trade?.(trade, state);
     this.emit("trade", state, trade);
   }

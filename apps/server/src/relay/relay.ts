@@ -1,6 +1,6 @@
 import type { Server } from "node:http";
 import { SECOND_MS } from "@pregao/core";
-import { accountEventSchema, CLOSE_CODES, STREAM_PATH } from "@pregao/protocol";
+import { accountEventSchema, alertEventSchema, CLOSE_CODES, STREAM_PATH } from "@pregao/protocol";
 import { WebSocketServer } from "ws";
 import type { NodeServices } from "../services";
 import { toFrames } from "./frames";
@@ -66,12 +66,22 @@ export function startRelay(server: Server, services: NodeServices, topics: Topic
   }
 
   userEvents.on("access", (userId) => recheck(streamsByUser.get(userId) ?? []).catch(onFailure));
-  userEvents.on("account", (userId, event) => {
-    const own = streamsByUser.get(userId);
-    if (!own) return;
-    const frames = toFrames([accountEventSchema.encode(event)]);
+  function tell(userId: string, encode: () => object, isWanted: (stream: Stream) => boolean) {
+    const own = [...(streamsByUser.get(userId) ?? [])].filter(isWanted);
+    if (own.length === 0) return;
+    const frames = toFrames([encode()]);
     for (const stream of own) stream.outlet.sendFrames(frames);
-  });
+  }
+  const isShared = (stream: Stream) => stream.replayOf === undefined;
+  userEvents.on("account", (userId, event) => tell(userId, () => accountEventSchema.encode(event), isShared));
+  userEvents.on("alert", (userId, event) => tell(userId, () => alertEventSchema.encode(event), isShared));
+  userEvents.on("replayAccount", (userId, event) =>
+    tell(
+      userId,
+      () => accountEventSchema.encode(event),
+      (stream) => !isShared(stream),
+    ),
+  );
 
   const timers = [
     setInterval(police, SECOND_MS),

@@ -32,7 +32,8 @@ export class Stream {
   readonly outlet: Outlet;
   caller: Caller | undefined;
 
-  private replayOf: string | undefined;
+  /** The user's id, when the stream follows their own replay. */
+  replayOf: string | undefined;
   private readonly subscriptions = new Map<string, TopicName>();
   /** Clients send `sub` straight after `auth`, so each message waits for the one before. */
   private inOrder = Promise.resolve();

@@ -2,11 +2,15 @@ import { once } from "node:events";
 import WebSocket from "ws";
 
 /** Calls the API as a script would: raw JSON in and out. */
-export function httpClient(url: () => string, token?: string) {
+export function httpClient(url: () => string, token?: string, headers = {}) {
   async function call(method: string, path: string, body?: unknown) {
     const response = await fetch(`${url()}/api${path}`, {
       method,
-      headers: { "content-type": "application/json", ...(token && { authorization: `Bearer ${token}` }) },
+      headers: {
+        ...headers,
+        "content-type": "application/json",
+        ...(token && { authorization: `Bearer ${token}` }),
+      },
       body: body === undefined ? undefined : JSON.stringify(body),
     });
     return { status: response.status, body: await response.json() };

@@ -36,9 +36,9 @@ export class Changes {
   /** `before` is missing for an account that has never been stored. */
   addStep(accountId: string, before: Account | undefined, { account, orders, fills }: Step): void {
     this.accounts.set(accountId, account);
-    const isRowSame = (["day", "positions", "exits"] as const).every(
-      (part) => before?.[part] === account[part],
-    );
+    const isRowSame = (
+      ["day", "positions", "exits", "brackets", "limits", "lock", "hasRealisticFills"] as const
+    ).every((part) => before?.[part] === account[part]);
     if (!isRowSame) this.rewrittenAccountIds.add(accountId);
     for (const order of orders) this.orders.set(order.id, { accountId, day: account.day, order });
     for (const fill of fills) {

@@ -7,6 +7,7 @@ import {
   type OrderRecord,
   Refusal,
   type Step,
+  stepAccount,
 } from "@pregao/core";
 import type { AccountEvent } from "@pregao/protocol";
 import pLimit from "p-limit";
@@ -15,7 +16,7 @@ import type { Services } from "../services";
 import { Batch } from "./batch";
 import { type AccountKey, accountIdOf } from "./ids";
 import { InputQueue, type Job } from "./input-queue";
-import { markPosition } from "./market-view";
+import { markPosition, viewOf } from "./market-view";
 import { loadAccounts } from "./queries";
 import type { Deliver, OpenVenue, Venue, Write } from "./venues/venue";
 import { WatchedSymbols } from "./watched-symbols";
@@ -30,6 +31,8 @@ export class Desk {
   private readonly queue: InputQueue;
   private readonly watched: WatchedSymbols;
   private readonly exclusively = pLimit(1);
+  /** Accounts with a bracket or a limit, which a price or the time of day can move. True while one is being told. */
+  private readonly guarded = new Map<string, boolean>();
   private sessionState = "";
   private tickCount = 0;
 
@@ -51,6 +54,7 @@ export class Desk {
     for (const { mode, working } of accounts.values()) {
       for (const order of working.values()) this.venues[mode].follow?.(order);
     }
+    for (const [id, account] of accounts) this.keep(id, account);
     market.on("tick", this.onTick);
   }
 
@@ -104,7 +108,38 @@ export class Desk {
     );
   }
 
+  private keep(id: string, account: Account): void {
+    this.accounts.set(id, account);
+    const isGuarded = Object.keys(account.brackets).length + Object.keys(account.limits).length > 0;
+    if (isGuarded) this.guarded.set(id, this.guarded.get(id) ?? false);
+    else this.guarded.delete(id);
+  }
+
+  /** The account function is pure, so trying the clock on an account tells whether a commit is needed. */
+  private checkGuarded(): void {
+    const market = viewOf(this.market);
+    for (const [id, isBeingTold] of this.guarded) {
+      const account = this.accounts.get(id);
+      if (!account || isBeingTold) continue;
+      const trial = {
+        market,
+        blockedBy: this.venues[account.mode].blockedBy(),
+        newId: () => "",
+        pastOrder: () => undefined,
+        pastFills: [],
+      };
+      this.guard(() => {
+        if (stepAccount(account, { type: "clock" }, trial).account === account) return;
+        this.guarded.set(id, true);
+        void this.tell(account, { type: "clock" }).then(
+          () => this.guarded.has(id) && this.guarded.set(id, false),
+        );
+      });
+    }
+  }
+
   private readonly onTick = (): void => {
+    this.checkGuarded();
     if (++this.tickCount % TICKS_PER_SWEEP === 0) this.watched.keepOnlyThoseOf(this.accounts.values());
     const sessionState = this.watched.sessionState();
     if (sessionState === this.sessionState) return;
@@ -123,7 +158,7 @@ export class Desk {
     await batch.recall(this.host.db, jobs);
     const settlements = jobs.map((job) => this.decide(batch, job));
     await batch.changes.commit(this.host.db);
-    for (const [id, account] of batch.changes.accounts) this.accounts.set(id, account);
+    for (const [id, account] of batch.changes.accounts) this.keep(id, account);
     for (const settle of settlements) settle();
   }
 

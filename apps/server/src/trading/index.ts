@@ -1,3 +1,4 @@
+import type { ReplayOf } from "../practice";
 import type { Services } from "../services";
 import { Desk } from "./desk";
 import { tradingPersonalData } from "./personal-data";
@@ -5,7 +6,7 @@ import { addTradingRoutes } from "./routes";
 import { noBroker } from "./venues/no-broker";
 import { Simulator } from "./venues/simulator";
 
-export async function startTrading(services: Services): Promise<void> {
+export async function startTrading(services: Services, replayOf: ReplayOf): Promise<void> {
   const { market, db } = services;
   const desk = await Desk.open(services, market, {
     real: () => noBroker(market),
@@ -13,5 +14,5 @@ export async function startTrading(services: Services): Promise<void> {
   });
   services.onStop(() => desk.stop());
   services.personalData.push(tradingPersonalData(db, desk));
-  addTradingRoutes(services, desk);
+  addTradingRoutes(services, desk, replayOf);
 }

@@ -22,7 +22,8 @@ export interface Job {
 /** Reports and the clock tell of what has happened, so they are never refused. */
 const isNews = ({ input }: Job): boolean => input.type === "report" || input.type === "clock";
 
-const isGettingOut = ({ input }: Job): boolean => ["cancel", "cancelAll", "exit"].includes(input.type);
+const isGettingOut = ({ input }: Job): boolean =>
+  ["cancel", "cancelAll", "exit", "protect"].includes(input.type);
 
 /** These read or erase an account's stored day, so nothing uncommitted may come before them. */
 const needsOwnBatch = ({ input }: Job): boolean =>

@@ -14,7 +14,13 @@ export function pricesOf(market: Market, symbol: string): Prices {
   // Yesterday's book is still on show, but nothing can trade against it.
   const today = state?.day === market.tradingDay() ? state : undefined;
   const phase = market.phase(symbol);
-  return { phase, last: state?.last ?? null, bid: today?.bid ?? null, ask: today?.ask ?? null };
+  return {
+    phase,
+    last: state?.last ?? null,
+    bid: today?.bid ?? null,
+    ask: today?.ask ?? null,
+    book: today?.book,
+  };
 }
 
 export const viewOf = (market: Market): MarketView => ({
@@ -23,6 +29,8 @@ export const viewOf = (market: Market): MarketView => ({
   isStale: market.isStale(),
   rules: market.rules,
   prices: (symbol) => pricesOf(market, symbol),
+  mark: market.ranges.mark,
+  rangeSince: (symbol, mark) => market.ranges.since(symbol, mark),
 });
 
 export function markPosition(market: Market, position: Position): PositionView {

@@ -14,7 +14,11 @@ const hasRealExposure = ({ mode, working, positions }: Account): boolean =>
 export function tradingPersonalData(db: Database, desk: Desk): PersonalData {
   const accountsOf = (userId: string, from = db) => from.selectFrom("accounts").where("userId", "=", userId);
 
-  async function exportAccount(id: string, { positions }: Account, isRunning: boolean) {
+  async function exportAccount(
+    id: string,
+    { positions, limits, hasRealisticFills }: Account,
+    isRunning: boolean,
+  ) {
     const orders = await db
       .selectFrom("orders")
       .select("json")
@@ -24,6 +28,8 @@ export function tradingPersonalData(db: Database, desk: Desk): PersonalData {
     const fills = await fillsOf(db, id).orderBy("serial").execute();
     const unmarked = isRunning ? undefined : { last: null, openPnl: 0 };
     return getAccount.response.encode({
+      limits,
+      hasRealisticFills,
       orders: orders.map(parseOrder),
       fills: fills.map(parseFill).filter((fill) => !fill.isBusted),
       positions: Object.values(positions).map((held) => ({

@@ -8,8 +8,21 @@ export const ERASED = "erased";
 export const parseOrder = ({ json }: { json: string }): OrderRecord => JSON.parse(json);
 
 export function parseFill(row: TradingTables["fills"]): FillRecord {
-  const { id, orderId, symbol, side, price, qty, day } = row;
-  return { id, orderId, symbol, side, price, qty, day, time: row.timeMs, isBusted: row.isBusted === 1 };
+  const { id, orderId, symbol, side, price, qty, day, fee, low, high } = row;
+  return {
+    id,
+    orderId,
+    symbol,
+    side,
+    price,
+    qty,
+    day,
+    fee,
+    low,
+    high,
+    time: row.timeMs,
+    isBusted: row.isBusted === 1,
+  };
 }
 
 /** The accounts of one market or of one user, by id, each with its working orders. */
@@ -72,23 +85,14 @@ export async function finishedOrders(db: Database, accountId: string, day: IsoDa
   return rows.map(parseOrder);
 }
 
-const orderIdsOf = (db: Database, accountId: string) =>
-  db.selectFrom("orders").select("id").where("accountId", "=", accountId);
-
-/** Fills are indexed by their order, so an account's are reached through its orders. */
 export const fillsOf = (db: Database, accountId: string) =>
-  db.selectFrom("fills").selectAll().where("orderId", "in", orderIdsOf(db, accountId));
+  db.selectFrom("fills").selectAll().where("accountId", "=", accountId);
 
 export const deleteFills = (db: Database, accountId: string) =>
-  db.deleteFrom("fills").where("orderId", "in", orderIdsOf(db, accountId)).execute();
+  db.deleteFrom("fills").where("accountId", "=", accountId).execute();
 
-/** An order that filled on `day` is still working or is listed under that day. */
 const fillsOn = (db: Database, accountId: string, day: IsoDate) =>
-  db
-    .selectFrom("fills")
-    .selectAll()
-    .where("orderId", "in", orderIdsOf(db, accountId).where("listedUnder", "in", [WORKING, day]))
-    .where("day", "=", day);
+  fillsOf(db, accountId).where("day", "=", day);
 
 /** The day's latest fills that stand, oldest first. */
 export async function latestFills(db: Database, accountId: string, day: IsoDate, limit: number) {

@@ -10,6 +10,7 @@ import {
 import {
   cancelAllOrders,
   cancelOrder,
+  configureAccount,
   DONE,
   flattenPosition,
   getAccount,
@@ -18,12 +19,15 @@ import {
   modifyOrder,
   placeCross,
   placeOrder,
+  protectPosition,
   resetSimulator,
   reversePosition,
   type User,
 } from "@pregao/protocol";
 import { HttpError, notFound } from "../http/http-error";
+import type { ReplayOf } from "../practice";
 import type { Services } from "../services";
+import type { Database } from "../storage/database";
 import type { Desk } from "./desk";
 import { commandKeyOf } from "./ids";
 import { markPosition } from "./market-view";
@@ -53,23 +57,16 @@ function theOrder([order]: OrderRecord[]): OrderRecord {
 
 const newestFirst = (a: OrderRecord, b: OrderRecord): number => (a.id < b.id ? 1 : -1);
 
-export function addTradingRoutes({ route, db, options }: Services, desk: Desk): void {
-  const rate = new OrderRate(options.clock);
+/** A user at the desk that their call is meant for: the shared market's, or that of their own replay. */
+function dealings(db: Database, desk: Desk, userId: string) {
+  const submit = (mode: Mode, input: AccountInput) => desk.submit({ userId, mode }, input).catch(explain);
 
-  function restrictionOn(user: User): Restriction | undefined {
-    if (!user.isLicensed) return "licence_required";
-    return rate.admits(user.id) ? undefined : "rate_limited";
-  }
-
-  const submit = (user: User, mode: Mode, input: AccountInput) =>
-    desk.submit({ userId: user.id, mode }, input).catch(explain);
-
-  async function submitOnOrder(user: User, input: AccountInput & { orderId: string }) {
-    const accountIds = MODES.map((mode) => desk.accountId({ userId: user.id, mode }));
+  async function submitOnOrder(input: AccountInput & { orderId: string }) {
+    const accountIds = MODES.map((mode) => desk.accountId({ userId, mode }));
     const mode =
-      desk.modeOfWorkingOrder(user.id, input.orderId) ??
+      desk.modeOfWorkingOrder(userId, input.orderId) ??
       (await findOrder(db, accountIds, input.orderId))?.mode;
-    return theOrder(mode ? await submit(user, mode, input) : []);
+    return theOrder(mode ? await submit(mode, input) : []);
   }
 
   /** Working orders come before the limit does, so a busy day never hides one. */
@@ -81,58 +78,105 @@ export function addTradingRoutes({ route, db, options }: Services, desk: Desk): 
   const positionsOf = ({ positions }: Account) =>
     Object.values(positions).map((position) => markPosition(desk.market, position));
 
-  route(placeOrder, async ({ user, body: { clientId, mode, ...terms } }) =>
-    theOrder(await submit(user, mode, { type: "place", clientId, terms, restriction: restrictionOn(user) })),
+  return {
+    submit,
+    submitOnOrder,
+    positions: (mode: Mode) => desk.read({ userId, mode }, positionsOf),
+    orders: (mode: Mode, limit?: number, clientId?: string) =>
+      desk.read({ userId, mode }, async (account, accountId) => {
+        if (clientId === undefined) return ordersOf(account, accountId, limit);
+        const key = commandKeyOf(accountId, clientId);
+        return (await findCommands(db, [key])).get(key) ?? [];
+      }),
+    account: (mode: Mode) =>
+      desk.read({ userId, mode }, async (account, accountId) => ({
+        orders: await ordersOf(account, accountId),
+        fills: await latestFills(db, accountId, account.day, MAX_LISTED),
+        positions: positionsOf(account),
+        blockedBy: desk.venues[mode].blockedBy(),
+        limits: account.limits,
+        lockedBy: account.lock?.reason,
+        hasRealisticFills: account.hasRealisticFills,
+      })),
+  };
+}
+
+export function addTradingRoutes({ route, db, options }: Services, shared: Desk, replayOf: ReplayOf): void {
+  const rate = new OrderRate(options.clock);
+  const as = async (call: Parameters<ReplayOf>[0]) =>
+    dealings(db, (await replayOf(call))?.desk ?? shared, call.user.id);
+
+  function restrictionOn(user: User): Restriction | undefined {
+    if (!user.isLicensed) return "licence_required";
+    return rate.admits(user.id) ? undefined : "rate_limited";
+  }
+
+  route(placeOrder, async ({ body: { clientId, mode, ...terms }, ...call }) =>
+    theOrder(
+      await (await as(call)).submit(mode, {
+        type: "place",
+        clientId,
+        terms,
+        restriction: restrictionOn(call.user),
+      }),
+    ),
   );
 
-  route(placeCross, ({ user, body: { mode, ...terms } }) =>
-    submit(user, mode, { type: "cross", ...terms, restriction: restrictionOn(user) }),
+  route(placeCross, async ({ body: { mode, ...terms }, ...call }) =>
+    (await as(call)).submit(mode, { type: "cross", ...terms, restriction: restrictionOn(call.user) }),
   );
 
-  route(modifyOrder, ({ user, params, body }) =>
-    submitOnOrder(user, {
+  route(modifyOrder, async ({ params, body: change, ...call }) =>
+    (await as(call)).submitOnOrder({
       type: "modify",
       orderId: params.id,
-      change: body,
-      restriction: restrictionOn(user),
+      change,
+      restriction: restrictionOn(call.user),
     }),
   );
 
-  route(cancelOrder, ({ user, params }) => submitOnOrder(user, { type: "cancel", orderId: params.id }));
-
-  route(cancelAllOrders, ({ user, body }) =>
-    submit(user, body.mode, { type: "cancelAll", symbol: body.symbol }),
+  route(cancelOrder, async (call) =>
+    (await as(call)).submitOnOrder({ type: "cancel", orderId: call.params.id }),
   );
 
-  route(flattenPosition, ({ user, params: { symbol }, body: { mode, clientId } }) =>
-    submit(user, mode, { type: "exit", kind: "flatten", symbol, clientId }),
+  route(cancelAllOrders, async ({ body, ...call }) =>
+    (await as(call)).submit(body.mode, { type: "cancelAll", symbol: body.symbol }),
   );
 
-  route(reversePosition, ({ user, params: { symbol }, body: { mode, clientId } }) =>
-    submit(user, mode, { type: "exit", kind: "reverse", symbol, clientId, restriction: restrictionOn(user) }),
+  route(flattenPosition, async ({ params: { symbol }, body: { mode, clientId }, ...call }) =>
+    (await as(call)).submit(mode, { type: "exit", kind: "flatten", symbol, clientId }),
   );
 
-  route(resetSimulator, async ({ user }) => {
-    await submit(user, "sim", { type: "reset" });
+  route(reversePosition, async ({ params: { symbol }, body: { mode, clientId }, ...call }) =>
+    (await as(call)).submit(mode, {
+      type: "exit",
+      kind: "reverse",
+      symbol,
+      clientId,
+      restriction: restrictionOn(call.user),
+    }),
+  );
+
+  route(protectPosition, async ({ params: { symbol }, body: { mode, bracket }, ...call }) => {
+    await (await as(call)).submit(mode, { type: "protect", symbol, terms: bracket });
     return DONE;
   });
 
-  route(listOrders, ({ user, query: { mode, limit, clientId } }) =>
-    desk.read({ userId: user.id, mode }, async (account, accountId) => {
-      if (clientId === undefined) return ordersOf(account, accountId, limit);
-      const key = commandKeyOf(accountId, clientId);
-      return (await findCommands(db, [key])).get(key) ?? [];
-    }),
+  route(configureAccount, async ({ body: { mode, ...change }, ...call }) => {
+    await (await as(call)).submit(mode, { type: "configure", ...change });
+    return DONE;
+  });
+
+  route(resetSimulator, async (call) => {
+    await (await as(call)).submit("sim", { type: "reset" });
+    return DONE;
+  });
+
+  route(listOrders, async ({ query: { mode, limit, clientId }, ...call }) =>
+    (await as(call)).orders(mode, limit, clientId),
   );
 
-  route(listPositions, ({ user, query: { mode } }) => desk.read({ userId: user.id, mode }, positionsOf));
+  route(listPositions, async (call) => (await as(call)).positions(call.query.mode));
 
-  route(getAccount, ({ user, query: { mode } }) =>
-    desk.read({ userId: user.id, mode }, async (account, accountId) => ({
-      orders: await ordersOf(account, accountId),
-      fills: await latestFills(db, accountId, account.day, MAX_LISTED),
-      positions: positionsOf(account),
-      blockedBy: desk.venues[mode].blockedBy(),
-    })),
-  );
+  route(getAccount, async (call) => (await as(call)).account(call.query.mode));
 }

@@ -1,4 +1,4 @@
-import type { EpochMs, IsoDate, Mode, Price, Side } from "@pregao/core";
+import type { EpochMs, IsoDate, Mode, Money, Price, Side } from "@pregao/core";
 import { primaryKey, required } from "../storage/columns";
 import type { Migrations } from "../storage/migrate";
 
@@ -26,6 +26,9 @@ export interface TradingTables {
     price: Price;
     qty: number;
     timeMs: EpochMs;
+    fee: Money;
+    low: Price;
+    high: Price;
     isBusted: 0 | 1;
   };
   /** Zero position and Reverse may make no order, or join another's, and must still not act twice. */
@@ -70,11 +73,14 @@ export const tradingMigrations: Migrations = {
         .addColumn("price", "integer", required)
         .addColumn("qty", "integer", required)
         .addColumn("timeMs", "bigint", required)
+        .addColumn("fee", "bigint", required)
+        .addColumn("low", "integer", required)
+        .addColumn("high", "integer", required)
         .addColumn("isBusted", "integer", required)
         .addPrimaryKeyConstraint("fillsKey", ["id", "accountId"])
         .execute();
-      // Order ids rise with time, so a commit appends to this index instead of rewriting a page per account.
-      await schema.createIndex("fillsByOrder").on("fills").column("orderId").execute();
+      await schema.createIndex("fillsByAccount").on("fills").columns(["accountId", "serial"]).execute();
+      await schema.createIndex("fillsByDay").on("fills").columns(["day", "accountId"]).execute();
       await schema
         .createTable("exitCommands")
         .addColumn("commandKey", "text", primaryKey)

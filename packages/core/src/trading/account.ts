@@ -1,7 +1,8 @@
-import type { ExchangeRules, Phase } from "../exchange";
+import type { ExchangeRules, InstrumentClass, Phase } from "../exchange";
+import type { Book } from "../market";
 import type { EpochMs, IsoDate } from "../time";
-import type { Price } from "../units";
-import type { Fill, Mode, Order, OrderReason, OrderTerms } from "./order";
+import type { Money, Price } from "../units";
+import type { BracketTerms, Fill, Mode, Order, OrderReason, OrderTerms } from "./order";
 import type { Position } from "./position";
 
 /** What a modify may change. The quantity is the total, filled part included. */
@@ -24,10 +25,21 @@ export interface OrderRecord extends Order {
   /** The modify in flight, and the newest wish waiting behind it. */
   amendment?: Amendment;
   nextAmendment?: Amendment;
+  bracketId?: string;
+  /** Simulated against the book's sizes, and behind the `queuedQty` that was at its price when it arrived. */
+  isRealistic?: boolean;
+  queuedQty?: number;
 }
 
-export interface FillRecord extends Fill {
+export interface PriceRange {
+  low: Price;
+  high: Price;
+}
+
+/** Its range is that of the market since the position's previous fill, which gives a round trip's excursions. */
+export interface FillRecord extends Fill, PriceRange {
   day: IsoDate;
+  fee: Money;
   isBusted: boolean;
 }
 
@@ -37,6 +49,47 @@ export interface Exit {
   kind: "flatten" | "reverse";
   isClosing: boolean;
 }
+
+/** The exits of one entry, whose id it shares. `side` is the entry's. */
+export interface Bracket extends Pick<OrderTerms, "symbol" | "side" | "validity"> {
+  id: string;
+  terms: BracketTerms;
+  enteredQty: number;
+  enteredValue: number;
+  exitedQty: number;
+  /** The entered quantity that the prices below were worked out for. */
+  pricedQty: number;
+  targetPrice?: Price;
+  stopPrice?: Price;
+  stopLimit?: Price;
+  /** Where the market's trades stood when the trail began. */
+  mark?: number;
+  /** The ids of its working exits. */
+  legs: Partial<Record<NonNullable<Order["role"]>, string>>;
+  isTargetMoved?: boolean;
+  isStopMoved?: boolean;
+  /** Cancelled by the user, or expired. */
+  isTargetOff?: boolean;
+  isStopOff?: boolean;
+  /** The venue would not keep the stop, so the server watches its price instead. */
+  isStopUnplaced?: boolean;
+  /** What it covers is being closed at market. */
+  isClosing: boolean;
+  failures: number;
+  retryAtMs: EpochMs;
+}
+
+/** The user's own limits. The loss and the goal are on the day's realised plus open result, before fees. */
+export interface Limits {
+  dailyLoss?: Money;
+  dailyGoal?: Money;
+  positionCaps?: Partial<Record<InstrumentClass, number>>;
+  /** HH:MM in Brasília. */
+  flattenAt?: string;
+}
+
+export const LOCK_REASONS = ["daily_loss", "daily_goal", "flatten_at"] as const;
+export type LockReason = (typeof LOCK_REASONS)[number];
 
 /** Only what is still open, so that an input costs the same however many orders the day has seen. */
 export interface Account {
@@ -48,6 +101,11 @@ export interface Account {
   positions: Readonly<Record<string, Position>>;
   carried: Readonly<Record<string, Position>>;
   exits: Readonly<Record<string, Exit>>;
+  brackets: Readonly<Record<string, Bracket>>;
+  limits: Limits;
+  /** Set from when a limit is reached until the next session. */
+  lock?: { reason: LockReason; retryAtMs: EpochMs };
+  hasRealisticFills: boolean;
 }
 
 export const emptyAccount = (userId: string, mode: Mode, day: IsoDate): Account => ({
@@ -58,6 +116,9 @@ export const emptyAccount = (userId: string, mode: Mode, day: IsoDate): Account 
   positions: {},
   carried: {},
   exits: {},
+  brackets: {},
+  limits: {},
+  hasRealisticFills: false,
 });
 
 /** A replace carries its new terms in `order.amendment`. */
@@ -68,6 +129,7 @@ export interface VenueRequest {
 
 export type VenueReport =
   | { type: "accepted" | "expired" }
+  | { type: "queued"; qty: number }
   | { type: "rejected"; reason: OrderReason; text?: string }
   /** `price` is where the market stood for the order once it was triggered. */
   | { type: "triggered"; price?: Price }
@@ -96,6 +158,8 @@ export type AccountInput =
   | { type: "cancel"; orderId: string }
   | { type: "cancelAll"; symbol?: string }
   | { type: "exit"; clientId: string; kind: Exit["kind"]; symbol: string; restriction?: Restriction }
+  | { type: "protect"; symbol: string; terms: BracketTerms }
+  | { type: "configure"; limits?: Limits; hasRealisticFills?: boolean }
   | { type: "reset" }
   | { type: "clock" }
   | ReportInput;
@@ -105,6 +169,7 @@ export interface Prices {
   last: Price | null;
   bid: Price | null;
   ask: Price | null;
+  book?: Book;
 }
 
 export interface MarketView {
@@ -113,6 +178,9 @@ export interface MarketView {
   isStale: boolean;
   rules: ExchangeRules;
   prices(symbol: string): Prices;
+  /** Names this moment in the market's trades, for `rangeSince`. */
+  mark: number;
+  rangeSince(symbol: string, mark: number): PriceRange | undefined;
 }
 
 /** Everything outside the account that an input is judged by. */
@@ -129,10 +197,20 @@ export interface StepContext {
   answer?(request: VenueRequest, market: MarketView): VenueReport[];
 }
 
+export const NOTICE_CODES = [
+  "modify_refused",
+  "cancel_refused",
+  "stop_jumped",
+  "stop_chased",
+  "excess_closed",
+  "fill_busted",
+  ...LOCK_REASONS,
+] as const;
+
 export interface Notice {
-  code: "modify_refused" | "cancel_refused" | "stop_jumped" | "fill_busted";
+  code: (typeof NOTICE_CODES)[number];
   symbol: string;
-  orderId: string;
+  orderId?: string;
   message: string;
 }
 

@@ -4,8 +4,9 @@ import { type AccountInput, type Amendment, type OrderRecord, Refusal } from "./
 import { type Draft, positionSymbolOf } from "./draft";
 import { isWorking, type OrderReason, type OrderTerms, SIDES } from "./order";
 import { checkOrderRules } from "./order-rules";
+import { pinExit } from "./protection";
 import { assertUnrestricted, breachRefusal, REASON_TEXTS } from "./reasons";
-import { onlyReduces, ownOrdersInTheWay, riskReason, venueReason } from "./risk";
+import { limitReason, onlyReduces, ownOrdersInTheWay, riskReason, venueReason } from "./risk";
 
 const MAX_WORKING_ORDERS = 500;
 
@@ -47,6 +48,8 @@ export function newOrder(
     price: terms.price,
     stopPrice: terms.stopPrice,
     validity: terms.validity,
+    bracket: terms.bracket,
+    isRealistic: account.hasRealisticFills || undefined,
     status: "pending",
     day: account.day,
     filledQty: 0,
@@ -77,7 +80,11 @@ export function send(draft: Draft, order: OrderRecord): OrderRecord {
 
 function admit(draft: Draft, order: OrderRecord, instrument: Instrument): OrderRecord {
   const { blockedBy, market } = draft.context;
-  const refusal = blockedBy ?? (order.isExit ? undefined : riskReason(order, instrument, market));
+  const refusal =
+    blockedBy ??
+    (order.isExit
+      ? undefined
+      : (limitReason(draft, order, instrument) ?? riskReason(order, instrument, market)));
   const reason = refusal ?? venueReason(draft, order, order.isExit);
   if (reason === "session_closed" && order.validity === "gtc") return draft.update(order, { isHeld: true });
   return reason ? draft.finish(order, "rejected", reason) : send(draft, order);
@@ -136,6 +143,11 @@ export function cancelAll(draft: Draft, symbol: string | undefined): OrderRecord
   for (const exiting of Object.keys(draft.account.exits)) {
     if (exiting === (positionSymbol ?? exiting)) draft.setExit(exiting, undefined);
   }
+  for (const bracket of Object.values(draft.account.brackets)) {
+    const isInScope =
+      positionSymbolOf(bracket.symbol) === (positionSymbol ?? positionSymbolOf(bracket.symbol));
+    if (isInScope) draft.setBracket(bracket.id, undefined);
+  }
   return draft.workingOrders(positionSymbol).map((order) => cancel(draft, order));
 }
 
@@ -170,10 +182,16 @@ export function modify(draft: Draft, { orderId, change, restriction }: InputOfTy
   if (qty <= order.filledQty) {
     throw new Refusal("invalid", "below_filled", `qty is the total, and ${order.filledQty} have filled.`);
   }
-  if (!onlyReduces(draft, amended)) {
+  if (order.role && qty !== wish.qty) {
+    throw new Refusal("conflict", "not_modifiable", "An exit's quantity follows the position.");
+  }
+  pinExit(draft, order, amendment);
+  if (!order.role && !onlyReduces(draft, amended)) {
     assertUnrestricted(restriction);
     const isSelfTrade = order.isSent && ownOrdersInTheWay(draft, terms).length > 0;
-    const reason = isSelfTrade ? "self_trade" : riskReason(terms, instrument, market);
+    const reason = isSelfTrade
+      ? "self_trade"
+      : (limitReason(draft, amended, instrument) ?? riskReason(terms, instrument, market));
     if (reason) throw new Refusal("invalid", reason, REASON_TEXTS[reason]);
   } else if (order.isSent) {
     for (const resting of ownOrdersInTheWay(draft, terms)) cancel(draft, resting, "flattened");

@@ -1,6 +1,7 @@
 import { describeInstrument } from "../exchange";
 import type {
   Account,
+  Bracket,
   Exit,
   FillRecord,
   Notice,
@@ -96,7 +97,14 @@ export class Draft {
     this.account = { ...this.account, exits: exit ? { ...others, [positionSymbol]: exit } : others };
   }
 
-  notify(code: Notice["code"], { id, symbol }: OrderRecord, message: string): void {
+  setBracket(id: string, bracket: Bracket | undefined): void {
+    const brackets = { ...this.account.brackets };
+    if (bracket) brackets[id] = bracket;
+    else delete brackets[id];
+    this.account = { ...this.account, brackets };
+  }
+
+  notify(code: Notice["code"], { id, symbol }: { id?: string; symbol: string }, message: string): void {
     this.notices.push({ code, symbol, orderId: id, message });
   }
 

@@ -3,34 +3,35 @@ import type { Exit, OrderRecord } from "./account";
 import { cancel, type InputOfType, newOrder, send } from "./commands";
 import { type Draft, positionSymbolOf } from "./draft";
 import type { OrderReason, OrderTerms } from "./order";
+import { splitIntoLots } from "./protection";
 import { assertUnrestricted } from "./reasons";
 import { ownOrdersInTheWay, riskReason, venueReason } from "./risk";
 
-/** The market orders that close or turn a position: 150 shares go as 100 and, in the fractional book, 50. */
+/** The market orders that close or turn a position. */
 function closingTerms(draft: Draft, symbol: string, kind: Exit["kind"]): OrderTerms[] {
   const heldQty = draft.position(symbol).qty;
   const qty = Math.abs(heldQty) * (kind === "reverse" ? 2 : 1);
-  const instrument = describeInstrument(symbol);
-  const oddQty = instrument.class === "share" ? qty % instrument.lot : 0;
   const terms = { side: heldQty > 0 ? "sell" : "buy", type: "market", validity: "day" } as const;
-  return [
-    { ...terms, symbol, qty: qty - oddQty },
-    { ...terms, symbol: `${symbol}F`, qty: oddQty },
-  ].filter((leg) => leg.qty > 0);
+  return splitIntoLots(symbol, qty).map((part) => ({ ...terms, ...part }));
 }
 
 function obstacle(draft: Draft, symbol: string, kind: Exit["kind"]): OrderReason | undefined {
   const [terms] = closingTerms(draft, symbol, kind);
   if (!terms) return undefined;
   if (kind === "flatten") return venueReason(draft, terms, true);
+  if (draft.account.lock) return "locked";
   // Only the half of a reversal that opens a position is new risk.
   const opening = { ...terms, qty: Math.abs(draft.position(symbol).qty) };
   const reason = riskReason(opening, describeInstrument(symbol), draft.context.market);
   return reason ?? venueReason(draft, terms, true);
 }
 
+export const canFlatten = (draft: Draft, symbol: string): boolean => !obstacle(draft, symbol, "flatten");
+
 const closingOrders = (draft: Draft, symbol: string, { clientId, kind }: Omit<Exit, "isClosing">) =>
-  closingTerms(draft, symbol, kind).map((terms) => newOrder(draft, clientId, terms, { isExit: true }));
+  closingTerms(draft, symbol, kind).map((terms) =>
+    newOrder(draft, clientId, terms, { isExit: true, role: kind === "flatten" ? "close" : undefined }),
+  );
 
 /** Starts or joins an exit, and gives the `clientId` that its closing orders carry. */
 export function startExit(draft: Draft, input: InputOfType<"exit">): string {

@@ -1,6 +1,6 @@
 export * from "./account";
 export { positionSymbolOf } from "./draft";
-export { canMoveOrders, simulateRequest, simulateTrade } from "./matching";
+export { awaitsTrigger, canMoveOrders, simulatedFill, simulateRequest, simulateTrade } from "./matching";
 export * from "./order";
 export * from "./order-rules";
 export * from "./position";

@@ -1,5 +1,5 @@
 import { isMatching } from "../exchange";
-import type { Trade } from "../market";
+import type { Book, Trade } from "../market";
 import type { Price } from "../units";
 import type { MarketView, OrderRecord, Prices, VenueReport, VenueRequest } from "./account";
 import { positionSymbolOf } from "./draft";
@@ -31,9 +31,44 @@ export function marketPrice(
   return oppositePrice(side, market.prices(symbol === roundLot ? `${symbol}F` : roundLot)) ?? "no_price";
 }
 
-function fillRest(order: OrderRecord, price: Price): VenueReport {
-  const { id, qty, filledQty } = order;
-  return { type: "filled", fillId: `${id}-${filledQty}`, price, qty: qty - filledQty };
+/** Its id comes from how much has filled, so each fill of an order has its own. */
+export function simulatedFill(
+  { id, qty, filledQty }: OrderRecord,
+  price: Price,
+  availableQty = qty,
+): VenueReport {
+  return {
+    type: "filled",
+    fillId: `${id}-${filledQty}`,
+    price,
+    qty: Math.min(availableQty, qty - filledQty),
+  };
+}
+
+/** Takes each level within the limit in turn, and joins the queue with what is left. */
+function walkBook(order: OrderRecord, best: Price, book: Book | undefined): VenueReport[] {
+  const sign = sideSign(order.side);
+  const levels = ((order.side === "buy" ? book?.asks : book?.bids) ?? []).filter(
+    ([price]) => (price - best) * sign >= 0,
+  );
+  // Where the feed gives no sizes there is nothing to walk.
+  if (!order.isRealistic || !levels[0]?.[1]) return [simulatedFill(order, best)];
+  const fills: VenueReport[] = [];
+  let { filledQty } = order;
+  for (const [at, [price, qty]] of levels.entries()) {
+    if (filledQty >= order.qty || !isWithinLimit(order, price)) break;
+    // A market order that outruns the visible book takes the rest at its last price.
+    const isLastResort = order.type === "market" && at === levels.length - 1;
+    fills.push(simulatedFill({ ...order, filledQty }, price, isLastResort ? order.qty : qty));
+    filledQty += qty;
+  }
+  return fills;
+}
+
+function joinQueue(order: OrderRecord, book: Book | undefined): VenueReport[] {
+  const [, qty = 0] =
+    (order.side === "buy" ? book?.bids : book?.asks)?.find(([price]) => price === order.price) ?? [];
+  return order.isRealistic ? [{ type: "queued", qty }] : [];
 }
 
 function fillIfMarketable(order: OrderRecord, market: MarketView): VenueReport[] {
@@ -41,7 +76,7 @@ function fillIfMarketable(order: OrderRecord, market: MarketView): VenueReport[]
   const isMarket = order.type === "market";
   const price = marketPrice(order, isMarket && order.isExit, market);
   if (typeof price === "string") return isMarket ? [{ type: "rejected", reason: price }] : [];
-  return isWithinLimit(order, price) ? [fillRest(order, price)] : [];
+  return isWithinLimit(order, price) ? walkBook(order, price, market.prices(order.symbol).book) : [];
 }
 
 /** What the simulator says at once to a request. */
@@ -49,7 +84,12 @@ export function simulateRequest({ type, order }: VenueRequest, market: MarketVie
   if (type === "cancel") return [{ type: "cancelled" }];
   const answer: VenueReport =
     type === "place" ? { type: "accepted" } : { type: "replaced", amendmentCount: order.amendmentCount };
-  return [answer, ...fillIfMarketable({ ...order, ...order.amendment }, market)];
+  const working = { ...order, ...order.amendment };
+  return [
+    answer,
+    ...joinQueue(working, market.prices(order.symbol).book),
+    ...fillIfMarketable(working, market),
+  ];
 }
 
 /** Direct and RLP trades never met the book, and a crossed book only trades when its auction ends. */
@@ -60,10 +100,10 @@ export function canMoveOrders({ aggressor }: Trade, prices: Prices): boolean {
 
 /** What becomes of a resting order that `trade` has reached. */
 export function simulateTrade(order: OrderRecord, trade: Trade, prices: Prices): VenueReport[] {
-  if (!awaitsTrigger(order)) return [fillRest(order, order.price ?? trade.price)];
+  if (!awaitsTrigger(order)) return [simulatedFill(order, order.price ?? trade.price)];
   // The book may lag the trade, so a stop never gets a better price than the one that triggered it.
   const worse = order.side === "buy" ? Math.max : Math.min;
   const price = worse(trade.price, oppositePrice(order.side, prices) ?? trade.price);
   const triggered: VenueReport = { type: "triggered", price };
-  return isWithinLimit(order, price) ? [triggered, fillRest(order, price)] : [triggered];
+  return isWithinLimit(order, price) ? [triggered, ...walkBook(order, price, prices.book)] : [triggered];
 }

@@ -35,8 +35,27 @@ export const ORDER_REASONS = [
   "venue",
   "expired",
   "flattened",
+  "bracket",
+  "locked",
+  "position_cap",
 ] as const;
 export type OrderReason = (typeof ORDER_REASONS)[number];
+
+export const EXIT_ROLES = ["target", "stop", "close"] as const;
+
+/** The exits that follow an entry, in ticks from its average fill. */
+export interface BracketTerms {
+  targetTicks?: number;
+  stopTicks?: number;
+  /** The stop follows the best price since the entry, this far behind. */
+  trailTicks?: number;
+  /** Once the gain has reached this, the stop moves to the entry price. */
+  breakevenTicks?: number;
+  /** How far past its trigger the stop's limit lies. */
+  stopOffsetTicks?: number;
+  /** Unless false, a stop that the market jumps over is closed at market. */
+  chase?: boolean;
+}
 
 /** What the user asks for. */
 export interface OrderTerms {
@@ -47,6 +66,7 @@ export interface OrderTerms {
   price?: Price;
   stopPrice?: Price;
   validity: Validity;
+  bracket?: BracketTerms;
 }
 
 /** An order as users see it. */
@@ -62,6 +82,8 @@ export interface Order extends OrderTerms {
   /** The reason in words: the venue's own when `reasonCode` is `venue`. */
   rejectReason?: string;
   isCross: boolean;
+  /** Set on an exit that the server placed itself. */
+  role?: (typeof EXIT_ROLES)[number];
   /** A GTC order accepted while the market is closed, to be sent at pre-open. */
   isHeld: boolean;
   /** A stop whose trigger has traded, so that it now works as a limit. */

@@ -11,6 +11,8 @@ export interface Position {
   realizedDayPnl: Money;
   /** Estimated exchange fees on today's fills. */
   dayFees: Money;
+  /** Where the market's trades stood at its latest fill. */
+  mark?: number;
 }
 
 export const flatPosition = (symbol: string): Position => ({

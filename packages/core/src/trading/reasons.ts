@@ -17,6 +17,9 @@ export const REASON_TEXTS: Record<OrderReason, string> = {
   self_trade: "Trading with oneself is barred in the real market.",
   venue: "Ended by the broker or the exchange.",
   expired: "The order expired.",
+  bracket: "The position no longer needs this exit.",
+  locked: "A daily limit was reached, so new risk is locked until the next session.",
+  position_cap: "The position would be above your own cap.",
   flattened: "Cancelled to close the position.",
 };
 

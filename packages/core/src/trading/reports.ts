@@ -1,20 +1,27 @@
 import { describeInstrument, worth } from "../exchange";
-import { toMoney } from "../units";
+import { type Money, toMoney } from "../units";
 import type { FillRecord, OrderRecord, VenueReport } from "./account";
+import { noteRefusal } from "./brackets";
 import { sendAmendment } from "./commands";
 import { type Draft, positionSymbolOf } from "./draft";
 import { isWorking, oppositeSide, sideSign } from "./order";
 import { applyFill, flatPosition, type Position } from "./position";
+import { countFill } from "./protection";
 
 type ReportOfType<Type> = Extract<VenueReport, { type: Type }>;
 
-function withFill(draft: Draft, position: Position, fill: FillRecord): Position {
-  const instrument = describeInstrument(fill.symbol);
+function feeOn(draft: Draft, symbol: string, price: number, qty: number): Money {
+  const instrument = describeInstrument(symbol);
   const { reaisPerContract = 0, percentOfValue = 0 } = draft.context.market.rules.fees[instrument.class];
-  const valueFee = Math.round((worth(instrument, fill.price * fill.qty) * percentOfValue) / 100);
-  const dayFees = position.dayFees + toMoney(reaisPerContract) * fill.qty + valueFee;
-  return { ...applyFill(position, instrument, fill), dayFees };
+  return (
+    toMoney(reaisPerContract) * qty + Math.round((worth(instrument, price * qty) * percentOfValue) / 100)
+  );
 }
+
+const withFill = (position: Position, fill: FillRecord): Position => ({
+  ...applyFill(position, describeInstrument(fill.symbol), fill),
+  dayFees: position.dayFees + fill.fee,
+});
 
 /** The latest state of each fill that this input can see, oldest first. */
 const knownFills = (draft: Draft) =>
@@ -24,10 +31,17 @@ function recordFill(draft: Draft, order: OrderRecord, { fillId, price, qty }: Re
   if (knownFills(draft).has(fillId)) return;
   const { id: orderId, symbol, side } = order;
   const { day } = draft.account;
-  const time = draft.context.market.nowMs;
-  const fill = { id: fillId, orderId, symbol, side, price, qty, time, day, isBusted: false };
+  const { nowMs: time, mark, rangeSince } = draft.context.market;
+  const position = draft.position(positionSymbolOf(symbol));
+  const range = (position.qty !== 0 && rangeSince(position.symbol, position.mark ?? mark)) || {
+    low: price,
+    high: price,
+  };
+  const fee = feeOn(draft, symbol, price, qty);
+  const fill = { id: fillId, orderId, symbol, side, price, qty, time, day, fee, ...range, isBusted: false };
   draft.fills.push(fill);
-  draft.setPosition(withFill(draft, draft.position(positionSymbolOf(symbol)), fill));
+  draft.setPosition({ ...withFill(position, fill), mark });
+  countFill(draft, order, fill);
   draft.update(order, {
     filledQty: order.filledQty + qty,
     filledValue: order.filledValue + price * qty,
@@ -53,7 +67,7 @@ function bustFill(draft: Draft, order: OrderRecord, fillId: string): void {
   }
   for (const other of knownFills(draft).values()) {
     const counts = other.day === day && !other.isBusted && positionSymbolOf(other.symbol) === symbol;
-    if (counts) position = withFill(draft, position, other);
+    if (counts) position = withFill(position, other);
   }
   draft.setPosition(position);
 
@@ -67,6 +81,8 @@ function bustFill(draft: Draft, order: OrderRecord, fillId: string): void {
   };
   if (isWorking(order) || order.end) draft.update(unfilled);
   else draft.finish(unfilled, "cancelled", "venue", message);
+  const bracket = draft.account.brackets[order.bracketId ?? ""];
+  if (bracket) draft.setBracket(bracket.id, { ...bracket, exitedQty: bracket.exitedQty - fill.qty });
   draft.notify("fill_busted", order, message);
 }
 
@@ -76,7 +92,10 @@ function settleAmendment(
   report: ReportOfType<"replaced" | "replace_refused">,
 ): void {
   if (!order.amendment || report.amendmentCount !== order.amendmentCount) return;
-  if (report.type === "replace_refused") draft.notify("modify_refused", order, report.text);
+  if (report.type === "replace_refused") {
+    draft.notify("modify_refused", order, report.text);
+    noteRefusal(draft, order);
+  }
   const terms = report.type === "replaced" ? order.amendment : undefined;
   const settled = draft.update(order, { ...terms, amendment: undefined, nextAmendment: undefined });
   const wish = order.nextAmendment;
@@ -89,7 +108,8 @@ function trigger(draft: Draft, order: OrderRecord, report: ReportOfType<"trigger
   if (order.isTriggered || order.price === undefined) return;
   draft.update(order, { isTriggered: true, isAcknowledged: true });
   const price = report.price ?? draft.context.market.prices(order.symbol).last;
-  if (price !== null && (price - order.price) * sideSign(order.side) > 0) {
+  const isChased = order.bracketId && draft.account.brackets[order.bracketId]?.terms.chase !== false;
+  if (!isChased && price !== null && (price - order.price) * sideSign(order.side) > 0) {
     draft.notify("stop_jumped", order, "The market jumped past the stop's limit, so it has not filled.");
   }
 }
@@ -98,6 +118,9 @@ function applyToWorking(draft: Draft, order: OrderRecord, report: VenueReport): 
   switch (report.type) {
     case "accepted":
       if (!order.isAcknowledged) draft.update(order, { isAcknowledged: true });
+      break;
+    case "queued":
+      draft.update(order, { queuedQty: report.qty });
       break;
     case "triggered":
       trigger(draft, order, report);
@@ -116,6 +139,7 @@ function applyToWorking(draft: Draft, order: OrderRecord, report: VenueReport): 
       if (!order.isCancelling) break;
       draft.update(order, { isCancelling: false, reasonCode: undefined });
       draft.notify("cancel_refused", order, report.text);
+      noteRefusal(draft, order);
       break;
   }
 }

@@ -1,4 +1,4 @@
-import { type Instrument, isExpired, isMatching } from "../exchange";
+import { describeInstrument, type Instrument, isExpired, isMatching } from "../exchange";
 import type { Price } from "../units";
 import type { MarketView, OrderRecord, Prices } from "./account";
 import { type Draft, positionSymbolOf } from "./draft";
@@ -38,6 +38,27 @@ export function riskReason(
   const isOutside = (price: Price | undefined) =>
     price !== undefined && Math.abs(price - reference) * 100 > reference * rules.collarPercent;
   return isOutside(terms.price) || isOutside(terms.stopPrice) ? "price_collar" : undefined;
+}
+
+/** Why the user's own limits bar an order that adds risk. The cap counts every working entry on its side as filled. */
+export function limitReason(
+  draft: Draft,
+  order: OrderRecord,
+  instrument: Instrument,
+): OrderReason | undefined {
+  const { lock, limits } = draft.account;
+  const cap = limits.positionCaps?.[describeInstrument(instrument.positionSymbol).class];
+  if (lock || cap === undefined) return lock && "locked";
+  const rivals = draft
+    .workingOrders(instrument.positionSymbol)
+    .filter(({ id, side, role }) => id !== order.id && side === order.side && !role);
+  const workingQty = [order, ...rivals].reduce(
+    (sum, { qty, filledQty, amendment }) => sum + Math.max(qty, amendment?.qty ?? 0) - filledQty,
+    0,
+  );
+  return draft.position(instrument.positionSymbol).qty * sideSign(order.side) + workingQty > cap
+    ? "position_cap"
+    : undefined;
 }
 
 /** Why the session or the venue cannot take this order now. */

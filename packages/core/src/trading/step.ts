@@ -1,20 +1,32 @@
 import type { Account, AccountInput, OrderRecord, ReportInput, Step, StepContext } from "./account";
+import { advanceBrackets, protect } from "./brackets";
 import { cancelAll, cancelOne, cross, modify, place } from "./commands";
 import { Draft } from "./draft";
 import { advanceExits, startExit } from "./exits";
+import { enforceLimits, setLimits } from "./limits";
+import { simulatedFill } from "./matching";
 import { applyReport } from "./reports";
 import { followSession, rollDay } from "./trading-day";
 
 function reset(draft: Draft): void {
   for (const order of draft.workingOrders()) draft.finish(order, "cancelled");
-  draft.account = { ...draft.account, positions: {}, carried: {}, exits: {} };
+  draft.account = { ...draft.account, positions: {}, carried: {}, exits: {}, brackets: {} };
   draft.isRenewed = true;
 }
 
 function takeReports(draft: Draft, { orderId, reports, decidedAtAmendment }: ReportInput): void {
-  const currentAmendment = draft.account.working.get(orderId)?.amendmentCount;
-  if (decidedAtAmendment !== undefined && decidedAtAmendment !== currentAmendment) return;
-  for (const report of reports) applyReport(draft, orderId, report);
+  for (const report of reports) {
+    const order = draft.account.working.get(orderId);
+    if (decidedAtAmendment === undefined) applyReport(draft, orderId, report);
+    // The simulator decided on the order as it then was, and other fills may have come since.
+    else if (order?.amendmentCount === decidedAtAmendment) {
+      applyReport(
+        draft,
+        orderId,
+        report.type === "filled" ? simulatedFill(order, report.price, report.qty) : report,
+      );
+    }
+  }
 }
 
 function take(draft: Draft, input: Exclude<AccountInput, { type: "exit" }>): OrderRecord[] {
@@ -29,6 +41,17 @@ function take(draft: Draft, input: Exclude<AccountInput, { type: "exit" }>): Ord
       return cancelOne(draft, input.orderId);
     case "cancelAll":
       return cancelAll(draft, input.symbol);
+    case "protect":
+      protect(draft, input);
+      return [];
+    case "configure":
+      if (input.limits) setLimits(draft, input.limits);
+      draft.account = {
+        ...draft.account,
+        hasRealisticFills: input.hasRealisticFills ?? draft.account.hasRealisticFills,
+      };
+      draft.isRenewed = true;
+      return [];
     case "report":
       takeReports(draft, input);
       return [];
@@ -41,15 +64,23 @@ function take(draft: Draft, input: Exclude<AccountInput, { type: "exit" }>): Ord
   }
 }
 
+function advance(draft: Draft): void {
+  enforceLimits(draft);
+  advanceBrackets(draft);
+  const { exits } = draft.account;
+  advanceExits(draft);
+  if (draft.account.exits !== exits) advanceBrackets(draft);
+}
+
 /** Carries on until all that is left waits for the market or for a venue outside. */
 function settle(draft: Draft): void {
   const { answer, market } = draft.context;
-  advanceExits(draft);
+  advance(draft);
   while (answer && draft.requests.length > 0) {
     for (const request of draft.requests.splice(0)) {
       for (const report of answer(request, market)) applyReport(draft, request.order.id, report);
     }
-    advanceExits(draft);
+    advance(draft);
   }
 }
 

@@ -11,7 +11,7 @@ export function rollDay(draft: Draft): void {
   const carried = Object.fromEntries(
     open.map((position) => [position.symbol, { ...position, realizedDayPnl: 0, dayFees: 0 }]),
   );
-  draft.account = { ...draft.account, day, carried, positions: carried, exits: {} };
+  draft.account = { ...draft.account, day, carried, positions: carried, exits: {}, lock: undefined };
   draft.isRenewed = true;
   for (const order of draft.workingOrders()) {
     const isContractOver = isExpired(describeInstrument(order.symbol), day);

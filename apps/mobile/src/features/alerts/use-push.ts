@@ -4,6 +4,7 @@ import { useEffect, useEffectEvent } from "react";
 import { useLanguage } from "../../i18n";
 import { notifications } from "../../platform/notifications";
 import { access, useApi, useConnection, useSettings } from "../../session";
+import { openInstrument } from "../shell/open-instrument";
 import { useSwitchMode } from "../shell/use-switch-mode";
 import { registerPhone } from "./register-phone";
 
@@ -30,6 +31,8 @@ export function usePush(): void {
     if (target.kind === "event") {
       const params = { section: "calendar", date: target.date, event: target.eventId };
       router.navigate({ pathname: "/markets", params });
+    } else if (target.kind === "symbol") {
+      openInstrument(target.symbol);
     } else if (await switchMode(target.mode)) {
       router.navigate({ pathname: "/orders", params: { order: target.orderId } });
     }

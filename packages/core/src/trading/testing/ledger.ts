@@ -8,13 +8,22 @@ export const WIN = "WING27";
 /** An account with its stored records in memory. In real mode, the test plays the broker. */
 export function openLedger(mode = "real") {
   const prices = { phase: "open", last: 200_000_00, bid: 199_995_00, ask: 200_000_00 };
-  const market = { nowMs: 1, day: "2027-01-06", isStale: false, rules: defaultRules, prices: () => prices };
+  const market = {
+    nowMs: 1,
+    day: "2027-01-06",
+    isStale: false,
+    rules: defaultRules,
+    prices: () => prices,
+    mark: 0,
+    rangeSince: () => ledger.range,
+  };
   const orders = new Map();
   const fills = new Map();
   let ids = 0;
 
   const ledger = {
     prices,
+    range: undefined,
     market,
     orders,
     fills,

@@ -36,11 +36,13 @@ function bestPrices(
 export class ReplayFeed implements Feed {
   readonly source: MarketSource;
   readonly schedule: Schedule = {
-    phase: () => (this.isFinished ? "closed" : "open"),
+    phase: () => (this.isFinished && this.closesAtEnd ? "closed" : "open"),
     tradingDay: (nowMs) => brasilia.date(nowMs),
   };
   isFinished = false;
   isPaused = false;
+  /** Practice leaves the last prices tradable, so that what is open can still be closed. */
+  closesAtEnd = true;
 
   /** Never ahead of what has been played, even when the machine cannot keep up with the speed. */
   private playedMs: EpochMs;

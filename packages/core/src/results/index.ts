@@ -1,0 +1,3 @@
+export * from "./round-trips";
+export * from "./statistics";
+export * from "./tax";

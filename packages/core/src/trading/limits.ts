@@ -1,0 +1,85 @@
+import { describeInstrument, INSTRUMENT_CLASSES } from "../exchange";
+import { brasilia, SECOND_MS } from "../time";
+import type { Money } from "../units";
+import { type Limits, type LockReason, Refusal } from "./account";
+import { cancel } from "./commands";
+import type { Draft } from "./draft";
+import { canFlatten, startExit } from "./exits";
+import { openPnl } from "./position";
+
+/** How long a flatten that the venue refused is left before it is tried again. */
+const FLATTEN_RETRY_MS = 5 * SECOND_MS;
+
+const LOCK_TEXTS: Record<LockReason, string> = {
+  daily_loss: "The daily loss limit was reached.",
+  daily_goal: "The daily goal was reached.",
+  flatten_at: "It is time to flatten.",
+};
+
+/** Realised plus open, before fees, as the screens show it. */
+function dayResult({ account, context }: Draft): Money {
+  let total = 0;
+  for (const position of Object.values(account.positions)) {
+    const { last } = context.market.prices(position.symbol);
+    total +=
+      position.realizedDayPnl +
+      (last === null ? 0 : openPnl(position, describeInstrument(position.symbol), last));
+  }
+  return total;
+}
+
+function reachedLimit(draft: Draft): LockReason | undefined {
+  const { limits, day } = draft.account;
+  if (limits.flattenAt && draft.context.market.nowMs >= brasilia.instant(day, limits.flattenAt))
+    return "flatten_at";
+  if (!limits.dailyLoss && !limits.dailyGoal) return undefined;
+  const result = dayResult(draft);
+  if (limits.dailyLoss && result <= -limits.dailyLoss) return "daily_loss";
+  return limits.dailyGoal && result >= limits.dailyGoal ? "daily_goal" : undefined;
+}
+
+/** Locks an account that has reached a limit, and keeps a locked one flat. */
+export function enforceLimits(draft: Draft): void {
+  const { nowMs } = draft.context.market;
+  if (!draft.account.lock) {
+    const reason = reachedLimit(draft);
+    if (!reason) return;
+    draft.account = { ...draft.account, lock: { reason, retryAtMs: 0 } };
+    draft.isRenewed = true;
+    draft.notify(reason, { symbol: "" }, `${LOCK_TEXTS[reason]} New risk is locked until the next session.`);
+  }
+
+  const { lock, positions, exits } = draft.account;
+  if (!lock || nowMs < lock.retryAtMs) return;
+  const entries = draft.workingOrders().filter((order) => !order.isExit && !order.isCancelling);
+  const held = Object.values(positions).filter(
+    ({ symbol, qty }) => qty !== 0 && !exits[symbol] && canFlatten(draft, symbol),
+  );
+  if (entries.length + held.length === 0) return;
+  draft.account = { ...draft.account, lock: { ...lock, retryAtMs: nowMs + FLATTEN_RETRY_MS } };
+  for (const order of entries) cancel(draft, order, "locked");
+  for (const { symbol } of held)
+    startExit(draft, { type: "exit", kind: "flatten", symbol, clientId: draft.context.newId() });
+}
+
+const figuresOf = ({ dailyLoss, dailyGoal, flattenAt, positionCaps }: Limits) => [
+  dailyLoss,
+  dailyGoal,
+  flattenAt,
+  ...INSTRUMENT_CLASSES.map((name) => positionCaps?.[name]),
+];
+
+export function setLimits(draft: Draft, limits: Limits): void {
+  const next = figuresOf(limits);
+  const isLooser = figuresOf(draft.account.limits).some(
+    (old, at) => old !== undefined && (next[at] === undefined || next[at] > old),
+  );
+  if (draft.account.lock && isLooser) {
+    throw new Refusal(
+      "conflict",
+      "limits_locked",
+      "A limit was reached today, so none can be loosened until the next session.",
+    );
+  }
+  draft.account = { ...draft.account, limits };
+}
