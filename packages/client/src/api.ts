@@ -1,4 +1,4 @@
-import { type Endpoint, errorSchema, type InputOf, type ResponseOf } from "@pregao/protocol";
+import { type Endpoint, errorSchema, type InputOf, MARKET_HEADER, type ResponseOf } from "@pregao/protocol";
 
 const DEFAULT_TIMEOUT_MS = 10_000;
 const GATEWAY_TIMEOUT = 504;
@@ -23,6 +23,8 @@ export interface ApiOptions {
   token?: string;
   onUnauthorized?(): void;
   timeoutMs?: number;
+  /** Addresses the user's own replay instead of the shared market. */
+  isReplay?: boolean;
 }
 
 type Parts = Partial<Record<"params" | "query" | "body", unknown>>;
@@ -47,7 +49,7 @@ export class Api {
   ): Promise<ResponseOf<E>> {
     const parts: Parts = input ?? {};
     const body = endpoint.body && JSON.stringify(endpoint.body.encode(parts.body));
-    const { status, json } = await this.send(endpoint.method, addressOf(endpoint, parts), body);
+    const { status, json } = await this.send(endpoint, addressOf(endpoint, parts), body);
     if (status === 200) return endpoint.response.parse(json) as ResponseOf<E>;
 
     const refusal = errorSchema.safeParse(json).data;
@@ -56,8 +58,8 @@ export class Api {
     throw new ApiError(status, refusal.code, refusal.message);
   }
 
-  private async send(method: string, address: string, body: string | undefined) {
-    const { baseUrl, token, timeoutMs = DEFAULT_TIMEOUT_MS } = this.options;
+  private async send({ method, textType }: Endpoint, address: string, body: string | undefined) {
+    const { baseUrl, token, isReplay, timeoutMs = DEFAULT_TIMEOUT_MS } = this.options;
     // React Native has no AbortSignal.timeout.
     const abort = new AbortController();
     const timer = setTimeout(() => abort.abort(), timeoutMs);
@@ -68,10 +70,15 @@ export class Api {
         signal: abort.signal,
         headers: {
           ...(body && { "content-type": "application/json" }),
+          ...(isReplay && { [MARKET_HEADER]: "replay" }),
           ...(token && { authorization: `Bearer ${token}` }),
         },
       });
-      return { status: response.status, json: (await response.json()) as unknown };
+      const { status } = response;
+      return {
+        status,
+        json: (await (textType && status === 200 ? response.text() : response.json())) as unknown,
+      };
     } catch (cause) {
       throw new NoAnswerError("The server did not answer", { cause });
     } finally {

@@ -35,6 +35,7 @@ export interface SocketLike {
 export interface ConnectionOptions {
   baseUrl: string;
   token: string;
+  isReplay?: boolean;
   openSocket(url: string): SocketLike;
   onUnauthorized?(): void;
 }
@@ -91,11 +92,11 @@ export class Connection {
   }
 
   private open(report: (event: ConnectionEvent) => void): () => void {
-    const { baseUrl, token, openSocket } = this.options;
+    const { baseUrl, token, isReplay, openSocket } = this.options;
     const socket = openSocket(baseUrl.replace(/^http/, "ws") + STREAM_PATH);
     let isCurrent = true;
     socket.addEventListener("open", () =>
-      socket.send(JSON.stringify({ t: "auth", token, format: "compact" })),
+      socket.send(JSON.stringify({ t: "auth", token, format: "compact", replay: isReplay })),
     );
     socket.addEventListener("error", () => report({ type: "dropped" }));
     socket.addEventListener("close", ({ code }) =>

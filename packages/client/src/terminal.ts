@@ -12,6 +12,8 @@ export interface TerminalOptions extends Omit<ApiOptions, "token">, ConnectionOp
 
 /** One signed-in user's terminal, without a screen. */
 export class Terminal {
+  /** Tells one terminal from the next, where a screen must start afresh for it. */
+  readonly id: string;
   readonly api: Api;
   readonly connection: Connection;
   readonly market: MarketStore;
@@ -19,6 +21,7 @@ export class Terminal {
   readonly desk: OrderDesk;
 
   constructor(options: TerminalOptions) {
+    this.id = options.randomId();
     this.api = new Api(options);
     this.connection = new Connection(options);
     this.market = new MarketStore(this.connection, options.requestFrame);

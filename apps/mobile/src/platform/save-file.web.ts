@@ -1,5 +1,5 @@
-export async function saveJsonFile(name: string, json: string): Promise<void> {
-  const href = URL.createObjectURL(new Blob([json], { type: "application/json" }));
+export async function saveTextFile(name: string, text: string): Promise<void> {
+  const href = URL.createObjectURL(new Blob([text]));
   Object.assign(document.createElement("a"), { href, download: name }).click();
   URL.revokeObjectURL(href);
 }

@@ -72,7 +72,7 @@ export async function signIn(cpf: string, password: string): Promise<void> {
 /** The phone forgets the token even if the server cannot be told. */
 export function signOut(): void {
   currentSession()
-    ?.terminal.api.call(signOutEndpoint)
+    ?.live.api.call(signOutEndpoint)
     .catch(() => {});
   leave({ wasEnded: false });
 }

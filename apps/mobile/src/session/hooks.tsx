@@ -3,7 +3,8 @@ import type { Mode } from "@pregao/core";
 import type { Settings, User } from "@pregao/protocol";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { createContext, type ReactNode, use } from "react";
-import { useCell } from "../state/cell";
+import { useCell, useSelected } from "../state/cell";
+import type { RunningReplay } from "./practice";
 import type { Session } from "./session";
 
 const SessionContext = createContext<Session | null>(null);
@@ -23,7 +24,13 @@ export function useSession(): Session {
   return session;
 }
 
-export const useTerminal = (): Terminal => useSession().terminal;
+export const usePractice = (): RunningReplay | undefined => useCell(useSession().practice.running);
+
+export function useTerminal(): Terminal {
+  const { practice, live } = useSession();
+  return useSelected(practice.running, (running) => running?.terminal ?? live);
+}
+
 export const useApi = (): Api => useTerminal().api;
 export const useConnection = (): ConnectionState => useCell(useTerminal().connection.state);
 export const useUser = (): User => useCell(useSession().user);

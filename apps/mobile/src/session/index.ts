@@ -5,6 +5,7 @@ export {
   useApi,
   useConnection,
   useMode,
+  usePractice,
   useSession,
   useSettings,
   useTerminal,

@@ -1,4 +1,4 @@
-import { ApiError, Cell, Terminal } from "@pregao/client";
+import { ApiError, Cell, Terminal, type TerminalOptions } from "@pregao/client";
 import type { Mode } from "@pregao/core";
 import {
   changedSettings,
@@ -15,6 +15,7 @@ import { setLanguage, translator } from "../i18n";
 import { onForegroundChange, onNetworkChange, randomId, serverUrl } from "../platform";
 import { dismissConfirm, setAppearance } from "../ui";
 import { showFailedSave } from "./failures";
+import { Practice } from "./practice";
 import { type Profile, savedSession } from "./saved-session";
 import { texts } from "./texts";
 
@@ -34,7 +35,9 @@ const createQueryClient = () =>
 
 /** Everything that belongs to one sign-in, and goes with it. */
 export class Session {
-  readonly terminal: Terminal;
+  /** The terminal of the market that everyone shares. */
+  readonly live: Terminal;
+  readonly practice: Practice;
   readonly queries = createQueryClient();
   readonly user: Cell<User>;
   readonly mode: Cell<Mode>;
@@ -48,14 +51,24 @@ export class Session {
   private stops: (() => void)[] = [];
 
   constructor(token: string, profile: Profile, onUnauthorized: () => void) {
-    this.terminal = new Terminal({
+    const options: TerminalOptions = {
       baseUrl: serverUrl,
       token,
       onUnauthorized,
       randomId,
       openSocket: (url) => new WebSocket(url),
       requestFrame: (paint) => requestAnimationFrame(paint),
-    });
+    };
+    this.live = new Terminal(options);
+    this.practice = new Practice(
+      this.live,
+      () => new Terminal({ ...options, isReplay: true }),
+      () => {
+        // Nothing asked or fetched about one market may be answered or shown in the other.
+        dismissConfirm();
+        this.queries.removeQueries();
+      },
+    );
     this.user = new Cell(profile.user);
     this.mode = new Cell(profile.user.mode);
     this.settings = new Cell(profile.settings);
@@ -63,8 +76,13 @@ export class Session {
     this.confirmedAtMs = profile.confirmedAtMs;
   }
 
+  /** The one that screens show and trade through: a replay's while one runs. */
+  get terminal(): Terminal {
+    return this.practice.running.get()?.terminal ?? this.live;
+  }
+
   start(): void {
-    const { connection } = this.terminal;
+    const { connection } = this.live;
     this.stops = [
       this.followConnection(),
       onNetworkChange((connected) => connected && connection.wake()),
@@ -74,12 +92,13 @@ export class Session {
       }),
     ];
     this.publish();
-    this.terminal.start();
+    this.live.start();
   }
 
   stop(): void {
     for (const stop of this.stops.splice(0)) stop();
-    this.terminal.stop();
+    this.practice.end();
+    this.live.stop();
     this.queries.clear();
   }
 
@@ -91,7 +110,7 @@ export class Session {
   }
 
   readonly refreshUser = async (): Promise<User> => {
-    const user = await this.terminal.api.call(getMe);
+    const user = await this.live.api.call(getMe);
     this.setUser(user);
     return user;
   };
@@ -99,10 +118,11 @@ export class Session {
   readonly setMode = (mode: Mode): void => {
     // A question asked in one mode must not be answered in the other.
     dismissConfirm();
+    if (mode === "real") this.practice.end();
     this.mode.set(mode);
     this.publish();
     // The server's copy only says where the next sign-in opens, so a failure is not worth a warning.
-    this.inTurn(() => this.terminal.api.call(updateMe, { body: { mode } })).catch(() => {});
+    this.inTurn(() => this.live.api.call(updateMe, { body: { mode } })).catch(() => {});
   };
 
   /** Shows the change at once. If it cannot be saved, takes it back, says so and answers false. */
@@ -111,7 +131,7 @@ export class Session {
     this.publish();
     return this.inTurn(async () => {
       try {
-        this.savedSettings = await this.terminal.api.call(updateSettings, { body: change });
+        this.savedSettings = await this.live.api.call(updateSettings, { body: change });
         return true;
       } catch (error) {
         showFailedSave(t("settingsNotSaved"), error, () => this.changeSettings(change));
@@ -131,13 +151,14 @@ export class Session {
   }
 
   private followConnection(): () => void {
-    const { state } = this.terminal.connection;
+    const { state } = this.live.connection;
     let previous = state.get();
     return state.subscribe(() => {
       const { status, isLicensed } = state.get();
       const cameBack = status === "live" && previous.status !== "live";
       const licenceChanged = isLicensed !== undefined && isLicensed !== previous.isLicensed;
       previous = state.get();
+      if (isLicensed === false) this.practice.end();
       if (licenceChanged) this.setUser({ ...this.user.get(), isLicensed });
       if (cameBack || licenceChanged) void this.catchUp();
     });
@@ -149,7 +170,7 @@ export class Session {
       this.refreshUser(),
       this.queries.refetchQueries({ type: "active", predicate: (query) => query.state.status === "error" }),
       this.inTurn(async () => {
-        this.savedSettings = await this.terminal.api.call(getSettings);
+        this.savedSettings = await this.live.api.call(getSettings);
         this.publish();
       }),
     ]);

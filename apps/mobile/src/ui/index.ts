@@ -1,3 +1,4 @@
+export { readAmount, spellAmount } from "./amount";
 export { Button, type ButtonTone, IconButton } from "./button";
 export { Chip } from "./chip";
 export { confirm, dismissConfirm } from "./confirm";
@@ -10,6 +11,7 @@ export { Row, SwitchRow } from "./rows";
 export { AboveTabBar, Screen, ScreenChrome } from "./screen";
 export { Segmented } from "./segmented";
 export { Sheet } from "./sheet";
+export { Sparkline } from "./sparkline";
 export { EmptyState, ErrorState, Loading } from "./states";
 export { Stepper } from "./stepper";
 export { Tabs } from "./tabs";

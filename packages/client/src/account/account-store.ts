@@ -1,4 +1,13 @@
-import { type Fill, isWorking, type Mode, type Order, type OrderReason, type Price } from "@pregao/core";
+import {
+  type Fill,
+  isWorking,
+  type Limits,
+  type LockReason,
+  type Mode,
+  type Order,
+  type OrderReason,
+  type Price,
+} from "@pregao/core";
 import { type AccountEvent, getAccount, type PositionView } from "@pregao/protocol";
 import type { Api } from "../api";
 import { Cell } from "../cell";
@@ -16,6 +25,9 @@ export interface AccountView {
   fills: readonly Fill[];
   positions: readonly PositionView[];
   blockedBy?: OrderReason;
+  limits: Limits;
+  lockedBy?: LockReason;
+  hasRealisticFills: boolean;
 }
 
 /** What is worth telling the user, each exactly once, whether a reply, an event or a reload brought it. */
@@ -46,6 +58,8 @@ export class AccountStore {
     working: [],
     fills: [],
     positions: [],
+    limits: {},
+    hasRealisticFills: false,
   });
 
   /** Events heard while a snapshot is on its way. Laid over it in order, they give the latest state. */
@@ -82,7 +96,12 @@ export class AccountStore {
       latest.set(order.id, isNewer ? order : before);
       if (isNewer && (status === "fresh" || status === "stale")) news.push(...newsOf(before, order));
     }
-    this.show([...latest.values()], { ...snapshot, blockedBy: snapshot.blockedBy, status: "fresh" });
+    this.show([...latest.values()], {
+      ...snapshot,
+      blockedBy: snapshot.blockedBy,
+      lockedBy: snapshot.lockedBy,
+      status: "fresh",
+    });
     for (const event of buffered) this.keep(event);
     news.forEach(this.announce);
   };

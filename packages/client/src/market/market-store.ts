@@ -1,5 +1,11 @@
-import type { Book, Quote } from "@pregao/core";
-import { type ChannelMessage, type CompactTrades, decodeBook, decodeQuote } from "@pregao/protocol";
+import type { Book, Price, Quote } from "@pregao/core";
+import {
+  type ChannelMessage,
+  type CompactTrades,
+  decodeBook,
+  decodeQuote,
+  volumesMessageSchema,
+} from "@pregao/protocol";
 import type { Connection } from "../connection";
 import { FrameQueue, type RequestFrame } from "./frames";
 import { LiveValue, type Source } from "./live-value";
@@ -45,6 +51,18 @@ export class MarketStore {
         else isAwaitingSnapshot = !log.add(batch);
         if (isAwaitingSnapshot) this.subscriptions.requestSnapshot(symbol, "trade");
         else changed(() => log.view());
+      });
+    });
+  }
+
+  /** Today's volume at each price. */
+  volumes(symbol: string): LiveValue<ReadonlyMap<Price, number>> {
+    return this.value(`${symbol} volumes`, (changed) => {
+      const volumes = new Map<Price, number>();
+      return this.follow(symbol, "volumes", (message) => {
+        if (message.snapshot) volumes.clear();
+        for (const [price, qty] of volumesMessageSchema.parse(message).levels) volumes.set(price, qty);
+        changed(() => new Map(volumes));
       });
     });
   }

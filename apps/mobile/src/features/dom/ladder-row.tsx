@@ -60,6 +60,9 @@ interface LadderRowProps {
   bidQty: number | undefined;
   askQty: number | undefined;
   fullQty: number;
+  /** Today's volume here, written short, and as a percentage of the busiest row in view. */
+  traded: string;
+  tradedPercent: number;
   isLast: boolean;
   isAverage: boolean;
   disabled: boolean;
@@ -78,6 +81,14 @@ export const LadderRow = memo(function LadderRow(row: LadderRowProps) {
         <Text weight={isLast ? "bold" : "regular"} colour={isLast ? "text" : "muted"}>
           {priceText}
         </Text>
+        {row.traded !== "" && (
+          <>
+            <Text testID="traded-volume" size="label" colour="accent" style={styles.traded}>
+              {row.traded}
+            </Text>
+            <View style={[styles.tradedBar, { width: `${row.tradedPercent}%` }]} />
+          </>
+        )}
       </View>
       <SizeCell side="sell" qty={row.askQty} {...cell} />
     </View>
@@ -106,6 +117,14 @@ const useStyles = makeStyles(({ colours }) => ({
     justifyContent: "center",
     borderWidth: 1,
     borderColor: "transparent",
+  },
+  traded: { fontSize: 10, lineHeight: 11 },
+  tradedBar: {
+    position: "absolute",
+    left: 0,
+    bottom: 0,
+    height: 2,
+    backgroundColor: tint(colours.accent, 0.5),
   },
   last: { backgroundColor: colours.selected },
   average: { borderColor: colours.accent },

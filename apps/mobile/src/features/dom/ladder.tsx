@@ -2,7 +2,7 @@ import type { Ticket } from "@pregao/client";
 import { type BookLevel, EMPTY_BOOK, type Price, roundToTick, type Side } from "@pregao/core";
 import { useMemo, useRef, useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { useTexts } from "../../i18n";
+import { useFormat, useTexts } from "../../i18n";
 import { useMode, useTerminal } from "../../session";
 import { useCell } from "../../state/cell";
 import { Chip } from "../../ui";
@@ -50,6 +50,8 @@ export function Ladder({ centre, last, height }: { centre: Price; last: Price | 
   const { watched, traded } = useInstrument();
   const liveBook = useTerminal().market.book(watched.symbol);
   const { bids, asks } = useCell(liveBook) ?? EMPTY_BOOK;
+  const format = useFormat();
+  const volumes = useCell(useTerminal().market.volumes(watched.symbol));
   const isBookFresh = useCell(liveBook.isFresh);
   const { canEnter, canExit } = useTradingState(traded.symbol);
   const position = usePosition(traded.symbol);
@@ -64,6 +66,8 @@ export function Ladder({ centre, last, height }: { centre: Price; last: Price | 
   );
   // The scale moves in steps, or every change of the largest level would redraw every row.
   const fullQty = 1.5 ** Math.ceil(Math.log(largest) / Math.log(1.5));
+  const tradedAt = (price: Price) => volumes?.get(price) ?? 0;
+  const mostTraded = Math.max(1, ...scroll.prices.map(tradedAt));
   const average = position?.qty ? roundToTick(position.avgPrice, watched.tick) : undefined;
 
   return (
@@ -85,6 +89,8 @@ export function Ladder({ centre, last, height }: { centre: Price; last: Price | 
               bidQty={bidSizes.get(price)}
               askQty={askSizes.get(price)}
               fullQty={fullQty}
+              traded={tradedAt(price) ? format.volume(tradedAt(price)) : ""}
+              tradedPercent={5 * Math.ceil((20 * tradedAt(price)) / mostTraded)}
               isLast={price === last}
               isAverage={price === average}
               disabled={!canEnter || !isBookFresh}

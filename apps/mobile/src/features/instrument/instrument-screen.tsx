@@ -4,8 +4,9 @@ import { useIsFocused, useLocalSearchParams } from "expo-router";
 import { type ComponentType, useMemo, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useTexts } from "../../i18n";
-import { useConnection, useSession, useSettings } from "../../session";
+import { useConnection, useSession, useSettings, useTerminal } from "../../session";
 import { EmptyState, margins, Screen, SwitchRow, Tabs } from "../../ui";
+import { ChartTab } from "../chart";
 import { DomTab } from "../dom/dom-tab";
 import { TapeTab } from "../tape/tape-tab";
 import { CrossSheet } from "../ticket";
@@ -16,18 +17,22 @@ import { TabBoundary } from "./tab-boundary";
 import { texts } from "./texts";
 import { TradingBar } from "./trading-bar";
 
-const TABS = { dom: DomTab, tape: TapeTab, tradepad: TradePadTab } satisfies Record<string, ComponentType>;
+const TABS = { chart: ChartTab, dom: DomTab, tape: TapeTab, tradepad: TradePadTab } satisfies Record<
+  string,
+  ComponentType
+>;
 type TabName = keyof typeof TABS;
 const TAB_NAMES = Object.keys(TABS) as TabName[];
 
 const SHORT_SCREEN_HEIGHT = 480;
 
 /** The next instrument opens on the tab that was used last. */
-const lastTab = new Cell<TabName>("dom");
+const lastTab = new Cell<TabName>("chart");
 
 function Instrument({ symbol, linkedTab }: { symbol: string; linkedTab: TabName | undefined }) {
   const t = useTexts(texts);
   const session = useSession();
+  const terminal = useTerminal();
   const { tradingDay } = useConnection();
   const { defaultQty } = useSettings();
   const { width, height } = useWindowDimensions();
@@ -75,7 +80,7 @@ function Instrument({ symbol, linkedTab }: { symbol: string; linkedTab: TabName 
         toolbar={<Tabs tabs={tabs} value={tab} onChange={choose} />}
       >
         <View style={styles.tab}>
-          <TabBoundary key={`${tab} ${traded.symbol}`}>{isFocused && <Tab />}</TabBoundary>
+          <TabBoundary key={`${tab} ${traded.symbol} ${terminal.id}`}>{isFocused && <Tab />}</TabBoundary>
         </View>
         {mini && !(isLandscape && !watched.tradable) && (
           <SwitchRow

@@ -6,6 +6,7 @@ import { useFormat, useTexts } from "../../i18n";
 import { useTerminal } from "../../session";
 import { useSelected } from "../../state/cell";
 import { Field, Icon, Row, Sheet, signColour, Text, Touchable } from "../../ui";
+import { AlertsButton } from "../price-alerts/alerts-button";
 import { useInstrumentSearch } from "../watchlist/search-results";
 import { useWatchlists } from "../watchlist/use-watchlists";
 import { texts } from "./texts";
@@ -72,7 +73,7 @@ export function InstrumentTitle({ instrument }: { instrument: Instrument }) {
   const t = useTexts(texts);
   const [isChoosing, setChoosing] = useState(false);
   return (
-    <>
+    <View style={styles.symbol}>
       <Touchable
         aria-label={`${instrument.symbol}, ${t("switchSymbol")}`}
         onPress={() => setChoosing(true)}
@@ -86,12 +87,13 @@ export function InstrumentTitle({ instrument }: { instrument: Instrument }) {
         </View>
         <LastPrice instrument={instrument} />
       </Touchable>
+      <AlertsButton instrument={instrument} />
       {isChoosing && <SymbolSheet onClose={() => setChoosing(false)} />}
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  title: { minHeight: 44, justifyContent: "center" },
+  title: { flex: 1, minHeight: 44, justifyContent: "center" },
   symbol: { flexDirection: "row", alignItems: "center", gap: 2 },
 });

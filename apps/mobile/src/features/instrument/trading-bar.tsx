@@ -1,11 +1,13 @@
 import type { Ticket } from "@pregao/client";
 import type { Side } from "@pregao/core";
-import { useRef } from "react";
+import { useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useFormat, useTexts } from "../../i18n";
 import { useMode, useTerminal } from "../../session";
-import { useSelected } from "../../state/cell";
-import { Button, margins, Stepper } from "../../ui";
+import { useCell, useSelected } from "../../state/cell";
+import { Button, IconButton, margins, Stepper, Text } from "../../ui";
+import { activeBrackets, describeBracket, termsOf } from "../protection/bracket";
+import { BracketSheet } from "../protection/bracket-sheet";
 import { useTrader, useTradingState } from "../ticket";
 import { useInstrument } from "./context";
 import { texts } from "./texts";
@@ -52,43 +54,68 @@ export function TradingBar({ isOneRow }: { isOneRow: boolean }) {
   const { traded, qty, setQty, openCross } = useInstrument();
   const { symbol } = traded;
   const { canEnter, canExit } = useTradingState(symbol);
+  const [isProtecting, setProtecting] = useState(false);
+  const bracket = termsOf(useCell(activeBrackets)[traded.class], traded, qty);
   const row = [styles.row, isOneRow && styles.shared];
   return (
-    <View style={[styles.bar, isOneRow && styles.row]}>
-      <View style={row}>
-        <MarketButton side="buy" disabled={!canEnter} />
-        <Stepper label={t("qty")} value={qty} step={traded.lot} onChange={setQty} style={styles.qty} />
-        <MarketButton side="sell" disabled={!canEnter} />
+    <>
+      {isProtecting && <BracketSheet instrument={traded} qty={qty} onClose={() => setProtecting(false)} />}
+      {bracket && (
+        <Text
+          testID="bracket-summary"
+          size="table"
+          weight="semibold"
+          colour="accent"
+          align="center"
+          numberOfLines={1}
+          style={styles.bracket}
+        >
+          {describeBracket(bracket, traded, qty)}
+        </Text>
+      )}
+      <View style={[styles.bar, isOneRow && styles.row]}>
+        <View style={row}>
+          <MarketButton side="buy" disabled={!canEnter} />
+          <Stepper label={t("qty")} value={qty} step={traded.lot} onChange={setQty} style={styles.qty} />
+          <MarketButton side="sell" disabled={!canEnter} />
+        </View>
+        <View style={row}>
+          <Button
+            label={t("flatten")}
+            disabled={!canExit}
+            onPress={() => trader.exit("flatten", mode, symbol)}
+            style={styles.command}
+          />
+          <Button
+            label={t("reverse")}
+            disabled={!canEnter}
+            onPress={() => trader.exit("reverse", mode, symbol)}
+            style={styles.command}
+          />
+          <Button
+            label={t("cancelAll")}
+            aria-label={t("cancelAllIn", { symbol })}
+            disabled={!canExit}
+            onPress={() => trader.cancelAll(mode, symbol)}
+            style={styles.command}
+          />
+          <Button label={t("cross")} disabled={!canEnter} onPress={openCross} style={styles.command} />
+          <IconButton
+            icon="shield"
+            label={t("protection")}
+            colour={bracket ? "accent" : "muted"}
+            onPress={() => setProtecting(true)}
+          />
+        </View>
       </View>
-      <View style={row}>
-        <Button
-          label={t("flatten")}
-          disabled={!canExit}
-          onPress={() => trader.exit("flatten", mode, symbol)}
-          style={styles.command}
-        />
-        <Button
-          label={t("reverse")}
-          disabled={!canEnter}
-          onPress={() => trader.exit("reverse", mode, symbol)}
-          style={styles.command}
-        />
-        <Button
-          label={t("cancelAll")}
-          aria-label={t("cancelAllIn", { symbol })}
-          disabled={!canExit}
-          onPress={() => trader.cancelAll(mode, symbol)}
-          style={styles.command}
-        />
-        <Button label={t("cross")} disabled={!canEnter} onPress={openCross} style={styles.command} />
-      </View>
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   bar: { gap: 6, paddingHorizontal: margins.instrument, paddingVertical: 6 },
   row: { flexDirection: "row", gap: 6 },
+  bracket: { paddingTop: 4 },
   shared: { flex: 1 },
   entry: { flex: 1, paddingHorizontal: 2 },
   qty: { width: 132 },

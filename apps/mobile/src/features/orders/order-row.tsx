@@ -35,6 +35,7 @@ export function OrderRow({ entry, disabled, isHighlighted, onModify }: OrderRowP
     t(`status.${status}`),
     order?.filledQty && t("filledAt", { qty: format.quantity(order.filledQty), price }),
     entry.validity === "gtc" && word("validity.gtc"),
+    order?.role && word(`role.${order.role}`),
     entry.isCross && "Cross",
   ].filter(Boolean);
   const reason = order && describeReason(order);

@@ -1,10 +1,23 @@
 import { describeInstrument, type Money } from "@pregao/core";
 import type { PositionView } from "@pregao/protocol";
 import { useIsFocused } from "expo-router";
+import { useState } from "react";
 import { ScrollView, View } from "react-native";
 import { useFormat, useTexts } from "../../i18n";
 import { useMode } from "../../session";
-import { Chip, EmptyState, Figure, makeStyles, margins, Screen, signColour, Text, Touchable } from "../../ui";
+import {
+  Chip,
+  EmptyState,
+  Figure,
+  makeStyles,
+  margins,
+  Screen,
+  signColour,
+  Tabs,
+  Text,
+  Touchable,
+} from "../../ui";
+import { ResultsTab } from "../results/results-tab";
 import { openInstrument } from "../shell/open-instrument";
 import { AccountGate, ticketTexts, useAccount, useMarked, useTrader } from "../ticket";
 import { texts } from "./texts";
@@ -108,11 +121,17 @@ function Positions() {
 
 export function PositionsScreen() {
   const t = useTexts(texts);
+  const [tab, setTab] = useState<"today" | "results">("today");
+  const tabs = (["today", "results"] as const).map((value) => ({ value, label: t(`tab.${value}`) }));
   return (
-    <Screen title={t("title")}>
-      <AccountGate>
-        <Positions />
-      </AccountGate>
+    <Screen title={t("title")} toolbar={<Tabs tabs={tabs} value={tab} onChange={setTab} />}>
+      {tab === "results" ? (
+        <ResultsTab />
+      ) : (
+        <AccountGate>
+          <Positions />
+        </AccountGate>
+      )}
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import { defineTexts } from "../../i18n";
 export const texts = defineTexts({
   pt: {
     title: "Posição",
+    tab: { today: "Hoje", results: "Resultados" },
     empty: "Nenhuma posição hoje.",
     total: "Total do dia",
     open: "Aberto",
@@ -17,6 +18,7 @@ export const texts = defineTexts({
   },
   en: {
     title: "Position",
+    tab: { today: "Today", results: "Results" },
     empty: "No positions today.",
     total: "Day total",
     open: "Open P/L",

@@ -4,6 +4,7 @@ import { useMutation } from "@tanstack/react-query";
 import { useTexts } from "../../i18n";
 import { showFailedSave, useApi, useSession, useSettings } from "../../session";
 import { confirm, Row, SwitchRow, toast } from "../../ui";
+import { LimitsRow, RealisticFillsRow } from "../protection/account-rules";
 import { DefaultQuantities } from "./default-quantities";
 import { texts } from "./texts";
 
@@ -47,6 +48,9 @@ export function TradingSettings() {
       <DefaultQuantities />
       <OneTapSwitch mode="sim" />
       <OneTapSwitch mode="real" />
+      <LimitsRow mode="sim" />
+      <LimitsRow mode="real" />
+      <RealisticFillsRow />
       <SimulatorReset />
     </>
   );

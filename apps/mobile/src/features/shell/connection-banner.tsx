@@ -31,7 +31,8 @@ export function ConnectionBanner() {
   const t = useTexts(texts);
   const format = useFormat();
   const { status, lastHeardMs, isFeedStale } = useConnection();
-  const { blockedBy } = useAccount();
+  const { blockedBy, lockedBy } = useAccount();
+  const reason = blockedBy ?? (lockedBy && "locked");
   if (!useIsFocused()) return null;
   if (status === "disconnected") {
     const detail =
@@ -39,7 +40,7 @@ export function ConnectionBanner() {
     return <Banner ground="sell" title={t("disconnected")} detail={detail} />;
   }
   if (isFeedStale) return <Banner ground="warning" title={t("stale")} detail={t("staleHint")} />;
-  return blockedBy ? <Banner ground="warning" title={describeProblem(blockedBy)} /> : null;
+  return reason ? <Banner ground="warning" title={describeProblem(reason)} /> : null;
 }
 
 const useStyles = makeStyles(() => ({

@@ -1,19 +1,23 @@
 import type { FeedKind } from "@pregao/core";
 import { View } from "react-native";
 import { useTexts } from "../../i18n";
-import { useConnection, useMode } from "../../session";
+import { useConnection, useMode, usePractice } from "../../session";
 import { makeStyles, margins, Segmented, Text } from "../../ui";
+import { ReplayControls } from "../replay/replay-controls";
 import { texts } from "./texts";
 import { useSwitchMode } from "./use-switch-mode";
 
 export function ModeSwitch() {
   const t = useTexts(texts);
   const switchMode = useSwitchMode();
+  const mode = useMode();
+  const practice = usePractice();
+  if (practice) return <ReplayControls running={practice} />;
   return (
     <Segmented
       label={t("mode.label")}
-      value={useMode()}
-      onChange={(mode) => void switchMode(mode)}
+      value={mode}
+      onChange={(next) => void switchMode(next)}
       options={[
         { value: "real", label: t("mode.real"), tone: "accent" },
         { value: "sim", label: t("mode.sim"), tone: "simulator" },

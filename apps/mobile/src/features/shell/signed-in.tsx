@@ -1,6 +1,7 @@
 import { Stack } from "expo-router";
 import { ScreenChrome, useTheme } from "../../ui";
 import { usePush } from "../alerts/use-push";
+import { useAlertToasts } from "../price-alerts/use-alerts";
 import { useAccountToasts } from "../ticket";
 import { ConnectionBanner } from "./connection-banner";
 import { ModeStrip, ModeSwitch } from "./mode";
@@ -12,6 +13,7 @@ const chrome = { action: <ModeSwitch />, strip: <ModeStrip />, overlay: <Connect
 function SignedInEffects() {
   useLicenceRouting();
   useAccountToasts();
+  useAlertToasts();
   usePush();
   return null;
 }

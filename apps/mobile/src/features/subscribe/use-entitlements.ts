@@ -7,7 +7,7 @@ import { entitlementsFor } from "./entitlements";
 
 export function useEntitlements() {
   const session = useSession();
-  const { api } = session.terminal;
+  const { api } = session.live;
   const plan = useQuery({ queryKey: ["plan"], queryFn: () => api.call(getPlan) });
   const entitlements = useMemo(
     () =>

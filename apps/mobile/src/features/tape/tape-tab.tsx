@@ -1,5 +1,5 @@
 import { Cell } from "@pregao/client";
-import { type InstrumentClass, TAPE_VIEWS, type TapeView } from "@pregao/core";
+import { type InstrumentClass, TAPE_VIEWS } from "@pregao/core";
 import { useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useFormat, useTexts } from "../../i18n";
@@ -7,13 +7,15 @@ import { useConnection } from "../../session";
 import { useCell } from "../../state/cell";
 import { Button, Chip, EmptyState, margins, Sheet, Stepper, Text } from "../../ui";
 import { useInstrument } from "../instrument/context";
+import { AggressionMeter, BrokerBalances } from "./flow";
 import { texts } from "./texts";
 import { TradeList } from "./trade-list";
 
+const VIEWS = [...TAPE_VIEWS, "brokers"] as const;
 const PRESET_LOTS = [1, 5, 10, 50, 100];
 
 // These outlive the tab, which is unmounted whenever another is shown.
-const chosenView = new Cell<TapeView>("analytic");
+const chosenView = new Cell<(typeof VIEWS)[number]>("analytic");
 const minQtyByClass = new Cell<Partial<Record<InstrumentClass, number>>>({});
 
 export function TapeTab() {
@@ -31,7 +33,7 @@ export function TapeTab() {
     <>
       <View style={styles.toolbar}>
         <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.chips}>
-          {TAPE_VIEWS.map((name) => (
+          {VIEWS.map((name) => (
             <Chip
               key={name}
               label={t(`view.${name}`)}
@@ -51,7 +53,12 @@ export function TapeTab() {
           {t("inferred")}
         </Text>
       )}
-      <TradeList key={`${view} ${minQty}`} view={view} minQty={minQty} />
+      <AggressionMeter />
+      {view === "brokers" ? (
+        <BrokerBalances />
+      ) : (
+        <TradeList key={`${view} ${minQty}`} view={view} minQty={minQty} />
+      )}
       <Sheet open={isFiltering} title={t("minQtyTitle")} onClose={() => setFiltering(false)}>
         <View style={styles.presets}>
           {PRESET_LOTS.map((lots) => (lots === 1 ? 1 : lots * watched.lot)).map((qty) => (

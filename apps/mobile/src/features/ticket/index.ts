@@ -7,4 +7,4 @@ export { texts as ticketTexts } from "./texts";
 export { useTrader } from "./trader";
 export * from "./use-account";
 export { useAccountToasts } from "./use-account-toasts";
-export { describeOrder, describeProblem, describeReason } from "./words";
+export { describeOrder, describeProblem, describeReason, describeRefusal } from "./words";

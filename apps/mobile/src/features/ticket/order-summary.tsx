@@ -3,6 +3,7 @@ import { describeInstrument, type Price, worth } from "@pregao/core";
 import { StyleSheet, View } from "react-native";
 import { useFormat, useTexts } from "../../i18n";
 import { Text } from "../../ui";
+import { describeBracket } from "../protection/bracket";
 import { texts } from "./texts";
 
 interface OrderSummaryProps {
@@ -36,6 +37,11 @@ export function OrderSummary({ ticket, marketPrice, warnings }: OrderSummaryProp
           <Text weight="semibold">{value}</Text>
         </View>
       ))}
+      {ticket.bracket && (
+        <Text weight="semibold" colour="accent">
+          {describeBracket(ticket.bracket, instrument, ticket.qty)}
+        </Text>
+      )}
       {warnings.map((warning) => (
         <Text key={warning} role="alert" colour="warning">
           {warning}

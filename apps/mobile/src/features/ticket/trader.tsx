@@ -1,5 +1,6 @@
 import type { Outcome, Ticket } from "@pregao/client";
 import {
+  type BracketTerms,
   checkOrderRules,
   describeInstrument,
   isMatching,
@@ -10,12 +11,13 @@ import {
   type Quote,
   sideSign,
 } from "@pregao/core";
-import type { OrderChange } from "@pregao/protocol";
+import { type OrderChange, protectPosition } from "@pregao/protocol";
 import { useMemo } from "react";
 import { currentFormat } from "../../i18n";
 import { haptics } from "../../platform";
 import { useSession } from "../../session";
 import { confirm, toast } from "../../ui";
+import { activeBrackets, termsOf } from "../protection/bracket";
 import { OrderSummary } from "./order-summary";
 import { describeOrder, describeProblem, describeRefusal, t } from "./words";
 
@@ -44,7 +46,8 @@ class Trader {
    * The ticket's mode is the one shown when the finger came down. `ask` overrides one-tap trading: `never`
    * is for a sheet that is itself the confirmation. Answers whether the server took the order.
    */
-  async place(ticket: Ticket, ask: "always" | "never" | "bySetting" = "bySetting"): Promise<boolean> {
+  async place(asked: Ticket, ask: "always" | "never" | "bySetting" = "bySetting"): Promise<boolean> {
+    const ticket = this.withBracket(asked);
     const quote = this.quote(ticket.symbol);
     if (!this.obeysRules(ticket, quote?.last ?? null, t("notSent"))) return false;
 
@@ -123,6 +126,25 @@ class Trader {
     if (heldQty === 0 && kind === "reverse") return;
     if ((ask && heldQty !== 0 && !(await confirm(question))) || !this.maySend(mode)) return;
     await this.attempt(t("notice.exit_refused"), symbol, this.session.terminal.desk.exit(kind, mode, symbol));
+  }
+
+  async protect(mode: Mode, symbol: string, bracket: BracketTerms): Promise<boolean> {
+    const call = this.session.terminal.api.call(protectPosition, {
+      params: { symbol },
+      body: { mode, bracket },
+    });
+    const isDone = await this.attempt(t("notice.protect_refused"), symbol, call);
+    if (isDone) toast({ title: t("notice.protected") });
+    return isDone;
+  }
+
+  /** An order that only shrinks the position gets none: the exits already there shrink with it. */
+  private withBracket(ticket: Ticket): Ticket {
+    const instrument = describeInstrument(ticket.symbol);
+    const isReducing =
+      -this.holding(ticket.mode, ticket.symbol).heldQty * sideSign(ticket.side) >= ticket.qty;
+    if (ticket.isCross || isReducing) return ticket;
+    return { ...ticket, bracket: termsOf(activeBrackets.get()[instrument.class], instrument, ticket.qty) };
   }
 
   private quote(symbol: string): Quote | undefined {

@@ -1,8 +1,8 @@
-import type { AccountNews } from "@pregao/client";
+import type { AccountNews, Terminal } from "@pregao/client";
 import type { Mode } from "@pregao/core";
 import { useEffect } from "react";
 import { haptics } from "../../platform";
-import { useSession } from "../../session";
+import { usePractice, useSession } from "../../session";
 import { toast } from "../../ui";
 import { describeOrder, describeReason, t } from "./words";
 
@@ -10,16 +10,28 @@ type Notice = Parameters<typeof toast>[0] & { tone: "success" | "warning" | "err
 
 function noticeOf(news: AccountNews): Notice | undefined {
   if (news.t === "notice") {
-    const body = news.code === "stop_jumped" ? t("notice.stop_jumped_hint") : news.message;
+    // A refusal comes in the broker's own words, and the rest are said here in the user's language.
+    const hint =
+      news.code === "stop_jumped"
+        ? t("notice.stop_jumped_hint")
+        : news.symbol
+          ? undefined
+          : t("problem.locked");
+    const body = news.code.endsWith("_refused") ? news.message : hint;
     return { tone: "warning", title: t(`notice.${news.code}`, { symbol: news.symbol }), body };
   }
   const { order } = news;
   if (news.t === "filled") {
     const body = describeOrder({ ...order, qty: news.qty, price: news.price, stopPrice: undefined });
-    return { tone: "success", title: t(order.status === "filled" ? "filled" : "partlyFilled"), body };
+    return {
+      tone: "success",
+      title: `${order.role ? `${t(`role.${order.role}`)} · ` : ""}${t(order.status === "filled" ? "filled" : "partlyFilled")}`,
+      body,
+    };
   }
-  // The user asked for these cancellations, and the fill that follows is the news.
-  if (order.reasonCode === "flattened") return undefined;
+  // These are steps of something else, which is told itself.
+  if (news.t === "ended" && ["flattened", "bracket", "locked"].includes(order.reasonCode ?? ""))
+    return undefined;
   const title = `${t(news.t)}: ${describeOrder(order)}`;
   return { tone: news.t === "rejected" ? "error" : "warning", title, body: describeReason(order) };
 }
@@ -29,19 +41,21 @@ const modeOf = (news: AccountNews): Mode => (news.t === "notice" ? news.mode : n
 /** Tells of fills, rejections and warnings on any screen, naming the account when it is not the one shown. */
 export function useAccountToasts(): void {
   const session = useSession();
-  useEffect(
-    () =>
-      session.terminal.accounts.onNews((news) => {
-        const notice = noticeOf(news);
-        if (!notice) return;
-        const mode = modeOf(news);
-        haptics[notice.tone]();
-        toast(
-          mode === session.mode.get()
-            ? notice
-            : { ...notice, title: `${notice.title} (${t(`mode.${mode}`)})` },
-        );
-      }),
-    [session],
-  );
+  const replay = usePractice()?.terminal;
+  useEffect(() => {
+    function tell(news: AccountNews, terminal: Terminal) {
+      const notice = noticeOf(news);
+      if (!notice) return;
+      const mode = modeOf(news);
+      const isShown = mode === session.mode.get() && terminal === session.terminal;
+      haptics[notice.tone]();
+      toast(isShown ? notice : { ...notice, title: `${notice.title} (${t(`mode.${mode}`)})` });
+    }
+    const stops = [session.live, replay].map((terminal) =>
+      terminal?.accounts.onNews((news) => tell(news, terminal)),
+    );
+    return () => {
+      for (const stop of stops) stop?.();
+    };
+  }, [session, replay]);
 }

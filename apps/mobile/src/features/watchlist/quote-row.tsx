@@ -14,9 +14,8 @@ import { View, type ViewProps } from "react-native";
 import { useFormat, useTexts } from "../../i18n";
 import { useApi, useConnection, useTerminal } from "../../session";
 import { useCell, useCellWhile } from "../../state/cell";
-import { Chip, makeStyles, margins, signColour, Text, Touchable, tint, useTheme } from "../../ui";
+import { Chip, makeStyles, margins, Sparkline, signColour, Text, Touchable, tint, useTheme } from "../../ui";
 import { openInstrument } from "../shell/open-instrument";
-import { Sparkline } from "./sparkline";
 import { texts } from "./texts";
 
 export const ROW_HEIGHT = 68;

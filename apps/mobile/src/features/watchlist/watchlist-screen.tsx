@@ -19,6 +19,7 @@ import {
   Touchable,
   toast,
 } from "../../ui";
+import { ReplayEntry } from "../replay/replay-entry";
 import { openInstrument } from "../shell/open-instrument";
 import { place } from "./edits";
 import { ListsSheet } from "./lists-sheet";
@@ -69,25 +70,30 @@ export function WatchlistScreen() {
   );
 
   const searchBox = (
-    <Field
-      label={t("search")}
-      hideLabel
-      placeholder={t("search")}
-      autoCapitalize="characters"
-      returnKeyType="search"
-      maxLength={MAX_SEARCH_LENGTH}
-      readOnly={!list}
-      value={words ?? ""}
-      onFocus={() => setWords(words ?? "")}
-      onChangeText={setWords}
-      onSubmitEditing={() => words && !search.isPlaceholderData && pick(search.data?.[0]?.symbol)}
-      trailing={
-        isSearching && (
-          <IconButton icon="close" label={t("closeSearch")} onPress={() => setWords(undefined)} />
-        )
-      }
-      style={styles.search}
-    />
+    <View style={styles.toolbar}>
+      <View style={styles.fill}>
+        <Field
+          label={t("search")}
+          hideLabel
+          placeholder={t("search")}
+          autoCapitalize="characters"
+          returnKeyType="search"
+          maxLength={MAX_SEARCH_LENGTH}
+          readOnly={!list}
+          value={words ?? ""}
+          onFocus={() => setWords(words ?? "")}
+          onChangeText={setWords}
+          onSubmitEditing={() => words && !search.isPlaceholderData && pick(search.data?.[0]?.symbol)}
+          trailing={
+            isSearching && (
+              <IconButton icon="close" label={t("closeSearch")} onPress={() => setWords(undefined)} />
+            )
+          }
+          style={styles.search}
+        />
+      </View>
+      {!isSearching && <ReplayEntry />}
+    </View>
   );
 
   if (!list || !query.data) {
@@ -165,6 +171,7 @@ const useStyles = makeStyles(({ colours }) => ({
   title: { minHeight: TOUCH_SIZE, flexDirection: "row", alignItems: "center", gap: 4 },
   name: { flexShrink: 1 },
   search: { marginHorizontal: margins.list, marginTop: 10, marginBottom: 4 },
+  toolbar: { flexDirection: "row", alignItems: "center" },
   fill: { flex: 1 },
   results: { position: "absolute", inset: 0, backgroundColor: colours.background },
   empty: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: 8, padding: 32 },

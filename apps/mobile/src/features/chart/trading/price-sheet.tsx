@@ -6,6 +6,7 @@ import { useTerminal } from "../../../session";
 import { useSelected } from "../../../state/cell";
 import { Button, Row, Sheet } from "../../../ui";
 import type { InstrumentDesk } from "../../instrument/context";
+import { AlertAtPriceRow } from "../../price-alerts/alerts-button";
 import { PriceField, priceIn, useTrader, useTradingState } from "../../ticket";
 import { texts } from "../texts";
 import type { PickedPrice } from "./use-chart-trading";
@@ -83,6 +84,7 @@ function Orders({ mode, price: picked, desk: { traded, qty, openCross }, onClose
           );
         })}
       </View>
+      <AlertAtPriceRow symbol={traded.symbol} price={price} onDone={onClose} />
       <Row
         label={t("trading.cross")}
         disabled={!canEnter}

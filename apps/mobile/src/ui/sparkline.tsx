@@ -1,18 +1,16 @@
 import { memo } from "react";
 import Svg, { Polyline } from "react-native-svg";
-import { type Colour, useTheme } from "../../ui";
+import { type Colour, useTheme } from "./theme";
 
-const WIDTH = 56;
-const HEIGHT = 24;
 const INSET = 1;
 
-function plot(values: readonly number[]): string {
+function plot(values: readonly number[], width: number, height: number): string {
   const low = Math.min(...values);
   const range = Math.max(...values) - low;
   return values
     .map((value, at) => {
-      const x = INSET + (at / (values.length - 1)) * (WIDTH - 2 * INSET);
-      const y = INSET + (range === 0 ? 0.5 : 1 - (value - low) / range) * (HEIGHT - 2 * INSET);
+      const x = INSET + (at / (values.length - 1)) * (width - 2 * INSET);
+      const y = INSET + (range === 0 ? 0.5 : 1 - (value - low) / range) * (height - 2 * INSET);
       return `${x.toFixed(1)},${y.toFixed(1)}`;
     })
     .join(" ");
@@ -21,15 +19,22 @@ function plot(values: readonly number[]): string {
 interface SparklineProps {
   values: readonly number[] | undefined;
   colour: Colour;
+  width?: number;
+  height?: number;
 }
 
-export const Sparkline = memo(function Sparkline({ values, colour }: SparklineProps) {
+export const Sparkline = memo(function Sparkline({
+  values,
+  colour,
+  width = 56,
+  height = 24,
+}: SparklineProps) {
   const { colours } = useTheme();
   return (
-    <Svg width={WIDTH} height={HEIGHT} aria-hidden>
+    <Svg width={width} height={height} aria-hidden>
       {values && values.length > 1 && (
         <Polyline
-          points={plot(values)}
+          points={plot(values, width, height)}
           fill="none"
           stroke={colours[colour]}
           strokeWidth={1.4}

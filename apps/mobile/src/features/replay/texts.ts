@@ -1,0 +1,36 @@
+import { defineTexts } from "../../i18n";
+
+export const texts = defineTexts({
+  pt: {
+    title: "Replay",
+    entry: "Treinar em um pregão passado",
+    intro: "Escolha um pregão para operar de novo, em uma conta à parte.",
+    search: "Buscar ativo",
+    empty: "Nenhum pregão gravado.",
+    emptyHint: "Os pregões que este servidor transmite ou importa aparecem aqui.",
+    failed: "O replay não respondeu",
+    play: "Reproduzir",
+    pause: "Pausar",
+    controls: "Velocidade e horário",
+    speed: "Velocidade",
+    goTo: "Ir para",
+    seekHint: "Mudar o horário cancela as ordens e zera a posição do replay.",
+    end: "Sair do replay",
+  },
+  en: {
+    title: "Replay",
+    entry: "Practise on a past session",
+    intro: "Pick a session to trade again, in a separate account.",
+    search: "Search symbol",
+    empty: "No recorded sessions.",
+    emptyHint: "Sessions that this server relays or imports appear here.",
+    failed: "The replay did not answer",
+    play: "Play",
+    pause: "Pause",
+    controls: "Speed and time",
+    speed: "Speed",
+    goTo: "Go to",
+    seekHint: "Changing the time cancels the replay's orders and closes its position.",
+    end: "Leave the replay",
+  },
+});
