@@ -1,4 +1,5 @@
 import { Command } from "commander";
+import { addBackupCommands } from "./cli/backup";
 import { addImportCommand } from "./cli/import";
 import { addIndicatorCommand } from "./cli/indicator";
 import { addServeCommand } from "./cli/serve";
@@ -18,5 +19,6 @@ addServeCommand(program);
 addUserCommands(program);
 addImportCommand(program);
 addIndicatorCommand(program);
+addBackupCommands(program);
 
 await program.parseAsync().catch((error: Error) => program.error(error.message));

@@ -1,0 +1,41 @@
+import { join } from "node:path";
+import { expect, onTestFinished, test } from "vitest";
+import { runCli } from "../testing/cli";
+import { startPostgres } from "../testing/outside-services";
+import { startTestServer } from "../testing/server";
+import { startTrader } from "../trading/testing/trader";
+
+test("a SQLite installation moves into PostgreSQL, and back, with its accounts, tokens and history", async () => {
+  const [postgres, server] = [await startPostgres(), await startTestServer({ database: undefined })];
+  onTestFinished(() => server.stop().finally(() => postgres.remove()));
+  const { dataDir } = server.options;
+  const trader = await startTrader(server);
+  await trader.pin("PETR4", 37.51, 37.52);
+  await trader.print("PETR4", 37.52);
+  await trader.buy(100, "PETR4", undefined, { bracket: { stopTicks: 10 } });
+  await server.restart();
+  async function everything() {
+    const { orders, fills } = await trader.account();
+    return [
+      orders,
+      fills,
+      await trader.get("/candles?symbol=PETR4&timeframe=1m"),
+      await trader.get("/replay/days"),
+    ];
+  }
+  const before = await everything();
+
+  const file = join(dataDir, "move.backup");
+  const inPostgres = ["--data", dataDir, "--database", postgres.url];
+  await runCli(["backup", file, "--data", dataDir]);
+  expect(await runCli(["restore", file, ...inPostgres])).toMatchObject({ code: 0 });
+  await server.restart({ database: postgres.url });
+  expect(await everything()).toEqual(before);
+  expect((await runCli(["restore", file, ...inPostgres])).stderr).toMatch(/Stop every node/);
+
+  await runCli(["backup", file, ...inPostgres]);
+  await runCli(["restore", file, "--data", join(dataDir, "back")]);
+  await server.restart({ database: undefined, dataDir: join(dataDir, "back") });
+  expect(await everything()).toEqual(before);
+  server.options.dataDir = dataDir;
+});
