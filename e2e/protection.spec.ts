@@ -58,7 +58,7 @@ test("order flow counts trades that the phone never received", async ({ page, op
   await server.feedRead();
   await open("/instrument/WING27?tab=tape");
   await expect(page.getByTestId("aggression")).toHaveText("▲ 75%25% ▼");
-  await button(page, "Corretoras").tap();
+  await page.getByRole("radio", { name: "Corretoras" }).tap();
   await expect(page.getByTestId("broker-row")).toHaveText([
     "XP+3.000200.0003.000",
     "Bradesco−3.000200.0003.000",

@@ -5,14 +5,14 @@ test("Acceptance check 9: Tape toggle", async ({ page, server, open }) => {
   await open("/instrument/PETR4?tab=tape");
   const rows = page.getByTestId("tape-row").filter({ visible: true });
   await expect(rows).toHaveCount(3);
-  await button(page, "Agrupado").tap();
+  await page.getByRole("radio", { name: "Agrupado" }).tap();
   await expect(rows).toHaveText(["14:00:0037,52700XPBradesco▲ C"]);
 
   await button(page, "Qtd ≥ 1").tap();
   await sheetButton(page, "500").tap();
   await sheetButton(page, "Pronto").tap();
   await expect(rows).toHaveCount(1);
-  await button(page, "Analítico").tap();
+  await page.getByRole("radio", { name: "Analítico" }).tap();
   await expect(page.getByText("Nenhum negócio deste tamanho")).toBeVisible();
 });
 

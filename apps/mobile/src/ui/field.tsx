@@ -59,7 +59,7 @@ const useStyles = makeStyles(({ colours }) => ({
     alignItems: "center",
     borderRadius: radii.control,
     borderWidth: 1,
-    borderColor: colours.line,
+    borderColor: colours.selected,
     backgroundColor: colours.surface,
   },
   input: { paddingHorizontal: 12 },

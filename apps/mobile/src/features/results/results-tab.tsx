@@ -14,7 +14,6 @@ import {
 } from "../../session";
 import {
   Button,
-  Chip,
   EmptyState,
   ErrorState,
   Figure,
@@ -125,16 +124,12 @@ export function ResultsTab() {
       {data && data.total.trips > 0 && (
         <>
           <Summary {...data} />
-          <View style={[styles.line, styles.wrap]}>
-            {RESULT_VIEWS.map((name) => (
-              <Chip
-                key={name}
-                label={t(`view.${name}`)}
-                selected={name === view}
-                onPress={() => setView(name)}
-              />
-            ))}
-          </View>
+          <Segmented
+            label={t("viewLabel")}
+            value={view}
+            onChange={setView}
+            options={RESULT_VIEWS.map((value) => ({ value, label: t(`view.${value}`) }))}
+          />
           <View>
             <ResultList view={view} results={data} />
           </View>
@@ -152,6 +147,5 @@ const styles = StyleSheet.create({
   page: { flexGrow: 1, padding: margins.list },
   stack: { gap: 12 },
   line: { flexDirection: "row", columnGap: 4 },
-  wrap: { flexWrap: "wrap" },
   fill: { flex: 1 },
 });

@@ -4,6 +4,7 @@ export const texts = defineTexts({
   pt: {
     period: { label: "Período", day: "Hoje", month: "Mês", year: "Ano", all: "Tudo" },
     replayAccount: "Conta do replay",
+    viewLabel: "Agrupar por",
     net: "Resultado líquido",
     gross: "Bruto",
     fees: "Taxas",
@@ -13,7 +14,7 @@ export const texts = defineTexts({
     profitFactor: "Fator de lucro",
     maxDrawdown: "Drawdown",
     equity: "Curva de capital",
-    view: { trips: "Operações", byDay: "Dia", byMonth: "Mês", bySymbol: "Ativo", byHour: "Hora", tax: "IR" },
+    view: { trips: "Lista", byDay: "Dia", byMonth: "Mês", bySymbol: "Ativo", byHour: "Hora", tax: "IR" },
     group_one: "{{count}} operação · acerto {{winRate}}",
     group_other: "{{count}} operações · acerto {{winRate}}",
     excursions: "MEP {{best}} · MEN {{worst}}",
@@ -32,6 +33,7 @@ export const texts = defineTexts({
   en: {
     period: { label: "Period", day: "Today", month: "Month", year: "Year", all: "All" },
     replayAccount: "Replay account",
+    viewLabel: "Group by",
     net: "Net result",
     gross: "Gross",
     fees: "Fees",
@@ -41,7 +43,7 @@ export const texts = defineTexts({
     profitFactor: "Profit factor",
     maxDrawdown: "Drawdown",
     equity: "Equity curve",
-    view: { trips: "Trades", byDay: "Day", byMonth: "Month", bySymbol: "Symbol", byHour: "Hour", tax: "Tax" },
+    view: { trips: "List", byDay: "Day", byMonth: "Month", bySymbol: "Symbol", byHour: "Hour", tax: "Tax" },
     group_one: "{{count}} trade · {{winRate}} won",
     group_other: "{{count}} trades · {{winRate}} won",
     excursions: "Best {{best}} · worst {{worst}}",

@@ -92,13 +92,7 @@ export function BrokerBalances() {
 }
 
 const useStyles = makeStyles(({ colours }) => ({
-  meter: {
-    height: 20,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: 6,
-    paddingHorizontal: margins.instrument,
-  },
+  meter: { flex: 1, flexDirection: "row", alignItems: "center", gap: 6 },
   share: { height: 5, borderRadius: 3 },
   buy: { backgroundColor: colours.buy },
   sell: { backgroundColor: colours.sell },

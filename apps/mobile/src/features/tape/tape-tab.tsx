@@ -1,11 +1,11 @@
 import { Cell } from "@pregao/client";
 import { type InstrumentClass, TAPE_VIEWS } from "@pregao/core";
 import { useState } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useFormat, useTexts } from "../../i18n";
 import { useConnection } from "../../session";
 import { useCell } from "../../state/cell";
-import { Button, Chip, EmptyState, margins, Sheet, Stepper, Text } from "../../ui";
+import { Button, Chip, EmptyState, margins, Segmented, Sheet, Stepper, Text } from "../../ui";
 import { useInstrument } from "../instrument/context";
 import { AggressionMeter, BrokerBalances } from "./flow";
 import { texts } from "./texts";
@@ -31,17 +31,15 @@ export function TapeTab() {
   if (aggressor === "unavailable") return <EmptyState icon="info" title={t("unavailable")} />;
   return (
     <>
+      <Segmented
+        label={t("viewLabel")}
+        value={view}
+        onChange={(next) => chosenView.set(next)}
+        options={VIEWS.map((value) => ({ value, label: t(`view.${value}`) }))}
+        style={styles.views}
+      />
       <View style={styles.toolbar}>
-        <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.chips}>
-          {VIEWS.map((name) => (
-            <Chip
-              key={name}
-              label={t(`view.${name}`)}
-              selected={name === view}
-              onPress={() => chosenView.set(name)}
-            />
-          ))}
-        </ScrollView>
+        <AggressionMeter />
         <Chip
           label={t("minQty", { qty: format.volume(minQty) })}
           selected={minQty > 1}
@@ -53,7 +51,6 @@ export function TapeTab() {
           {t("inferred")}
         </Text>
       )}
-      <AggressionMeter />
       {view === "brokers" ? (
         <BrokerBalances />
       ) : (
@@ -78,7 +75,7 @@ export function TapeTab() {
 }
 
 const styles = StyleSheet.create({
-  toolbar: { flexDirection: "row", gap: 6, paddingHorizontal: margins.instrument },
-  chips: { gap: 6 },
+  toolbar: { flexDirection: "row", alignItems: "center", gap: 10, paddingHorizontal: margins.instrument },
+  views: { marginHorizontal: margins.instrument, marginTop: 6 },
   presets: { flexDirection: "row", flexWrap: "wrap", columnGap: 6 },
 });

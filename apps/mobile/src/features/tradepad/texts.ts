@@ -5,7 +5,7 @@ export const texts = defineTexts({
     side: "Lado",
     orderQty: "Quantidade da ordem",
     review: { buy: "Revisar compra", sell: "Revisar venda" },
-    use: { bid: "Compra", last: "Último", ask: "Venda" },
+    use: { bid: "Cpa.", last: "Últ.", ask: "Vda." },
   },
   en: {
     side: "Side",
