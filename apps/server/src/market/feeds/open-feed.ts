@@ -30,5 +30,5 @@ export async function openFeed(options: ServerOptions, archive: Archive, log: Lo
   if (feed.startsWith("replay:")) return openReplay(feed.slice("replay:".length), options, archive, log);
   if (feed === "delayed") return new DelayedFeed(readSourceSettings(options.env), clock, log);
   if (feed.startsWith("tcp://")) return new BridgeFeed(addressOf(feed), clock, log);
-  throw new Error("--feed must be demo, replay:FILE, tcp://HOST:PORT, cedro://HOST:PORT or delayed.");
+  throw new Error("--feed must be demo, replay:FILE, tcp://HOST:PORT or delayed.");
 }
