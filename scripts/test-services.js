@@ -6,8 +6,6 @@ import { run, step } from "./steps.js";
 const PACKAGES = {
   postgresql: "/usr/lib/postgresql",
   "nats-server": "/usr/sbin/nats-server",
-  "g++": "/usr/bin/g++",
-  iproute2: "/bin/ip",
 };
 
 await setUp();
