@@ -64,7 +64,14 @@ export class AlertWatch {
   constructor(
     private readonly market: Market,
     private readonly onFired: (alert: OwnedAlert, price: Price, qty: number) => void,
-  ) {}
+  ) {
+    let day = market.tradingDay();
+    market.on("tick", () => {
+      if (day === market.tradingDay()) return;
+      day = market.tradingDay();
+      this.followRolls();
+    });
+  }
 
   add(alert: OwnedAlert): void {
     const symbol = pricedAs(alert.condition.symbol, this.market.tradingDay());
@@ -86,5 +93,16 @@ export class AlertWatch {
     if (!own?.alerts.delete(id) || own.alerts.size > 0) return;
     own.release();
     this.bySymbol.delete(symbol);
+  }
+
+  /** An alert on a continuous series watches whichever contract is at the front. */
+  private followRolls(): void {
+    for (const [symbol, { alerts }] of this.bySymbol) {
+      for (const alert of alerts.values()) {
+        if (pricedAs(alert.condition.symbol, this.market.tradingDay()) === symbol) continue;
+        this.remove(alert.id);
+        this.add(alert);
+      }
+    }
   }
 }

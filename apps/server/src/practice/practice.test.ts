@@ -156,3 +156,16 @@ test.skipIf(!hasRealData)(
     expect(stream.ofType("volumes")[0].levels.reduce((sum, [, qty]) => sum + qty, 0)).toBe(41_779_200);
   },
 );
+
+test("an alert on a series moves to the next contract at the roll", async () => {
+  const { server, user } = await started();
+  await server.feedRead();
+  await user.post("/alerts", { kind: "below", symbol: "WDOFUT", price: 5400 });
+  const stream = await user.stream();
+  server.bridge.timeMs = brasilia.instant("2027-01-29", "10:00");
+  await server.feedRead();
+  await new Promise((resolve) => server.services.market.once("tick", resolve));
+  await user.print("WDOG27", 5390);
+  await user.print("WDOH27", 5399);
+  await expect.poll(() => stream.ofType("alert")).toMatchObject([{ price: 5399 }]);
+});
