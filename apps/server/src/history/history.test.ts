@@ -193,3 +193,16 @@ describe("a replayed file", () => {
     await expectTotals();
   });
 });
+
+test("a streamed series moves to the next contract at the roll", async () => {
+  const { server, user } = await started();
+  server.bridge.trade("WDOG27", 5400, 1);
+  await server.feedRead();
+  const stream = await user.stream();
+  stream.send({ t: "sub", s: "WDOFUT", ch: ["quote", "bars:1m"] });
+  await expect.poll(() => stream.ofType("quote").at(-1)?.last).toBe(5400);
+  server.bridge.timeMs = brasilia.instant("2027-01-29", "10:00");
+  server.bridge.trade("WDOH27", 5440, 1);
+  await expect.poll(() => stream.ofType("quote").at(-1)?.last).toBe(5440);
+  await expect.poll(() => stream.ofType("bars:1m").at(-1)?.bars).toMatchObject([{ c: 5440 }]);
+});

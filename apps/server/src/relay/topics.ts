@@ -1,7 +1,8 @@
+import { type IsoDate, pricedAs } from "@pregao/core";
 import type { ControlMessage, StreamFormat } from "@pregao/protocol";
 import type { Logger } from "pino";
 import type { Market } from "../market/market";
-import type { Batch, Channels, Publisher } from "./channel";
+import type { Batch, Channels, OpenChannel, Publisher } from "./channel";
 import { toFrames } from "./frames";
 import { openPulse } from "./pulse";
 import { PULSE_CHANNEL, type Subscriber, type TopicName, type TopicSource, topicKey } from "./source";
@@ -10,9 +11,13 @@ const BATCH_INTERVAL_MS = 25;
 
 interface Topic {
   name: TopicName;
+  market: Market;
+  open: OpenChannel;
+  /** The trading day on which `publisher` was last known to follow the right contract. */
+  day: IsoDate;
   publisher: Publisher;
   subscribers: Set<Subscriber>;
-  /** Those who were skipped while congested, and are owed a snapshot. */
+  /** Those who are owed a snapshot: skipped while congested, or there when the contract rolled. */
   behind: Set<Subscriber>;
 }
 
@@ -25,6 +30,17 @@ const snapshotFrames = ({ publisher }: Topic, format: StreamFormat): Buffer =>
 
 const refusal = (code: string, message: string, { symbol, channel }: TopicName): Buffer =>
   toFrames([{ t: "error", code, message, s: symbol, ch: channel } satisfies ControlMessage]);
+
+/** A topic outlives its subscribers' turns on it, so a continuous series must move to its next contract. */
+function followRoll(topic: Topic): void {
+  const { name, market, day } = topic;
+  topic.day = market.tradingDay();
+  if (topic.day === day || pricedAs(name.symbol, topic.day) === pricedAs(name.symbol, day)) return;
+  const next = topic.open(market, name.symbol);
+  topic.publisher.close();
+  topic.publisher = next;
+  topic.behind = new Set(topic.subscribers);
+}
 
 /** Who follows what in this process's markets. Each change is encoded once per format, however many follow it. */
 export class Topics implements TopicSource {
@@ -58,7 +74,7 @@ export class Topics implements TopicSource {
     } else if (!open) {
       subscriber.sendSnapshot(refusal("unknown_channel", "There is no such channel.", name));
     } else {
-      this.join(subscriber, this.topics.get(topicKey(name)) ?? this.open(name, open(market, name.symbol)));
+      this.join(subscriber, this.topics.get(topicKey(name)) ?? this.open(name, market, open));
     }
   }
 
@@ -70,8 +86,17 @@ export class Topics implements TopicSource {
     if (topic.subscribers.size === 0) this.drop(topic);
   }
 
-  private open(name: TopicName, publisher: Publisher): Topic {
-    const topic: Topic = { name, publisher, subscribers: new Set(), behind: new Set() };
+  private open(name: TopicName, market: Market, open: OpenChannel): Topic {
+    const publisher = open(market, name.symbol);
+    const topic: Topic = {
+      name,
+      market,
+      open,
+      day: market.tradingDay(),
+      publisher,
+      subscribers: new Set(),
+      behind: new Set(),
+    };
     this.topics.set(topicKey(name), topic);
     return topic;
   }
@@ -95,6 +120,7 @@ export class Topics implements TopicSource {
     const written: Subscriber[] = [];
     for (const topic of topics) {
       try {
+        followRoll(topic);
         const changes = topic.publisher.takeChanges();
         if (changes) this.queueChanges(topic, changes, written);
         if (topic.behind.size > 0) this.catchUp(topic);
