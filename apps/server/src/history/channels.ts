@@ -28,8 +28,8 @@ interface LogView {
   everyMs: number;
   /** `sinceMs` is the start of the last minute already sent, or nothing for a snapshot. */
   describe(log: DayLog, sinceMs: EpochMs | undefined): object;
-  /** Nothing but the snapshot is sent before this has settled. */
-  prepared?: Promise<unknown>;
+  /** Loads what the view needs of earlier days. It runs once a day, and nothing is sent until it has settled. */
+  prepare?(): Promise<unknown>;
 }
 
 /** Publishes a view of a symbol's log for today, no more often than it asks. */
@@ -38,21 +38,30 @@ function publishLog(market: Market, history: History, symbol: string, view: LogV
   const close = market.watch(source);
   const today = () => brasilia.date(market.nowMs());
   const currentLog = () => history.recorder.logOf(source, today());
-  let isReady = false;
+  let preparedFor = "";
+  let readyFor = "";
   let sent = { version: "", at: Number.NEGATIVE_INFINITY, log: undefined as DayLog | undefined, sinceMs: 0 };
-  // If the past cannot be read, what is known is still worth sending.
-  void Promise.allSettled([history.recorder.completeLog(source, today()), view.prepared]).then(() => {
-    isReady = true;
-  });
+
+  function isReady(): boolean {
+    const date = today();
+    if (date !== preparedFor) {
+      preparedFor = date;
+      // If the past cannot be read, what is known is still worth sending.
+      void Promise.allSettled([history.recorder.completeLog(source, date), view.prepare?.()]).then(() => {
+        if (date === preparedFor) readyFor = date;
+      });
+    }
+    return date === readyFor;
+  }
 
   return {
     close,
     snapshot() {
-      const messages = isReady ? [view.describe(currentLog(), undefined)] : [];
+      const messages = isReady() ? [view.describe(currentLog(), undefined)] : [];
       return () => messages;
     },
     takeChanges() {
-      if (!isReady || performance.now() - sent.at < view.everyMs) return undefined;
+      if (!isReady() || performance.now() - sent.at < view.everyMs) return undefined;
       const log = currentLog();
       // The minute is part of the version because "the last minutes" move on even when nothing trades.
       const version = `${log.version} ${barStartMs("1m", market.nowMs())}`;
@@ -71,14 +80,14 @@ const barsOf = (minutes: FlowBar[]): Bar[] => minutes.map(({ bar }) => bar);
 
 function barsView(market: Market, history: History, symbol: string, timeframe: Timeframe): LogView {
   let earlierDays: Bar[] = [];
-  const weekStartMs = barStartMs("W", market.nowMs());
   const loadWeek = async () => {
+    const weekStartMs = barStartMs("W", market.nowMs());
     const days = await history.candles(symbol, "D", 7, barStartMs("D", market.nowMs()));
     earlierDays = days.filter(({ timeMs }) => timeMs >= weekStartMs);
   };
   return {
     everyMs: 50,
-    prepared: timeframe === "W" ? loadWeek() : undefined,
+    prepare: timeframe === "W" ? loadWeek : undefined,
     describe(log, sinceMs) {
       const fromMs = barStartMs(timeframe, sinceMs ?? log.minutes.at(-2)?.bar.timeMs ?? 0);
       const today = barsOf(log.since(fromMs));

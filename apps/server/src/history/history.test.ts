@@ -206,3 +206,16 @@ test("a streamed series moves to the next contract at the roll", async () => {
   await expect.poll(() => stream.ofType("quote").at(-1)?.last).toBe(5440);
   await expect.poll(() => stream.ofType("bars:1m").at(-1)?.bars).toMatchObject([{ c: 5440 }]);
 });
+
+test("the streamed weekly bar keeps yesterday when followed overnight", async () => {
+  const { server, user } = await started();
+  server.bridge.trade("PETR4", 37, 100);
+  await server.feedRead();
+  const stream = await user.stream();
+  stream.send({ t: "sub", s: "PETR4", ch: ["bars:W"] });
+  const week = () => stream.ofType("bars:W").at(-1)?.bars;
+  await expect.poll(week).toMatchObject([{ v: 100 }]);
+  server.bridge.timeMs = brasilia.instant("2027-01-07", "10:30");
+  server.bridge.trade("PETR4", 38, 200);
+  await expect.poll(week).toMatchObject([{ o: 37, l: 37, c: 38, v: 300 }]);
+});
