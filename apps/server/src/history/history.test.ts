@@ -219,3 +219,18 @@ test("the streamed weekly bar keeps yesterday when followed overnight", async ()
   server.bridge.trade("PETR4", 38, 200);
   await expect.poll(week).toMatchObject([{ o: 37, l: 37, c: 38, v: 300 }]);
 });
+
+test("a direct trade does not move a replay's derived book", async () => {
+  const folder = await tempFolder();
+  onTestFinished(() => rm(folder, { recursive: true }));
+  const file = join(folder, "trades.csv");
+  const rows = [
+    "Ativo;Data;Hora;Comprador;Preço;Quantidade;Vendedor;Tipo",
+    "PETR4;17/11/2026;11:00:00;3;37,50;100;8;Comprador",
+    "PETR4;17/11/2026;10:00:00;3;36,00;90000;3;Direto",
+    "PETR4;17/11/2026;10:00:00;3;37,50;100;8;Comprador",
+  ];
+  await writeFile(file, rows.join("\n"));
+  const { server } = await started({ feed: `replay:${file}` });
+  expect(server.services.market.currentQuote("PETR4")).toMatchObject({ last: 3600, bid: 3749, ask: 3750 });
+});

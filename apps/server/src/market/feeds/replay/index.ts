@@ -179,7 +179,8 @@ export class ReplayFeed implements Feed {
       }
       this.next++;
       this.playedMs = Math.max(this.playedMs, tick.timeMs);
-      if (tick.qty === 0 || tick.aggressor !== "rlp")
+      // Direct and RLP trades never met the book, so their prices say nothing of it.
+      if (tick.bid > 0 || tick.ask > 0 || (tick.aggressor !== "rlp" && tick.aggressor !== "direct"))
         sink.quote(symbol, bestPrices(symbol, tick, this.tickOf));
       if (tick.qty > 0) sink.trade(symbol, tick);
     }
