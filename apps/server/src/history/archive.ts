@@ -65,12 +65,14 @@ export class Archive {
       .where((day) => day.or([day("importId", "is", null), day("importId", "in", finished)]));
   }
 
+  /** The latest import comes first, so that a correction wins over what it corrects. */
   daysBetween(marketId: string, symbols: string[], from: IsoDate, to: IsoDate): Promise<DayRow[]> {
     return this.days(marketId)
       .selectAll()
       .where("symbol", "in", symbols)
       .where("date", ">=", from)
       .where("date", "<=", to)
+      .orderBy("id", "desc")
       .execute();
   }
 

@@ -234,3 +234,13 @@ test("a direct trade does not move a replay's derived book", async () => {
   const { server } = await started({ feed: `replay:${file}` });
   expect(server.services.market.currentQuote("PETR4")).toMatchObject({ last: 3600, bid: 3749, ask: 3750 });
 });
+
+test("a corrected file replaces the prices imported before it", async () => {
+  const { server, candles, load } = await started();
+  const file = join(server.options.dataDir, "PETR4.csv");
+  for (const close of [37.5, 37.8]) {
+    await writeFile(file, `time,open,high,low,close,real_volume\n2026-11-17,37,38,36,${close},1000\n`);
+    await load(file);
+  }
+  expect(await candles("PETR4", "D")).toMatchObject([{ c: 37.8 }]);
+});
