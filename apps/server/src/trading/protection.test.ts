@@ -172,3 +172,11 @@ describe("realistic fills", () => {
     expect([await filledAfter(37.51, 200), await filledAfter(37.5, 100)]).toEqual([200, 500]);
   });
 });
+
+test("the daily loss counts a position that only the fractional book prices", async () => {
+  await configure({ limits: { dailyLoss: 50 } });
+  await trader.pin("PETR4F", 37.49, 37.5);
+  await trader.buy(90, "PETR4F");
+  await trader.pin("PETR4F", 36.5, 36.51, 36.5);
+  await expect.poll(() => trader.position("PETR4")).toMatchObject({ qty: 0, realizedDayPnl: -90 });
+});

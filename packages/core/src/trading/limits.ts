@@ -20,7 +20,8 @@ const LOCK_TEXTS: Record<LockReason, string> = {
 function dayResult({ account, context }: Draft): Money {
   let total = 0;
   for (const position of Object.values(account.positions)) {
-    const { last } = context.market.prices(position.symbol);
+    const last =
+      context.market.prices(position.symbol).last ?? context.market.prices(`${position.symbol}F`).last;
     total +=
       position.realizedDayPnl +
       (last === null ? 0 : openPnl(position, describeInstrument(position.symbol), last));
