@@ -94,3 +94,11 @@ test("search finds whatever the feed brings", async () => {
   const { body } = await (await server.addUser()).get("/instruments?q=petrg");
   expect(body).toMatchObject([{ symbol: "PETRG10", kind: "option", lot: 100, tick: 0.01 }]);
 });
+
+test("a timestamp of zero means none, and leaves the clock alone", async () => {
+  server.bridge.trade("PETR4", 37.5);
+  server.bridge.quote("PETR4", { last: 37.6, ts: 0 });
+  await expect.poll(() => server.services.market.state("PETR4")?.last).toBe(3760);
+  expect(server.services.market.currentQuote("PETR4")).toMatchObject({ open: 3750, volume: 100 });
+  expect(minutesPastOpen()).toBe(0);
+});

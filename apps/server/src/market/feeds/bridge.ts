@@ -95,8 +95,9 @@ export class BridgeFeed implements Feed {
       return;
     }
     const { s: symbol, ts } = message;
-    if (ts !== undefined) this.clock.observe(symbol, ts);
-    const timeMs = ts ?? this.nowMs();
+    // Zero stands for an unknown time, as it does in our own stream.
+    if (ts) this.clock.observe(symbol, ts);
+    const timeMs = ts || this.nowMs();
 
     if (message.t === "trade") {
       const { p, q, bb, sb, agg } = message;
