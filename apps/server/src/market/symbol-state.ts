@@ -14,11 +14,15 @@ import type { QuoteUpdate } from "./feed";
 
 const RECENT_TRADES = 1000;
 
+const isMatched = ({ aggressor, qty }: Trade) => qty > 0 && aggressor !== "direct" && aggressor !== "rlp";
+
 /** What is known of one symbol in one market. Only the market writes to it. */
 export class SymbolState {
   readonly instrument: Instrument;
   day: IsoDate | undefined;
   last: Price | null = null;
+  /** As `last`, leaving out direct and RLP trades, which never met the book. */
+  matchedLast: Price | null = null;
   bid: Price | null = null;
   ask: Price | null = null;
   /** The previous close or settlement. */
@@ -72,6 +76,7 @@ export class SymbolState {
     this.volume += trade.qty;
     this.timeMs = trade.timeMs;
     this.setLast(trade.price);
+    if (isMatched(trade)) this.matchedLast = trade.price;
     this.quoteVersion++;
   }
 
@@ -83,6 +88,7 @@ export class SymbolState {
     if (at < 0) return undefined;
     this.trades[at] = { ...trade, qty: 0 };
     this.last = this.trades.findLast(({ qty }) => qty > 0)?.price ?? this.last;
+    this.matchedLast = this.trades.findLast(isMatched)?.price ?? null;
     return this.tradeSeq - (this.trades.length - 1 - at);
   }
 
@@ -100,6 +106,8 @@ export class SymbolState {
     this.volume = update.volume ?? this.volume;
     this.feedPhase = update.phase ?? this.feedPhase;
     this.timeMs = update.timeMs ?? nowMs;
+    // A quote that only repeats a direct trade's price is no news from the book.
+    if (update.last !== undefined && update.last !== this.last) this.matchedLast = update.last;
     if (update.last !== undefined) this.setLast(update.last);
     this.quoteVersion++;
 

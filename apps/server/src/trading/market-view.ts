@@ -16,7 +16,7 @@ export function pricesOf(market: Market, symbol: string): Prices {
   const phase = market.phase(symbol);
   return {
     phase,
-    last: state?.last ?? null,
+    last: state?.matchedLast ?? state?.last ?? null,
     bid: today?.bid ?? null,
     ask: today?.ask ?? null,
     book: today?.book,

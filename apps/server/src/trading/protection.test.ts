@@ -180,3 +180,13 @@ test("the daily loss counts a position that only the fractional book prices", as
   await trader.pin("PETR4F", 36.5, 36.51, 36.5);
   await expect.poll(() => trader.position("PETR4")).toMatchObject({ qty: 0, realizedDayPnl: -90 });
 });
+
+test("a direct trade away from the market sets off neither a stop nor the daily loss", async () => {
+  await configure({ limits: { dailyLoss: 100 } });
+  await trader.buy(2, WIN, undefined, { bracket: { stopTicks: 20 } });
+  await trader.print(WIN, 199_000, { agg: "direct" });
+  expect([await working(), (await trader.account()).lockedBy ?? null]).toMatchObject([
+    [{ role: "stop" }],
+    null,
+  ]);
+});
