@@ -6,3 +6,4 @@ export * from "./results";
 export * from "./time";
 export * from "./trading";
 export * from "./units";
+export * from "./value-area";

@@ -1,4 +1,4 @@
-import { fromPrice, type Price, toPrice } from "@pregao/core";
+import { fromPrice, type Price, toPrice, valueArea } from "@pregao/core";
 import type { Graph } from "../graph";
 import { machine } from "./formulas";
 import { currentSession, startOf } from "./sessions";
@@ -24,22 +24,6 @@ function spanning(profile: Profile, low: Price, high: Price, maxRows: number) {
     rows[row] = (rows[row] ?? 0) + qty;
   });
   return { rowSize, firstRow, rows };
-}
-
-/** Grows from the busiest row, each time to the busier neighbour, until it holds `share` of the quantity. */
-function valueArea(rows: readonly number[], share: number) {
-  const control = rows.indexOf(Math.max(...rows));
-  let missing = share * rows.reduce((a, b) => a + b) - (rows[control] ?? 0);
-  let top = control;
-  let bottom = control;
-  while (missing > 1e-6 && top - bottom + 1 < rows.length) {
-    const above = rows[top + 1] ?? -1;
-    const below = rows[bottom - 1] ?? -1;
-    if (above >= below) top++;
-    else bottom--;
-    missing -= Math.max(above, below);
-  }
-  return { control, top, bottom };
 }
 
 /** The session's point of control and value area so far. A bar's quantity is spread evenly over its range. */
