@@ -64,9 +64,10 @@ async function importFiles(paths: string[], flags: Flags) {
         Presets.shades_classic,
       );
       bar.start(1, 0, { name: basename(path) });
-      const { days } = await importFile(archive, path, flags, (share) => bar.update(share)).finally(() =>
-        bar.stop(),
+      const { days, leftOut } = await importFile(archive, path, flags, (share) => bar.update(share)).finally(
+        () => bar.stop(),
       );
+      if (leftOut) console.error(`${path}: some symbols were left out, as ${leftOut}.`);
       imported.push(days);
     }
   } finally {

@@ -109,7 +109,9 @@ async function store(
   onProgress: OnProgress,
 ) {
   const jobs = [
-    ...[...spool.days.values()].map((day) => () => storeTicks(archive, importId, day)),
+    ...[...spool.days.values()]
+      .filter(({ symbol }) => !spool.tooFine.has(symbol))
+      .map((day) => () => storeTicks(archive, importId, day)),
     ...[...series.entries()].map(
       ({ symbol, bars }) =>
         () =>
@@ -151,9 +153,14 @@ async function importOnce(archive: Archive, path: string, options: ReadOptions, 
     await db.insertInto("imports").values({ id, startedAtMs: Date.now(), digest: null }).execute();
     await store(archive, id, contents, (share) => onProgress(READING_SHARE + share * (1 - READING_SHARE)));
     const days = await daysOf(archive, id);
-    if (days.length === 0) throw new FileError("it has no trades or bars");
+    const { tooFine } = contents.spool;
+    const leftOut =
+      tooFine.size > 0
+        ? `prices with over two decimals are not supported: ${[...tooFine].join(", ")}`
+        : undefined;
+    if (days.length === 0) throw new FileError(leftOut ?? "it has no trades or bars");
     await db.updateTable("imports").set({ digest }).where("id", "=", id).execute();
-    return { id, days };
+    return { id, days, leftOut };
   } catch (error) {
     await discard(archive, id);
     throw error;

@@ -220,3 +220,13 @@ describe.skipIf(!hasRealData)("real files", () => {
     });
   });
 });
+
+test("a symbol with three-decimal prices is left out by name, never rounded", async () => {
+  const header = "Ativo;Data;Hora;Comprador;Preço;Quantidade;Vendedor;Tipo\n";
+  const rate = "DI1F28;05/01/2027;10:00:00;3;13,255;5;72;Comprador\n";
+  const share = "PETR4;05/01/2027;10:00:00;3;37,510;100;72;Comprador\n";
+  const mixed = await importFile(archive, await saved("mixed.csv", header + rate + share));
+  expect(mixed.days.map(totalsOf)).toMatchObject([{ symbol: "PETR4", close: 37.51 }]);
+  expect(mixed.leftOut).toMatch(/DI1F28/);
+  await expect(imported("rate.csv", header + rate)).rejects.toThrow(/over two decimals.*DI1F28/);
+});

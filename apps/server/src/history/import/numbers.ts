@@ -21,6 +21,9 @@ export function readWhole(text: string, what: string, max = MAX_QTY): number {
   return value;
 }
 
+export const isFuture = ({ kind, symbol }: Instrument): boolean =>
+  kind === "future" || kind === "continuous" || /^(WIN|IND|WDO|DOL)$/.test(symbol);
+
 /**
  * One mark before three digits is settled by the instrument: "120.005" is thousands for a future, and "21,110"
  * is decimals for a share. An index option can be either, so there the layout's own decimal mark decides.
@@ -28,11 +31,7 @@ export function readWhole(text: string, what: string, max = MAX_QTY): number {
  */
 export function readFilePrice(text: string, instrument: Instrument, decimalMark: "." | ","): Price {
   const found = readings(text, "price");
-  const isFuture =
-    instrument.kind === "future" ||
-    instrument.kind === "continuous" ||
-    /^(WIN|IND|WDO|DOL)$/.test(instrument.symbol);
-  const isThousands = isFuture || (instrument.decimals === 0 && !text.includes(decimalMark));
+  const isThousands = isFuture(instrument) || (instrument.decimals === 0 && !text.includes(decimalMark));
   const decimal = isThousands ? Math.max(...found) : Math.min(...found);
   if (decimal > fromPrice(MAX_PRICE)) throw new FileError(`the price "${text}" is too large`);
   return Math.round(decimal * PRICE_SCALE * 1e4) / 1e4;

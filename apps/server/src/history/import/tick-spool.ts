@@ -119,6 +119,8 @@ export class SpooledDay {
 /** Holds a file's ticks on disk while it is read, so that memory is needed for only one day at a time. */
 export class TickSpool {
   readonly days = new Map<string, SpooledDay>();
+  /** Symbols with prices finer than a hundredth, which cannot be stored. */
+  readonly tooFine = new Set<string>();
   private latest: SpooledDay | undefined;
   private file: { folder: string; descriptor: number; length: number } | undefined;
 

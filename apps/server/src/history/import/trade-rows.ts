@@ -3,11 +3,12 @@ import {
   type BrokerCode,
   defaultRules,
   type MarketSource,
+  type Price,
   UNKNOWN_BROKER,
 } from "@pregao/core";
 import type { Tick } from "../ticks";
-import { wordKey } from "./layouts";
-import { readWhole } from "./numbers";
+import { type Column, wordKey } from "./layouts";
+import { isFuture, readWhole } from "./numbers";
 import type { Table } from "./table";
 import { FileError } from "./texts";
 import type { TickSpool } from "./tick-spool";
@@ -50,6 +51,13 @@ function readAggressor(table: Table): Aggressor {
   return aggressor;
 }
 
+/** Ticks are stored in hundredths. That rounds off only an adjusted future's noise, and would falsify a rate such as DI1's. */
+function readTickPrice(table: Table, column: Column, spool: TickSpool): Price {
+  const price = table.price(column);
+  if (!Number.isInteger(price) && !isFuture(table.instrument())) spool.tooFine.add(table.instrument().symbol);
+  return Math.round(price);
+}
+
 /** Reads B3's and Profit's rows, which each stand alone. */
 export function tradeRowReader(table: Table, spool: TickSpool): () => void {
   const isReported = table.layout.kind === "oldTrades" || table.has("tradeType");
@@ -64,7 +72,7 @@ export function tradeRowReader(table: Table, spool: TickSpool): () => void {
       day.cancel(id);
       return;
     }
-    const price = Math.round(table.price("price"));
+    const price = readTickPrice(table, "price", spool);
     const qty = readWhole(table.text("qty"), "quantity", MAX_INT32);
     if (price === 0 || qty === 0) throw new FileError("a trade needs a price and a quantity above zero");
     const buyBroker = readBroker(table.text("buyer"));
@@ -86,7 +94,7 @@ export function tickRowReader(table: Table, spool: TickSpool): () => void {
   return () => {
     const { date, midnightMs, timeMs } = table.when();
     for (const column of ["bid", "ask", "last"] as const) {
-      if (table.text(column) !== "") carried[column] = Math.round(table.price(column));
+      if (table.text(column) !== "") carried[column] = readTickPrice(table, column, spool);
     }
     if (table.text("volume") !== "") carried.qty = readWhole(table.text("volume"), "volume", MAX_INT32);
     const isTrade = (table.text("last") !== "" || table.text("volume") !== "") && carried.last > 0;

@@ -18,7 +18,8 @@ function addressOf(feed: string): { host: string; port: number } {
 }
 
 async function openReplay(file: string, { speed, clock }: ServerOptions, archive: Archive, log: Logger) {
-  const { id, days } = await importFile(archive, file);
+  const { id, days, leftOut } = await importFile(archive, file);
+  if (leftOut) log.warn(`Some symbols were left out of the replay, as ${leftOut}.`);
   const traded = days.filter(({ hasTrades }) => hasTrades);
   if (traded.length === 0) throw new Error(`${file} holds bars, and a replay needs trades.`);
   return new ReplayFeed(`replay-${id}`, await storedRecording(archive, traded), speed, clock, log);
