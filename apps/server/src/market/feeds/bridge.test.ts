@@ -102,3 +102,13 @@ test("a timestamp of zero means none, and leaves the clock alone", async () => {
   expect(server.services.market.currentQuote("PETR4")).toMatchObject({ open: 3750, volume: 100 });
   expect(minutesPastOpen()).toBe(0);
 });
+
+test("a timestamp far ahead is a bad line when the feed goes on in the present", async () => {
+  await server.feedRead();
+  const ts = (Math.max(OPEN_MARKET_MS, Date.now()) + 400 * DAY_MS) / 1000;
+  server.bridge.send({ t: "quote", s: "VALE3", last: 70, ts }, { t: "quote", s: "PETR4", last: 37.5 });
+  await server.feedRead();
+  expect(minutesPastOpen()).toBe(0);
+  expect(server.services.market.feed.badLineCount).toBe(1);
+  expect(server.services.market.state("PETR4").last).toBe(3750);
+});

@@ -6,6 +6,7 @@ import split from "split2";
 import { type Feed, type FeedSink, LIVE_MARKET_ID } from "../feed";
 import { FeedClock } from "../feed-clock";
 import type { ClockReading } from "../tables";
+import { LeapGuard } from "./leap-guard";
 
 const STALE_AFTER_MS = 10_000;
 const RECONNECT_AFTER_SILENCE_MS = 60_000;
@@ -29,6 +30,8 @@ function parseLine(line: string) {
   }
 }
 
+type Message = NonNullable<ReturnType<typeof parseLine>>;
+
 /** Reads quotes, books and trades from a TCP server, one JSON text a line, so that any vendor can be bridged. */
 export class BridgeFeed implements Feed {
   readonly marketId = LIVE_MARKET_ID;
@@ -37,6 +40,7 @@ export class BridgeFeed implements Feed {
   badLineCount = 0;
 
   private readonly clock: FeedClock;
+  private guard: LeapGuard<Message> | undefined;
   private lastLineMs = Number.NEGATIVE_INFINITY;
   private socket: Socket | undefined;
   private retry: NodeJS.Timeout | undefined;
@@ -60,15 +64,21 @@ export class BridgeFeed implements Feed {
 
   async start(sink: FeedSink, resumeFrom: ClockReading | undefined): Promise<void> {
     this.clock.resume(resumeFrom);
-    this.connect(sink);
+    this.guard = new LeapGuard(
+      { market: this.clock, real: this.realClock },
+      (message) => this.apply(message, sink),
+      () => this.countBadLine(),
+    );
+    this.connect();
   }
 
   stop(): void {
     clearTimeout(this.retry);
+    this.guard?.stop();
     this.socket?.removeAllListeners("close").destroy();
   }
 
-  private connect(sink: FeedSink): void {
+  private connect(): void {
     const socket = connect({ ...this.address, timeout: RECONNECT_AFTER_SILENCE_MS });
     this.socket = socket;
     socket
@@ -80,20 +90,21 @@ export class BridgeFeed implements Feed {
       .on("close", () => {
         if (!this.isDownLogged) this.log.warn(this.address, "The bridge feed is unreachable; retrying");
         this.isDownLogged = true;
-        this.retry = setTimeout(() => this.connect(sink), RECONNECT_DELAY_MS);
+        this.retry = setTimeout(() => this.connect(), RECONNECT_DELAY_MS);
       })
       .pipe(split(LINE_LIMIT))
-      .on("data", (line: string) => this.read(line, sink));
+      .on("data", (line: string) => this.read(line));
   }
 
-  private read(line: string, sink: FeedSink): void {
+  private read(line: string): void {
     this.lastLineMs = this.realClock.nowMs();
     if (line.trim() === "") return;
     const message = parseLine(line);
-    if (!message) {
-      this.countBadLine();
-      return;
-    }
+    if (message) this.guard?.take(message);
+    else this.countBadLine();
+  }
+
+  private apply(message: Message, sink: FeedSink): void {
     const { s: symbol, ts } = message;
     // Zero stands for an unknown time, as it does in our own stream.
     if (ts) this.clock.observe(symbol, ts);
