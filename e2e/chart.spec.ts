@@ -61,6 +61,25 @@ test.describe("on a pinned market", () => {
     }).toPass();
   });
 
+  test("a long press on a full contract's chart orders the mini that it is traded via", async ({
+    page,
+    open,
+    touch,
+    server,
+    user,
+  }) => {
+    server.bridge.pin("INDG27", 186_400, 186_450);
+    server.bridge.pin("WING27", 186_420, 186_425);
+    for (const price of [186_300, 186_500, 186_450]) server.bridge.trade("INDG27", price, 5);
+    await open("/instrument/INDG27");
+    await page.getByRole("switch", { name: "Operar via WING27" }).tap();
+    await readyToTrade(page);
+    await touch.longPress({ x: 200, y: (await view(page)).box.y + 200 });
+    await page.getByLabel("Preço", { exact: true }).fill("186.350");
+    await page.getByRole("button", { name: /^Comprar limit/ }).tap();
+    await expect.poll(() => ordersOf(user)).toMatchObject([{ symbol: "WING27", qty: 1, price: 186_350 }]);
+  });
+
   test("a long press offers the orders that suit its price", async ({ page, open, touch, user }) => {
     await open("/instrument/PETR4");
     await readyToTrade(page);
