@@ -1,4 +1,5 @@
 import { Command } from "commander";
+import { version } from "../package.json";
 import { addBackupCommands } from "./cli/backup";
 import { addImportCommand } from "./cli/import";
 import { addIndicatorCommand } from "./cli/indicator";
@@ -11,8 +12,16 @@ const oneLine = (text: string) =>
     .trim()
     .replace(/\s*\n\s*/g, " ")}\n`;
 
+const FIRST_STEPS = `
+First steps:
+  pregao serve                                      a demo market, with a sign-in printed
+  pregao serve --feed replay:trades.zip --speed 5   a recorded day
+  pregao help COMMAND                               a command's flags and their variables`;
+
 const program = new Command("pregao")
   .description("A phone terminal for day trading on B3")
+  .version(version)
+  .addHelpText("after", FIRST_STEPS)
   .configureOutput({ outputError: (text, write) => write(oneLine(text)) });
 
 addServeCommand(program);
