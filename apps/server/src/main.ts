@@ -1,6 +1,7 @@
 import { Command } from "commander";
 import { version } from "../package.json";
 import { addBackupCommands } from "./cli/backup";
+import { addBrokerCommands } from "./cli/broker";
 import { addImportCommand } from "./cli/import";
 import { addIndicatorCommand } from "./cli/indicator";
 import { addServeCommand } from "./cli/serve";
@@ -26,6 +27,7 @@ const program = new Command("pregao")
 
 addServeCommand(program);
 addUserCommands(program);
+addBrokerCommands(program);
 addImportCommand(program);
 addIndicatorCommand(program);
 addBackupCommands(program);

@@ -8,6 +8,8 @@ export interface ServerOptions extends StorageLocation {
   feed: string;
   /** Market seconds per real second in a replay. */
   speed: number;
+  /** `fix://HOST:PORT?sender=ID&target=ID`. Without it, real orders are refused. */
+  broker?: string;
   licenceGateway?: string;
   /** Whether public sources of news, currencies, indices and events may be called. */
   online: boolean;

@@ -3,11 +3,10 @@ import { mkdir } from "node:fs/promises";
 import { join } from "node:path";
 import type { Command } from "commander";
 import { backUp, isBackup, restore } from "../backup/backup";
-import { releaseLease, renewLease, takeLease } from "../cluster/lease";
-import { accountsStore, type Database } from "../storage/database";
-import { lockFolder } from "../storage/folder-lock";
-import { openStore, type StorageLocation } from "../storage/store";
+import { accountsStore } from "../storage/database";
+import { openStore } from "../storage/store";
 import { databaseFlag, dataFlag, locationOf, type StorageFlags } from "./flags";
+import { keepServersAway } from "./keep-servers-away";
 
 async function backUpTo(file: string, flags: StorageFlags) {
   if (
@@ -21,18 +20,6 @@ async function backUpTo(file: string, flags: StorageFlags) {
     throw new Error(`${file} exists and is not a backup. Choose another name.`);
   await backUp(locationOf(flags), file);
   console.log(`Backed up to ${file}.`);
-}
-
-/** Keeps servers away until the function returned is called. */
-async function keepServersAway({ dataDir, database }: StorageLocation, db: Database): Promise<() => unknown> {
-  if (!database) return lockFolder(dataDir);
-  const epoch = await takeLease(db);
-  if (epoch === undefined) throw new Error("A server is running on this database. Stop every node first.");
-  const renewal = setInterval(() => renewLease(db, epoch).catch(() => undefined), 1000);
-  return () => {
-    clearInterval(renewal);
-    return releaseLease(db, epoch);
-  };
 }
 
 async function restoreFrom(file: string, flags: StorageFlags) {

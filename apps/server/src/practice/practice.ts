@@ -136,7 +136,7 @@ export class Practice {
     this.historyOf(market);
     const events: UserEvents = new EventEmitter();
     events.on("account", (_userId, event) => userEvents.emit("replayAccount", userId, event));
-    const desk = await Desk.open({ db, log, userEvents: events }, market, {
+    const desk = await Desk.open({ db, log, options, userEvents: events }, market, {
       real: () => noBroker(market),
       sim: (deliver) => new Simulator(market, deliver),
     });

@@ -8,6 +8,7 @@ import { type IdentityTables, identityMigrations } from "../identity/tables";
 import { type MarketTables, marketMigrations } from "../market/tables";
 import { type PracticeTables, practiceMigrations } from "../practice/tables";
 import { type PushTables, pushMigrations } from "../push/tables";
+import { type BrokerTables, brokerMigrations } from "../trading/broker-tables";
 import { type TradingTables, tradingMigrations } from "../trading/tables";
 import { type WorkspaceTables, workspaceMigrations } from "../workspace/tables";
 import type { Store } from "./store";
@@ -19,6 +20,7 @@ export type Tables = AlertTables &
   WorkspaceTables &
   MarketTables &
   TradingTables &
+  BrokerTables &
   ChartTables &
   ContentTables &
   BillingTables &
@@ -35,6 +37,7 @@ export const accountsStore: Store<Tables> = {
     ...workspaceMigrations,
     ...marketMigrations,
     ...tradingMigrations,
+    ...brokerMigrations,
     ...chartMigrations,
     ...contentMigrations,
     ...billingMigrations,

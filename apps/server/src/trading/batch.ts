@@ -2,11 +2,13 @@ import {
   type Account,
   emptyAccount,
   type FillRecord,
+  MODES,
   type Mode,
   type OrderRecord,
   positionSymbolOf,
   type Step,
   stepAccount,
+  type VenueRequest,
 } from "@pregao/core";
 import type { Market } from "../market/market";
 import type { Database } from "../storage/database";
@@ -23,6 +25,7 @@ const commandKey = ({ accountId, input }: Job): string | undefined =>
 /** Runs inputs one at a time against copies of their accounts. Nothing outside sees them before the commit. */
 export class Batch {
   readonly changes: Changes;
+  private readonly requests: VenueRequest[] = [];
   private commands = new Map<string, OrderRecord[]>();
   private readonly pastOrders = new Map<Job, OrderRecord | undefined>();
   private readonly pastFills = new Map<Job, FillRecord[]>();
@@ -37,6 +40,10 @@ export class Batch {
 
   /** Reads the stored records that these inputs name. */
   async recall(db: Database, jobs: Job[]): Promise<void> {
+    for (const mode of MODES) {
+      const userIds = jobs.filter(({ key }) => key.mode === mode).map(({ key }) => key.userId);
+      if (userIds.length > 0) await this.venues[mode].recall?.(userIds);
+    }
     this.commands = await findCommands(
       db,
       jobs.flatMap((job) => commandKey(job) ?? []),
@@ -73,7 +80,8 @@ export class Batch {
 
     const step = stepAccount(before ?? emptyAccount(key.userId, key.mode, market.day), input, {
       market,
-      blockedBy: venue.blockedBy(),
+      blockedBy: venue.blockedBy(key.userId),
+      isHalted: venue.isHalted?.(),
       answer: venue.answer,
       newId: nextId,
       pastFills: storedFills ? [...storedFills, ...changes.fillsOf(accountId)] : [],
@@ -84,6 +92,7 @@ export class Batch {
     });
 
     changes.addStep(accountId, before, step);
+    this.requests.push(...step.requests);
     if (input.type === "reset") changes.addReset(accountId);
     if (input.type === "exit") {
       const exit = step.account.exits[positionSymbolOf(input.symbol)];
@@ -91,5 +100,14 @@ export class Batch {
     }
     if ("clientId" in input) this.commands.set(commandKeyOf(accountId, input.clientId), step.reply);
     return step;
+  }
+
+  commit(db: Database): Promise<void> {
+    for (const mode of MODES) {
+      const requests = this.requests.filter(({ order }) => order.mode === mode);
+      const write = requests.length > 0 && this.venues[mode].prepare?.(requests);
+      if (write) this.changes.addWrite(write);
+    }
+    return this.changes.commit(db);
   }
 }

@@ -13,17 +13,18 @@ import type { AccountEvent } from "@pregao/protocol";
 import pLimit from "p-limit";
 import type { Market } from "../market/market";
 import type { Services } from "../services";
+import { auditCommand } from "./audit";
 import { Batch } from "./batch";
 import { type AccountKey, accountIdOf } from "./ids";
 import { InputQueue, type Job } from "./input-queue";
 import { markPosition, viewOf } from "./market-view";
 import { loadAccounts } from "./queries";
-import type { Deliver, OpenVenue, Venue, Write } from "./venues/venue";
+import type { Deliver, OpenVenue, Venue, VenueHost, Write } from "./venues/venue";
 import { WatchedSymbols } from "./watched-symbols";
 
 const TICKS_PER_SWEEP = 240;
 
-type Host = Pick<Services, "db" | "log" | "userEvents">;
+type Host = Pick<Services, "db" | "log" | "userEvents" | "options">;
 
 /** The one owner of a market's accounts. What it holds in memory is always what has been committed. */
 export class Desk {
@@ -50,7 +51,8 @@ export class Desk {
     this.watched = new WatchedSymbols(market);
     this.watched.keepOnlyThoseOf(accounts.values());
     const deliver: Deliver = (key, reports, write) => this.tell(key, { type: "report", ...reports }, write);
-    this.venues = { real: openVenues.real(deliver), sim: openVenues.sim(deliver) };
+    const asHost: VenueHost = { betweenBatches: this.exclusively, reconsider: this.reconsider };
+    this.venues = { real: openVenues.real(deliver, asHost), sim: openVenues.sim(deliver, asHost) };
     for (const { mode, working } of accounts.values()) {
       for (const order of working.values()) this.venues[mode].follow?.(order);
     }
@@ -108,6 +110,16 @@ export class Desk {
     );
   }
 
+  /** Held orders and exits may go out now, and the app must show or drop its warning. */
+  private readonly reconsider = (keys: AccountKey[]): void => {
+    for (const key of keys) {
+      const account = this.accounts.get(this.accountId(key));
+      const isWaiting = account && account.working.size + Object.keys(account.exits).length > 0;
+      if (isWaiting) void this.tell(key, { type: "clock" });
+      this.host.userEvents.emit("account", key.userId, { t: "account", mode: key.mode });
+    }
+  };
+
   private keep(id: string, account: Account): void {
     this.accounts.set(id, account);
     const isGuarded = Object.keys(account.brackets).length + Object.keys(account.limits).length > 0;
@@ -123,7 +135,7 @@ export class Desk {
       if (!account || isBeingTold) continue;
       const trial = {
         market,
-        blockedBy: this.venues[account.mode].blockedBy(),
+        blockedBy: this.venues[account.mode].blockedBy(account.userId),
         newId: () => "",
         pastOrder: () => undefined,
         pastFills: [],
@@ -157,13 +169,17 @@ export class Desk {
     const batch = new Batch(this.accounts, this.market, this.venues);
     await batch.recall(this.host.db, jobs);
     const settlements = jobs.map((job) => this.decide(batch, job));
-    await batch.changes.commit(this.host.db);
+    await batch.commit(this.host.db);
     for (const [id, account] of batch.changes.accounts) this.keep(id, account);
     for (const settle of settlements) settle();
   }
 
   /** Works out one input, and gives what to do once the batch is committed. */
   private decide(batch: Batch, job: Job): () => void {
+    const audit = (outcome: unknown) => {
+      const write = auditCommand(job, outcome, this.host.options.clock);
+      if (write) batch.changes.addWrite(write);
+    };
     try {
       const first = batch.firstAnswer(job);
       if (first?.length === 0 && job.input.type !== "exit") {
@@ -171,11 +187,13 @@ export class Desk {
       }
       if (first) return () => job.resolve(first);
       const step = batch.take(job);
+      audit(step.reply);
       return () => {
         this.publish(step, job.input);
         job.resolve(step.reply);
       };
     } catch (error) {
+      audit(error);
       return () => job.reject(error);
     }
   }

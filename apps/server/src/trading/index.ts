@@ -3,13 +3,13 @@ import type { Services } from "../services";
 import { Desk } from "./desk";
 import { tradingPersonalData } from "./personal-data";
 import { addTradingRoutes } from "./routes";
-import { noBroker } from "./venues/no-broker";
+import { openBroker } from "./venues/broker";
 import { Simulator } from "./venues/simulator";
 
 export async function startTrading(services: Services, replayOf: ReplayOf): Promise<void> {
   const { market, db } = services;
   const desk = await Desk.open(services, market, {
-    real: () => noBroker(market),
+    real: await openBroker(services),
     sim: (deliver) => new Simulator(market, deliver),
   });
   services.onStop(() => desk.stop());

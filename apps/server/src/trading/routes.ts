@@ -78,6 +78,12 @@ function dealings(db: Database, desk: Desk, userId: string) {
   const positionsOf = ({ positions }: Account) =>
     Object.values(positions).map((position) => markPosition(desk.market, position));
 
+  async function obstacleIn(mode: Mode) {
+    const venue = desk.venues[mode];
+    await venue.recall?.([userId]);
+    return venue.blockedBy(userId) ?? (venue.isHalted?.() ? ("halted" as const) : undefined);
+  }
+
   return {
     submit,
     submitOnOrder,
@@ -93,7 +99,7 @@ function dealings(db: Database, desk: Desk, userId: string) {
         orders: await ordersOf(account, accountId),
         fills: await latestFills(db, accountId, account.day, MAX_LISTED),
         positions: positionsOf(account),
-        blockedBy: desk.venues[mode].blockedBy(),
+        blockedBy: await obstacleIn(mode),
         limits: account.limits,
         lockedBy: account.lock?.reason,
         hasRealisticFills: account.hasRealisticFills,

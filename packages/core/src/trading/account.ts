@@ -8,6 +8,14 @@ import type { Position } from "./position";
 /** What a modify may change. The quantity is the total, filled part included. */
 export type Amendment = Pick<OrderTerms, "qty" | "price" | "stopPrice">;
 
+/** What a broker knows an order by, which a replace or a cancel must repeat. */
+export interface BrokerNames {
+  account: string;
+  orderId?: string;
+  /** The last request that it accepted for the order. Later requests have ids that sort later. */
+  requestId?: string;
+}
+
 /** An order with the facts that its status is derived from. */
 export interface OrderRecord extends Order {
   /** The trading day on which it was placed. */
@@ -26,6 +34,7 @@ export interface OrderRecord extends Order {
   amendment?: Amendment;
   nextAmendment?: Amendment;
   bracketId?: string;
+  atBroker?: BrokerNames;
   /** Simulated against the book's sizes, and behind the `queuedQty` that was at its price when it arrived. */
   isRealistic?: boolean;
   queuedQty?: number;
@@ -137,8 +146,11 @@ export type VenueReport =
   | { type: "busted"; fillId: string }
   | { type: "replaced"; amendmentCount: number }
   | { type: "replace_refused"; amendmentCount: number; text: string }
+  /** The terms that the broker holds since `requestId`, whatever we took them to be. */
+  | { type: "restated"; requestId: string; terms: Partial<Amendment> }
   | { type: "cancelled"; text?: string }
-  | { type: "cancel_refused"; text: string };
+  /** `requestId` is the request by which the cancel named its order. */
+  | { type: "cancel_refused"; text: string; requestId?: string };
 
 /** Why the user may only get out at present. */
 export type Restriction = "licence_required" | "rate_limited";
@@ -147,6 +159,7 @@ export interface ReportInput {
   type: "report";
   orderId: string;
   reports: VenueReport[];
+  atBroker?: BrokerNames;
   /** Set by the simulator, whose decision lapses if a cancel or modify reached the account first. */
   decidedAtAmendment?: number;
 }
@@ -188,6 +201,8 @@ export interface StepContext {
   market: MarketView;
   /** Why the venue takes no new orders. */
   blockedBy?: OrderReason;
+  /** The operator allows only orders that get out. */
+  isHalted?: boolean;
   newId(): string;
   /** The stored records that the input names and the account no longer holds. */
   pastOrder(orderId: string): OrderRecord | undefined;

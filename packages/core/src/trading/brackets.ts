@@ -69,7 +69,8 @@ function withEndedLegs(draft: Draft, before: Bracket): Bracket {
     if (!id || draft.account.working.has(id)) continue;
     const order = draft.find(id);
     bracket = { ...bracket, legs: { ...bracket.legs, [role]: undefined } };
-    if (order?.status === "filled" || order?.reasonCode === "bracket") continue;
+    const isPlacedAgain = order?.reasonCode === "bracket" || order?.reasonCode === "undelivered";
+    if (order?.status === "filled" || isPlacedAgain) continue;
     const isVenuesDoing = order?.status === "rejected" || order?.reasonCode === "venue";
     if (role === "target") bracket.isTargetOff = true;
     else if (role === "stop" && isVenuesDoing) bracket.isStopUnplaced = true;

@@ -167,9 +167,10 @@ function assertModifiable(order: OrderRecord): void {
 }
 
 export function modify(draft: Draft, { orderId, change, restriction }: InputOfType<"modify">): OrderRecord[] {
-  const { market } = draft.context;
+  const { market, blockedBy } = draft.context;
   const order = findOrder(draft, orderId);
   assertModifiable(order);
+  if (blockedBy && order.isSent) throw new Refusal("conflict", blockedBy, REASON_TEXTS[blockedBy]);
   const wish = order.nextAmendment ?? order.amendment ?? order;
   const { qty = wish.qty, price = wish.price, stopPrice = wish.stopPrice } = change;
   const amendment = { qty, price, stopPrice };

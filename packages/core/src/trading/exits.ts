@@ -19,6 +19,7 @@ function obstacle(draft: Draft, symbol: string, kind: Exit["kind"]): OrderReason
   const [terms] = closingTerms(draft, symbol, kind);
   if (!terms) return undefined;
   if (kind === "flatten") return venueReason(draft, terms, true);
+  if (draft.context.isHalted) return "halted";
   if (draft.account.lock) return "locked";
   // Only the half of a reversal that opens a position is new risk.
   const opening = { ...terms, qty: Math.abs(draft.position(symbol).qty) };
@@ -60,6 +61,8 @@ const isWaiting = (order: OrderRecord): boolean => !order.isSent && !order.isHel
 
 /** Takes the next step of whatever was waiting for other orders to end. */
 export function advanceExits(draft: Draft): void {
+  // The stops may be cancelled by now, so an exit that is under way waits for the link and does not fail.
+  if (draft.context.blockedBy === "broker_down") return;
   for (const [symbol, exit] of Object.entries(draft.account.exits)) {
     if (draft.workingOrders(symbol).length > 0) continue;
     const orders = exit.isClosing ? [] : closingOrders(draft, symbol, exit);

@@ -1,6 +1,6 @@
 import { describeInstrument, worth } from "../exchange";
 import { type Money, toMoney } from "../units";
-import type { FillRecord, OrderRecord, VenueReport } from "./account";
+import type { BrokerNames, FillRecord, OrderRecord, VenueReport } from "./account";
 import { noteRefusal } from "./brackets";
 import { sendAmendment } from "./commands";
 import { type Draft, positionSymbolOf } from "./draft";
@@ -104,8 +104,49 @@ function settleAmendment(
   else draft.notify("modify_refused", order, "More than the new quantity has already filled.");
 }
 
+const lastAcceptedRequest = (order: OrderRecord): string => order.atBroker?.requestId ?? order.id;
+
+/** An old report that comes again must not take the order back to an earlier request. */
+export function noteBrokerNames(draft: Draft, orderId: string, heard: BrokerNames): void {
+  const order = draft.account.working.get(orderId);
+  if (!order) return;
+  const known = order.atBroker;
+  const isLater = (heard.requestId ?? "") > lastAcceptedRequest(order);
+  const requestId = isLater ? heard.requestId : known?.requestId;
+  const atBroker = { account: heard.account, orderId: heard.orderId ?? known?.orderId, requestId };
+  if (!known || isLater || atBroker.orderId !== known.orderId) draft.update(order, { atBroker });
+}
+
+function restate(draft: Draft, order: OrderRecord, { requestId, terms }: ReportOfType<"restated">): void {
+  if (order.end || requestId < lastAcceptedRequest(order)) return;
+  // The price at which a market order's remainder rests does not make it a limit order.
+  const changed = (["qty", "price", "stopPrice"] as const).filter(
+    (part) => order[part] !== undefined && terms[part] !== undefined && terms[part] !== order[part],
+  );
+  if (changed.length > 0) draft.update(order, Object.fromEntries(changed.map((part) => [part, terms[part]])));
+}
+
+function refuseCancel(draft: Draft, order: OrderRecord, report: ReportOfType<"cancel_refused">): void {
+  if (!order.isCancelling) return;
+  // A modify that was accepted while the cancel travelled has renamed the order.
+  if (report.requestId && report.requestId !== lastAcceptedRequest(order)) {
+    draft.request("cancel", order, {});
+    return;
+  }
+  draft.update(order, { isCancelling: false, reasonCode: undefined });
+  draft.notify("cancel_refused", order, report.text);
+  noteRefusal(draft, order);
+}
+
+function reject(draft: Draft, order: OrderRecord, { reason, text }: ReportOfType<"rejected">): void {
+  if (reason === "undelivered" && order.isAcknowledged) return;
+  const ended = draft.finish(order, "rejected", reason, text);
+  // The broker may hold it in a queue after all, and must not be left working it.
+  if (reason === "undelivered" && !order.isCancelling) draft.request("cancel", ended, {});
+}
+
 function trigger(draft: Draft, order: OrderRecord, report: ReportOfType<"triggered">): void {
-  if (order.isTriggered || order.price === undefined) return;
+  if (order.isTriggered || order.type !== "stop_limit" || order.price === undefined) return;
   draft.update(order, { isTriggered: true, isAcknowledged: true });
   const price = report.price ?? draft.context.market.prices(order.symbol).last;
   const isChased = order.bracketId && draft.account.brackets[order.bracketId]?.terms.chase !== false;
@@ -126,7 +167,7 @@ function applyToWorking(draft: Draft, order: OrderRecord, report: VenueReport): 
       trigger(draft, order, report);
       break;
     case "rejected":
-      draft.finish(order, "rejected", report.reason, report.text);
+      reject(draft, order, report);
       break;
     case "expired":
       draft.finish(order, "cancelled", "expired");
@@ -136,10 +177,7 @@ function applyToWorking(draft: Draft, order: OrderRecord, report: VenueReport): 
       else draft.finish(order, "cancelled", "venue", report.text);
       break;
     case "cancel_refused":
-      if (!order.isCancelling) break;
-      draft.update(order, { isCancelling: false, reasonCode: undefined });
-      draft.notify("cancel_refused", order, report.text);
-      noteRefusal(draft, order);
+      refuseCancel(draft, order, report);
       break;
   }
 }
@@ -150,6 +188,7 @@ export function applyReport(draft: Draft, orderId: string, report: VenueReport):
   if (!order) throw new Error(`A venue reported on the unknown order ${orderId}`);
   if (report.type === "filled") recordFill(draft, order, report);
   else if (report.type === "busted") bustFill(draft, order, report.fillId);
+  else if (report.type === "restated") restate(draft, order, report);
   else if ("amendmentCount" in report) settleAmendment(draft, order, report);
   else if (isWorking(order)) applyToWorking(draft, order, report);
 }

@@ -40,12 +40,13 @@ export function riskReason(
   return isOutside(terms.price) || isOutside(terms.stopPrice) ? "price_collar" : undefined;
 }
 
-/** Why the user's own limits bar an order that adds risk. The cap counts every working entry on its side as filled. */
+/** Why the operator's halt or the user's own limits bar an order that adds risk. The cap counts every working entry on its side as filled. */
 export function limitReason(
   draft: Draft,
   order: OrderRecord,
   instrument: Instrument,
 ): OrderReason | undefined {
+  if (draft.context.isHalted) return "halted";
   const { lock, limits } = draft.account;
   const cap = limits.positionCaps?.[describeInstrument(instrument.positionSymbol).class];
   if (lock || cap === undefined) return lock && "locked";

@@ -5,7 +5,7 @@ import { Draft } from "./draft";
 import { advanceExits, startExit } from "./exits";
 import { enforceLimits, setLimits } from "./limits";
 import { simulatedFill } from "./matching";
-import { applyReport } from "./reports";
+import { applyReport, noteBrokerNames } from "./reports";
 import { followSession, rollDay } from "./trading-day";
 
 function reset(draft: Draft): void {
@@ -14,7 +14,8 @@ function reset(draft: Draft): void {
   draft.isRenewed = true;
 }
 
-function takeReports(draft: Draft, { orderId, reports, decidedAtAmendment }: ReportInput): void {
+function takeReports(draft: Draft, { orderId, reports, atBroker, decidedAtAmendment }: ReportInput): void {
+  if (atBroker) noteBrokerNames(draft, orderId, atBroker);
   for (const report of reports) {
     const order = draft.account.working.get(orderId);
     if (decidedAtAmendment === undefined) applyReport(draft, orderId, report);

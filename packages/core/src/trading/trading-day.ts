@@ -28,10 +28,13 @@ function hasMetTheClose({ context: { market } }: Draft, order: OrderRecord): boo
   return market.prices(order.symbol).phase === "closed";
 }
 
+const mayRelease = (draft: Draft, order: OrderRecord): boolean =>
+  (order.isExit || !draft.context.isHalted) && !venueReason(draft, order, false);
+
 /** Expires day orders at the close, and sends held ones as soon as the session takes their type. */
 export function followSession(draft: Draft): void {
   for (const order of draft.workingOrders()) {
     if (hasMetTheClose(draft, order)) draft.finish(order, "cancelled", "expired");
-    else if (order.isHeld && !venueReason(draft, order, false)) send(draft, order);
+    else if (order.isHeld && mayRelease(draft, order)) send(draft, order);
   }
 }

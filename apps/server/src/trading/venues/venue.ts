@@ -5,6 +5,12 @@ import type { AccountKey } from "../ids";
 /** More to store in the transaction of a change, such as a FIX session's sequence numbers. */
 export type Write = (trx: Database) => Promise<unknown>;
 
+export const all =
+  (...writes: Write[]): Write =>
+  async (trx) => {
+    for (const write of writes) await write(trx);
+  };
+
 /**
  * Queues reports about one order. They are taken in the order delivered and retried while storage fails.
  * The promise resolves once they are committed.
@@ -17,10 +23,15 @@ export type Deliver = (
 
 /** Where one mode's orders go. A venue has either `answer` or `send`. */
 export interface Venue {
-  /** Why it takes no new orders at present. */
-  blockedBy(): OrderReason | undefined;
+  /** Reads what it must know to answer the next two questions about these users. */
+  recall?(userIds: string[]): Promise<void>;
+  /** Why it takes no new orders from this user at present. */
+  blockedBy(userId: string): OrderReason | undefined;
+  isHalted?(): boolean;
   /** Decides a request without side effects, so that the request and its outcome take one commit. */
   answer?: StepContext["answer"];
+  /** What to store with a batch's requests. If that commit fails, they are never sent. */
+  prepare?(requests: VenueRequest[]): Write;
   /** Passes on a request that is already committed. The outcome comes later, through `Deliver`. */
   send?(request: VenueRequest): void;
   /** Sees each working order at start, and every order after each committed change. */
@@ -28,4 +39,12 @@ export interface Venue {
   stop?(): void | Promise<void>;
 }
 
-export type OpenVenue = (deliver: Deliver) => Venue;
+/** What else a venue may ask of the desk. */
+export interface VenueHost {
+  /** Runs `work` while no batch is between its `prepare` and its `send`. */
+  betweenBatches<Result>(work: () => Promise<Result>): Promise<Result>;
+  /** What the venue takes from these users has changed. */
+  reconsider(accounts: AccountKey[]): void;
+}
+
+export type OpenVenue = (deliver: Deliver, host: VenueHost) => Venue;
