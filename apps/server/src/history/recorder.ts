@@ -100,7 +100,10 @@ export class Recorder {
     entry.log.add(trade);
     const isKept =
       this.market.id === LIVE_MARKET_ID && trade.qty > 0 && entry.ticks.length < MAX_UNSAVED_TICKS;
-    if (isKept) entry.ticks.push({ ...trade, bid: bid ?? 0, ask: ask ?? 0 });
+    if (!isKept) return;
+    // Spelled out because V8 gives each spread-and-extended object a new hidden class, which is many times slower.
+    const { timeMs, price, qty, buyBroker, sellBroker, aggressor } = trade;
+    entry.ticks.push({ timeMs, price, qty, buyBroker, sellBroker, aggressor, bid: bid ?? 0, ask: ask ?? 0 });
   }
 
   private entry(symbol: string, date: IsoDate): Entry {

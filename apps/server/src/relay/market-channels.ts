@@ -1,6 +1,9 @@
-import { EMPTY_BOOK, pricedAs, type Trade } from "@pregao/core";
+import { type Book, EMPTY_BOOK, pricedAs, type Trade } from "@pregao/core";
 import { encodeBook, encodeQuote, encodeTrades, plainBook, plainQuote, plainTrade } from "@pregao/protocol";
 import type { Batch, Channels, OpenChannel, Publisher } from "./channel";
+
+/** No screen shows a quote or a book more often, and each one costs mobile data. */
+const PRICES_PERIOD_MS = 50;
 
 /** A publisher whose newest state replaces any before it. */
 export function latestOnly(version: () => unknown, snapshot: () => Batch, close: () => void): Publisher {
@@ -16,27 +19,55 @@ export function latestOnly(version: () => unknown, snapshot: () => Batch, close:
   };
 }
 
+/**
+ * Holds a publisher's changes back until the next period begins. Every topic shares the periods, so that what they
+ * send travels in one packet, and a change after a quiet spell waits for nothing.
+ */
+function paced(publisher: Publisher): Publisher {
+  let sentPeriod = -1;
+  return {
+    ...publisher,
+    takeChanges() {
+      const period = Math.floor(performance.now() / PRICES_PERIOD_MS);
+      const changes = period === sentPeriod ? undefined : publisher.takeChanges();
+      if (changes) sentPeriod = period;
+      return changes;
+    },
+  };
+}
+
 const openQuotes: OpenChannel = (market, symbol) => {
   const source = pricedAs(symbol, market.tradingDay());
   const close = market.watch(source);
-  return latestOnly(
-    () => `${market.state(source)?.quoteVersion}${market.phase(source)}`,
-    () => (format) => [
-      (format === "compact" ? encodeQuote : plainQuote)(symbol, market.currentQuote(source)),
-    ],
-    close,
+  return paced(
+    latestOnly(
+      () => `${market.state(source)?.quoteVersion}${market.phase(source)}`,
+      () => (format) => [
+        (format === "compact" ? encodeQuote : plainQuote)(symbol, market.currentQuote(source)),
+      ],
+      close,
+    ),
   );
 };
 
 const openBooks: OpenChannel = (market, symbol) => {
   const source = pricedAs(symbol, market.tradingDay());
   const close = market.watch(source);
-  const book = () => market.state(source)?.book ?? EMPTY_BOOK;
-  return latestOnly(
-    book,
-    () => (format) => [(format === "compact" ? encodeBook : plainBook)(symbol, book())],
+  const current = () => market.state(source)?.book ?? EMPTY_BOOK;
+  let sent = current();
+  const since =
+    (previous: Book): Batch =>
+    (format) => [format === "compact" ? encodeBook(symbol, sent, previous) : plainBook(symbol, sent)];
+  return paced({
     close,
-  );
+    // The book last sent, since the next change is measured from that one.
+    snapshot: () => since(EMPTY_BOOK),
+    takeChanges() {
+      const previous = sent;
+      sent = current();
+      return sent === previous ? undefined : since(previous);
+    },
+  });
 };
 
 const openTrades: OpenChannel = (market, symbol) => {

@@ -30,10 +30,8 @@ export class Outlet implements Subscriber {
   flush(): void {
     const { queued, socket } = this;
     this.queued = [];
-    if (this.ws.readyState !== this.ws.OPEN) return;
-    if (queued.length > 1) socket.cork();
-    for (const frames of queued) socket.write(frames);
-    if (queued.length > 1) socket.uncork();
+    if (queued.length === 0 || this.ws.readyState !== this.ws.OPEN) return;
+    socket.write(queued.length === 1 ? queued[0] : Buffer.concat(queued));
     if (socket.writableLength > MAX_UNSENT_BYTES) this.ws.terminate();
   }
 

@@ -46,7 +46,9 @@ function followRoll(topic: Topic): void {
 export class Topics implements TopicSource {
   private readonly topics = new Map<string, Topic>();
   private readonly replays = new Map<string, Market>();
-  private readonly timer = setInterval(() => this.flush(this.topics.values()), BATCH_INTERVAL_MS);
+  private readonly timer = setInterval(() => this.flush(), BATCH_INTERVAL_MS);
+  /** Those with changes queued for the next flush. */
+  private readonly owed: Subscriber[] = [];
 
   constructor(
     private readonly market: Market,
@@ -102,8 +104,9 @@ export class Topics implements TopicSource {
   }
 
   private join(subscriber: Subscriber, topic: Topic): void {
-    // What is pending goes out first, or the snapshot's trades would arrive again in the next batch.
-    this.flush([topic]);
+    // What is pending is taken first, or the snapshot's trades would arrive again in the next batch. It is not
+    // written yet: when everyone reconnects, each newcomer would cost a write to all who came before.
+    this.collect(topic);
     topic.subscribers.add(subscriber);
     if (subscriber.isCongested) topic.behind.add(subscriber);
     else subscriber.sendSnapshot(snapshotFrames(topic, subscriber.format));
@@ -116,30 +119,31 @@ export class Topics implements TopicSource {
   }
 
   /** Gives each subscriber one write, with all that changed in the topics that it follows. */
-  private flush(topics: Iterable<Topic>): void {
-    const written: Subscriber[] = [];
-    for (const topic of topics) {
-      try {
-        followRoll(topic);
-        const changes = topic.publisher.takeChanges();
-        if (changes) this.queueChanges(topic, changes, written);
-        if (topic.behind.size > 0) this.catchUp(topic);
-      } catch (error) {
-        this.log.error({ err: error, topic: topic.name }, "A channel failed");
-        this.drop(topic);
-      }
-    }
-    for (const subscriber of written) subscriber.flush();
+  private flush(): void {
+    for (const topic of this.topics.values()) this.collect(topic);
+    for (const subscriber of this.owed.splice(0)) subscriber.flush();
   }
 
-  private queueChanges(topic: Topic, changes: Batch, written: Subscriber[]): void {
+  private collect(topic: Topic): void {
+    try {
+      followRoll(topic);
+      const changes = topic.publisher.takeChanges();
+      if (changes) this.queueChanges(topic, changes);
+      if (topic.behind.size > 0) this.catchUp(topic);
+    } catch (error) {
+      this.log.error({ err: error, topic: topic.name }, "A channel failed");
+      this.drop(topic);
+    }
+  }
+
+  private queueChanges(topic: Topic, changes: Batch): void {
     const framesByFormat: Partial<Record<StreamFormat, Buffer>> = {};
     for (const subscriber of topic.subscribers) {
       if (subscriber.isCongested) topic.behind.add(subscriber);
-      if (topic.behind.has(subscriber)) continue;
+      if (topic.behind.size > 0 && topic.behind.has(subscriber)) continue;
       const frames = framesByFormat[subscriber.format] ?? toFrames(changes(subscriber.format));
       framesByFormat[subscriber.format] = frames;
-      if (subscriber.queue(frames)) written.push(subscriber);
+      if (subscriber.queue(frames)) this.owed.push(subscriber);
     }
   }
 

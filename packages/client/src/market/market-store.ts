@@ -1,6 +1,7 @@
-import type { Book, Price, Quote } from "@pregao/core";
+import { type Book, EMPTY_BOOK, type Price, type Quote } from "@pregao/core";
 import {
   type ChannelMessage,
+  type CompactBook,
   type CompactTrades,
   decodeBook,
   decodeQuote,
@@ -38,7 +39,16 @@ export class MarketStore {
   }
 
   book(symbol: string): LiveValue<Book> {
-    return this.latest(symbol, "book", decodeBook);
+    return this.value(`${symbol} book`, (changed) => {
+      let held: Book | undefined;
+      return this.follow<CompactBook>(symbol, "book", (message) => {
+        const previous = message.snapshot ? EMPTY_BOOK : held;
+        if (!previous) return;
+        const book = decodeBook(message, previous);
+        held = book;
+        changed(() => book);
+      });
+    });
   }
 
   tape(symbol: string): LiveValue<Tape> {

@@ -41,34 +41,62 @@ export function decodeQuote({ v }: CompactQuote): Quote {
   return { last, bid, ask, open, high, low, changePct, volume, phase, timeMs };
 }
 
-/** Each side is a run of price step, quantity and order count. */
+/**
+ * The levels that differ from the book before, or all of them in a snapshot. Each side is a run of price step,
+ * quantity and order count, with a quantity of -1 for a level that is gone.
+ */
 export interface CompactBook extends ChannelMessage {
   bids: number[];
   asks: number[];
 }
 
-const encodeLevels = (levels: readonly BookLevel[]): number[] =>
-  levels.flatMap(([price, qty, orders], at) => [price - (levels[at - 1]?.[0] ?? 0), qty, orders]);
+const GONE = -1;
 
-function decodeLevels(run: number[]): BookLevel[] {
-  const levels: BookLevel[] = [];
-  for (let at = 0, price = 0; at < run.length; at += 3) {
-    price += run[at] ?? 0;
-    levels.push([price, run[at + 1] ?? 0, run[at + 2] ?? 0]);
+const byPrice = (levels: readonly BookLevel[]) => new Map(levels.map((level) => [level[0], level]));
+
+function encodeLevels(levels: readonly BookLevel[], previous: readonly BookLevel[]): number[] {
+  const before = byPrice(previous);
+  const run: number[] = [];
+  let lastPrice = 0;
+  function write(price: Price, qty: number, orders: number) {
+    run.push(price - lastPrice, qty, orders);
+    lastPrice = price;
   }
-  return levels;
+  for (const [price, qty, orders] of levels) {
+    const old = before.get(price);
+    before.delete(price);
+    if (old?.[1] !== qty || old[2] !== orders) write(price, qty, orders);
+  }
+  for (const price of before.keys()) write(price, GONE, 0);
+  return run;
 }
 
-export const encodeBook = (symbol: string, book: Book): CompactBook => ({
+function decodeLevels(
+  run: number[],
+  previous: readonly BookLevel[],
+  direction: 1 | -1,
+): readonly BookLevel[] {
+  if (run.length === 0) return previous;
+  const levels = byPrice(previous);
+  for (let at = 0, price = 0; at < run.length; at += 3) {
+    price += run[at] ?? 0;
+    if (run[at + 1] === GONE) levels.delete(price);
+    else levels.set(price, [price, run[at + 1] ?? 0, run[at + 2] ?? 0]);
+  }
+  return [...levels.values()].sort((a, b) => (a[0] - b[0]) * direction);
+}
+
+export const encodeBook = (symbol: string, book: Book, previous: Book): CompactBook => ({
   t: "book",
   s: symbol,
-  bids: encodeLevels(book.bids),
-  asks: encodeLevels(book.asks),
+  bids: encodeLevels(book.bids, previous.bids),
+  asks: encodeLevels(book.asks, previous.asks),
 });
 
-export const decodeBook = ({ bids, asks }: CompactBook): Book => ({
-  bids: decodeLevels(bids),
-  asks: decodeLevels(asks),
+/** For a snapshot, `previous` is the empty book. */
+export const decodeBook = ({ bids, asks }: CompactBook, previous: Book): Book => ({
+  bids: decodeLevels(bids, previous.bids, -1),
+  asks: decodeLevels(asks, previous.asks, 1),
 });
 
 export interface CompactTrades extends ChannelMessage {

@@ -1,4 +1,4 @@
-import { AGGRESSORS, MAX_PRICE } from "@pregao/core";
+import { AGGRESSORS, EMPTY_BOOK, MAX_PRICE } from "@pregao/core";
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import { priceField } from "../fields";
@@ -25,11 +25,20 @@ test("any batch of trades survives the compact format", () => {
   );
 });
 
-test("any book survives the compact format", () => {
-  const side = fc.array(fc.tuple(price, qty, fc.nat(500)));
+test("any run of books survives the compact format, and a level that stays is not sent again", () => {
+  const level = fc.tuple(fc.integer({ min: 1, max: 12 }), fc.nat(2), fc.nat(1));
+  const side = (direction: number) =>
+    fc
+      .uniqueArray(level, { selector: ([at]) => at })
+      .map((levels) => levels.sort((a, b) => (a[0] - b[0]) * direction));
   fc.assert(
-    fc.property(fc.record({ bids: side, asks: side }), (book) => {
-      expect(decodeBook(overTheWire(encodeBook("WING27", book)))).toEqual(book);
+    fc.property(fc.array(fc.record({ bids: side(-1), asks: side(1) })), (books) => {
+      let held = EMPTY_BOOK;
+      for (const book of books) {
+        held = decodeBook(overTheWire(encodeBook("WING27", book, held)), held);
+        expect(held).toEqual(book);
+        expect(encodeBook("WING27", book, held)).toMatchObject({ bids: [], asks: [] });
+      }
     }),
   );
 });

@@ -1,17 +1,16 @@
-import { connect, type Socket } from "node:net";
+import type { Socket } from "node:net";
 import type { BookLevel, Clock, EpochMs, Price } from "@pregao/core";
 import { plainMessageSchema } from "@pregao/protocol";
 import type { Logger } from "pino";
-import split from "split2";
 import { type Feed, type FeedSink, LIVE_MARKET_ID } from "../feed";
 import { FeedClock } from "../feed-clock";
 import type { ClockReading } from "../tables";
 import { LeapGuard } from "./leap-guard";
+import { connectToLines } from "./paced-lines";
 
 const STALE_AFTER_MS = 10_000;
 const RECONNECT_AFTER_SILENCE_MS = 60_000;
 const RECONNECT_DELAY_MS = 500;
-const LINE_LIMIT = { maxLength: 256 * 1024, skipOverflow: true };
 const MAX_BOOK_LEVELS = 100;
 
 function bestFirst(levels: [Price, number, number?][], direction: 1 | -1): BookLevel[] {
@@ -79,7 +78,9 @@ export class BridgeFeed implements Feed {
   }
 
   private connect(): void {
-    const socket = connect({ ...this.address, timeout: RECONNECT_AFTER_SILENCE_MS });
+    const socket = connectToLines({ ...this.address, timeout: RECONNECT_AFTER_SILENCE_MS }, (line) =>
+      this.read(line),
+    );
     this.socket = socket;
     socket
       .on("connect", () => {
@@ -91,9 +92,7 @@ export class BridgeFeed implements Feed {
         if (!this.isDownLogged) this.log.warn(this.address, "The bridge feed is unreachable; retrying");
         this.isDownLogged = true;
         this.retry = setTimeout(() => this.connect(), RECONNECT_DELAY_MS);
-      })
-      .pipe(split(LINE_LIMIT))
-      .on("data", (line: string) => this.read(line));
+      });
   }
 
   private read(line: string): void {
