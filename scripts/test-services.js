@@ -20,3 +20,6 @@ if (missing.length > 0 && process.getuid?.() === 0 && existsSync("/etc/debian_ve
 await step("Testing against PostgreSQL and NATS.", () =>
   run("npx", ["vitest", "run", "--config", "vitest.services.config.ts"], { stdio: "inherit" }),
 );
+await step("Running the server's tests again, on PostgreSQL.", () =>
+  run("npx", ["vitest", "run", "--config", "vitest.postgres.config.ts"], { stdio: "inherit" }),
+);

@@ -4,6 +4,7 @@ import { type AlertEvent, createAlert, DONE, deleteAlert, type Language, listAle
 import { HttpError, notFound } from "../http/http-error";
 import { queuePush } from "../push/queue";
 import type { Services } from "../services";
+import { userTransaction } from "../storage/user-transaction";
 import { AlertWatch, type OwnedAlert } from "./watch";
 
 const MAX_ALERTS = 200;
@@ -78,7 +79,7 @@ export async function startAlerts(services: Services): Promise<void> {
 
   route(createAlert, async ({ user, body: condition }) => {
     const alert = { id: randomUUID(), userId: user.id, condition };
-    await db.transaction().execute(async (trx) => {
+    await userTransaction(db, user.id, async (trx) => {
       if ((await stored(trx).where("userId", "=", user.id).execute()).length >= MAX_ALERTS) {
         throw new HttpError(422, "too_many_alerts", `A user can have ${MAX_ALERTS} alerts.`);
       }

@@ -14,6 +14,7 @@ import {
 } from "@pregao/protocol";
 import { HttpError, notFound } from "../http/http-error";
 import type { Services } from "../services";
+import { userTransaction } from "../storage/user-transaction";
 import type { ChartTables } from "./tables";
 
 type Table = keyof ChartTables;
@@ -25,11 +26,11 @@ const LIMITS = {
 
 export async function addChartRoutes({ route, db, personalData }: Services): Promise<void> {
   const rowsOf = (table: Table, userId: string) =>
-    db.selectFrom(table).selectAll().where("userId", "=", userId).orderBy("name");
+    db.selectFrom(table).selectAll().where("userId", "=", userId);
 
   /** Adds or replaces by name, and answers the row's id. */
   const save = (table: Table, userId: string, name: string, content: unknown) =>
-    db.transaction().execute(async (trx) => {
+    userTransaction(db, userId, async (trx) => {
       const { most, noun } = LIMITS[table];
       const { others } = await trx
         .selectFrom(table)
@@ -83,7 +84,10 @@ export async function addChartRoutes({ route, db, personalData }: Services): Pro
 
   route(listChartTemplates, async ({ user }) => {
     const rows = await rowsOf("chartTemplates", user.id).execute();
-    return rows.map(({ id, name, json }) => ({ id, name, ...chartSetupSchema.parse(JSON.parse(json)) }));
+    // Each database sorts text in its own way.
+    return rows
+      .sort((a, b) => a.name.localeCompare(b.name, "pt-BR"))
+      .map(({ id, name, json }) => ({ id, name, ...chartSetupSchema.parse(JSON.parse(json)) }));
   });
 
   route(saveChartTemplate, async ({ user, body: { name, ...setup } }) => {

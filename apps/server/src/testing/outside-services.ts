@@ -44,15 +44,17 @@ export async function startNats() {
   return { url: `nats://127.0.0.1:${port}`, start: server.start, stop: () => server.stop("SIGKILL") };
 }
 
-export async function startPostgres() {
+export async function startPostgres(settings: string[] = []) {
   const folder = mkdtempSync(join(tmpdir(), "pregao-postgres-"));
   // PostgreSQL refuses to run as root.
   const nobody = process.getuid?.() === 0 ? { uid: 65_534, gid: 65_534 } : undefined;
   if (nobody) chownSync(folder, nobody.uid, nobody.gid);
   const options = { env, cwd: folder, ...nobody };
-  execFileSync("initdb", ["-D", folder, "-U", "pregao", "-A", "trust", "-E", "UTF8", "--no-sync"], options);
+  // An operator's database sorts text by language, where SQLite goes by bytes.
+  const locale = ["-E", "UTF8", "--locale-provider=icu", "--icu-locale=pt-BR"];
+  execFileSync("initdb", ["-D", folder, "-U", "pregao", "-A", "trust", ...locale, "--no-sync"], options);
   const port = await freePort();
-  const args = ["-D", folder, "-h", "127.0.0.1", "-p", `${port}`, "-k", folder, "-N", "300"];
+  const args = ["-D", folder, "-h", "127.0.0.1", "-p", `${port}`, "-k", folder, "-N", "300", ...settings];
   const server = await daemon("postgres", args, /ready to accept connections/, options);
   const url = `postgres://pregao@127.0.0.1:${port}/postgres`;
   /** Stops with no checkpoint, as in a crash. */
@@ -65,11 +67,18 @@ export async function startPostgres() {
   };
 }
 
+async function runOn(url: string, statement: string): Promise<void> {
+  const client = new pg.Client(url);
+  await client.connect();
+  await client.query(statement).finally(() => client.end());
+}
+
 /** Makes an empty database on the server that `url` names, and answers its own URL. */
 export async function createDatabase(url: string): Promise<string> {
   const name = `test_${randomUUID().replaceAll("-", "")}`;
-  const client = new pg.Client(url);
-  await client.connect();
-  await client.query(`create database ${name}`).finally(() => client.end());
+  await runOn(url, `create database ${name}`);
   return new URL(`/${name}`, url).href;
 }
+
+export const dropDatabase = (url: string): Promise<void> =>
+  runOn(new URL("/postgres", url).href, `drop database ${new URL(url).pathname.slice(1)} with (force)`);

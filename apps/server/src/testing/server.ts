@@ -9,6 +9,7 @@ import type { ServerOptions } from "../options";
 import { startServer } from "../server";
 import { startBridge } from "./bridge";
 import { httpClient } from "./http";
+import { createDatabase, dropDatabase } from "./outside-services";
 
 export const PASSWORD = "correct horse";
 let passwordHash: Promise<string> | undefined;
@@ -21,11 +22,17 @@ export function nextCpf(): string {
 
 export const tempFolder = () => mkdtemp(join(tmpdir(), "pregao-test-"));
 
-/** The real server, in this process, on a fresh data folder. Its feed is `bridge` unless another is named. */
+/** Set while the suite runs on PostgreSQL. */
+const { TEST_POSTGRES_URL } = process.env;
+
+/** The real server, in this process, on fresh storage. Its feed is `bridge` unless another is named. */
 export async function startTestServer(overrides: Partial<ServerOptions> = {}) {
   const bridge = await startBridge();
   const clock = { offsetMs: 0, nowMs: () => Date.now() + clock.offsetMs };
+  const needsDatabase = TEST_POSTGRES_URL && !("database" in overrides);
+  const database = needsDatabase ? await createDatabase(TEST_POSTGRES_URL) : undefined;
   const options: ServerOptions = {
+    database,
     dataDir: overrides.dataDir ?? (await tempFolder()),
     host: "127.0.0.1",
     port: 0,
@@ -92,6 +99,7 @@ export async function startTestServer(overrides: Partial<ServerOptions> = {}) {
     async stop() {
       await running.stop();
       await bridge.stop();
+      if (database) await dropDatabase(database);
       if (!overrides.dataDir) await rm(options.dataDir, { recursive: true, force: true });
     },
   };

@@ -7,6 +7,7 @@ import {
 } from "@pregao/protocol";
 import type { NodeServices } from "../services";
 import type { Database } from "../storage/database";
+import { userTransaction } from "../storage/user-transaction";
 
 export async function readSettings(db: Database, userId: string): Promise<Settings> {
   const row = await db.selectFrom("settings").select("json").where("userId", "=", userId).executeTakeFirst();
@@ -19,7 +20,7 @@ export function addSettingsRoutes({ route, db, personalData }: NodeServices): vo
   route(getSettings, ({ user }) => readSettings(db, user.id));
 
   route(updateSettings, ({ user, body }) =>
-    db.transaction().execute(async (trx) => {
+    userTransaction(db, user.id, async (trx) => {
       const settings = changedSettings(await readSettings(trx, user.id), body);
       const json = JSON.stringify(settings);
       await trx

@@ -11,6 +11,7 @@ import {
 import { HttpError, notFound } from "../http/http-error";
 import type { NodeServices } from "../services";
 import type { Database } from "../storage/database";
+import { userTransaction } from "../storage/user-transaction";
 import type { WorkspaceTables } from "./tables";
 
 type Row = WorkspaceTables["watchlists"];
@@ -23,6 +24,9 @@ const toWatchlist = ({ id, userId, name, symbolsJson }: Row): Watchlist => ({
 });
 
 const toSymbolsJson = (symbols: string[]) => JSON.stringify([...new Set(symbols)]);
+
+const rowsOf = (db: Database, userId: string): Promise<Row[]> =>
+  db.selectFrom("watchlists").selectAll().where("userId", "=", userId).orderBy("place").execute();
 
 async function insertRow(trx: Database, fields: Omit<Row, "id">): Promise<Row> {
   const row = { id: randomUUID(), ...fields };
@@ -39,19 +43,17 @@ function rowWithId(rows: Row[], id: string): Row {
 export function addWatchlistRoutes({ route, db, personalData }: NodeServices): void {
   /** Runs `work` in a transaction on the user's lists, of which the first is made when first needed. */
   const withLists = <Result>(userId: string, work: (rows: Row[], trx: Database) => Promise<Result>) =>
-    db.transaction().execute(async (trx) => {
-      const rows = await trx
-        .selectFrom("watchlists")
-        .selectAll()
-        .where("userId", "=", userId)
-        .orderBy("place")
-        .execute();
+    userTransaction(db, userId, async (trx) => {
+      const rows = await rowsOf(trx, userId);
       if (rows.length === 0)
         rows.push(await insertRow(trx, { userId, place: 0, name: "", symbolsJson: "[]" }));
       return work(rows, trx);
     });
 
-  const list = (userId: string) => withLists(userId, async (rows) => rows.map(toWatchlist));
+  async function list(userId: string): Promise<Watchlist[]> {
+    const stored = await rowsOf(db, userId);
+    return (stored.length > 0 ? stored : await withLists(userId, async (rows) => rows)).map(toWatchlist);
+  }
   personalData.push({ name: "watchlists", export: list });
 
   route(listWatchlists, ({ user }) => list(user.id));

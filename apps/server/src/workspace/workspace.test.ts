@@ -1,4 +1,4 @@
-import { defaultSettings } from "@pregao/protocol";
+import { defaultSettings, MAX_WATCHLISTS } from "@pregao/protocol";
 import { afterAll, beforeAll, expect, test } from "vitest";
 import { startTestServer, type TestServer } from "../testing/server";
 
@@ -49,4 +49,17 @@ test("a change to settings keeps the rest", async () => {
     oneTap: { real: true, sim: true },
     language: "en",
   });
+});
+
+test("calls that arrive together make one first watchlist, keep to the limit and leave the last", async () => {
+  const user = await server.addUser();
+  const together = (count, call) => Promise.all(Array.from({ length: count }, (_, at) => call(at)));
+  const lists = async () => (await user.get("/watchlists")).body;
+  await together(10, lists);
+  expect(await lists()).toHaveLength(1);
+  await together(30, () => user.post("/watchlists", { name: "More" }));
+  const all = await lists();
+  expect(all).toHaveLength(MAX_WATCHLISTS);
+  await together(all.length, (at) => user.delete(`/watchlists/${all[at].id}`));
+  expect(all).toEqual(expect.arrayContaining(await lists()));
 });
