@@ -1,14 +1,38 @@
-import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from "react-native";
-import { type Colour, fontSizes, fonts, MAX_FONT_SCALE, useTheme } from "./theme";
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  StyleSheet,
+  type TextStyle,
+} from "react-native";
+import { type Colour, fontSizes, fonts, MAX_FONT_SCALE, makeStyles } from "./theme";
 
 interface TextProps extends NativeTextProps {
   size?: keyof typeof fontSizes;
   weight?: keyof typeof fonts;
   colour?: Colour;
-  align?: TextStyle["textAlign"];
+  align?: keyof typeof alignments;
 }
 
-const tabular: TextStyle["fontVariant"] = ["tabular-nums"];
+const styleEach = <Name extends string, Value>(
+  values: Record<Name, Value>,
+  style: (value: Value) => TextStyle,
+) =>
+  Object.fromEntries(Object.entries<Value>(values).map(([name, value]) => [name, style(value)])) as Record<
+    Name,
+    TextStyle
+  >;
+
+// Every variant is built once, since a ladder draws hundreds of these a second.
+const sizes = StyleSheet.create(styleEach(fontSizes, (fontSize) => ({ fontSize })));
+const weights = StyleSheet.create(
+  styleEach(fonts, (fontFamily) => ({ fontFamily, fontVariant: ["tabular-nums"] })),
+);
+const alignments = StyleSheet.create({
+  left: { textAlign: "left" },
+  center: { textAlign: "center" },
+  right: { textAlign: "right" },
+});
+const useInks = makeStyles(({ colours }) => styleEach(colours, (color) => ({ color })));
 
 export function Text({
   size = "body",
@@ -18,13 +42,6 @@ export function Text({
   style,
   ...rest
 }: TextProps) {
-  const { colours } = useTheme();
-  const type: TextStyle = {
-    color: colours[colour],
-    fontFamily: fonts[weight],
-    fontSize: fontSizes[size],
-    fontVariant: tabular,
-    textAlign: align,
-  };
-  return <NativeText maxFontSizeMultiplier={MAX_FONT_SCALE} style={[type, style]} {...rest} />;
+  const type = [useInks()[colour], sizes[size], weights[weight], align && alignments[align], style];
+  return <NativeText maxFontSizeMultiplier={MAX_FONT_SCALE} style={type} {...rest} />;
 }

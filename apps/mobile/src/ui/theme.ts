@@ -1,59 +1,10 @@
 import { Cell } from "@pregao/client";
+import { createContext, use } from "react";
 import { type ImageStyle, StyleSheet, type TextStyle, useColorScheme, type ViewStyle } from "react-native";
 import { useCell } from "../state/cell";
+import { type Colour, type Theme, themes } from "./palettes";
 
-const dark = {
-  background: "#0B0E14",
-  surface: "#151A23",
-  raised: "#1E2531",
-  selected: "#2E394B",
-  line: "#1F2632",
-  text: "#EEF2F8",
-  muted: "#97A3B6",
-  buy: "#22C58B",
-  sell: "#F7616F",
-  accent: "#5B9BFF",
-  warning: "#F5D04C",
-  simulator: "#FF9F1C",
-  /** Text on a buy, sell, accent or warning ground. */
-  onFill: "#0B0E14",
-  onSimulator: "#0B0E14",
-};
-
-export type Colour = keyof typeof dark;
-type Palette = Record<Colour, string>;
-
-const light: Palette = {
-  ...dark,
-  background: "#FFFFFF",
-  surface: "#F2F4F8",
-  raised: "#E6EAF1",
-  selected: "#D3DAE6",
-  line: "#E0E4EB",
-  text: "#10151D",
-  muted: "#525E70",
-  buy: "#06704C",
-  sell: "#BD2334",
-  accent: "#1659C7",
-  warning: "#735A00",
-  onFill: "#FFFFFF",
-};
-
-export interface Theme {
-  dark: boolean;
-  colours: Palette;
-}
-
-const themes = {
-  dark: {
-    standard: { dark: true, colours: dark },
-    colourBlind: { dark: true, colours: { ...dark, buy: "#56B4E9", sell: "#FF7A4D" } },
-  },
-  light: {
-    standard: { dark: false, colours: light },
-    colourBlind: { dark: false, colours: { ...light, buy: "#005E94", sell: "#A83C00" } },
-  },
-} satisfies Record<string, Record<string, Theme>>;
+export type { Colour, Theme };
 
 export const fonts = { regular: "Inter_400Regular", semibold: "Inter_600SemiBold", bold: "Inter_700Bold" };
 export const fontSizes = { title: 22, price: 16, body: 14, table: 12, label: 11 };
@@ -73,11 +24,16 @@ const appearance = new Cell<Appearance>({ scheme: "dark", colourBlind: false });
 
 export const setAppearance = (next: Appearance): void => appearance.set(next);
 
-export function useTheme(): Theme {
+/** Only the root listens to the setting and the device. Everything under it reads `ThemeContext`. */
+export function useChosenTheme(): Theme {
   const { scheme, colourBlind } = useCell(appearance);
   const deviceScheme = useColorScheme() === "light" ? "light" : "dark";
   return themes[scheme === "system" ? deviceScheme : scheme][colourBlind ? "colourBlind" : "standard"];
 }
+
+export const ThemeContext = createContext<Theme>(themes.dark.standard);
+
+export const useTheme = (): Theme => use(ThemeContext);
 
 /** Returns a hook. The styles are built once for each theme, however many components use them. */
 export function makeStyles<Styles extends Record<string, ViewStyle | TextStyle | ImageStyle>>(

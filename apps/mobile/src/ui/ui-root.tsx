@@ -5,20 +5,23 @@ import type { ReactNode } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { ConfirmHost } from "./confirm";
 import { fontFiles } from "./fonts";
-import { useTheme } from "./theme";
+import { ThemeContext, useChosenTheme } from "./theme";
 import { ToastHost } from "./toast";
 
-/** Fonts, gestures, and toasts above everything else. */
+/** The theme, fonts, gestures, and toasts above everything else. */
 export function UiRoot({ children }: { children: ReactNode }) {
-  const { colours, dark } = useTheme();
+  const theme = useChosenTheme();
+  const { colours, dark } = theme;
   // A font that fails to load leaves the system's, which is better than no prices.
   const [fontsLoaded, fontError] = useFonts(fontFiles);
   return (
-    <GestureHandlerRootView style={{ flex: 1, overflow: "hidden", backgroundColor: colours.background }}>
-      <StatusBar style={dark ? "light" : "dark"} />
-      {(fontsLoaded || fontError) && children}
-      <ToastHost />
-    </GestureHandlerRootView>
+    <ThemeContext value={theme}>
+      <GestureHandlerRootView style={{ flex: 1, overflow: "hidden", backgroundColor: colours.background }}>
+        <StatusBar style={dark ? "light" : "dark"} />
+        {(fontsLoaded || fontError) && children}
+        <ToastHost />
+      </GestureHandlerRootView>
+    </ThemeContext>
   );
 }
 

@@ -1,0 +1,52 @@
+const dark = {
+  background: "#0B0E14",
+  surface: "#151A23",
+  raised: "#1E2531",
+  selected: "#2E394B",
+  line: "#1F2632",
+  text: "#EEF2F8",
+  muted: "#97A3B6",
+  buy: "#22C58B",
+  sell: "#F7616F",
+  accent: "#6BA6FF",
+  warning: "#F5D04C",
+  simulator: "#FF9F1C",
+  /** Text on a buy, sell, accent or warning ground. */
+  onFill: "#0B0E14",
+  onSimulator: "#0B0E14",
+};
+
+export type Colour = keyof typeof dark;
+type Palette = Record<Colour, string>;
+
+const light: Palette = {
+  ...dark,
+  background: "#FFFFFF",
+  surface: "#F2F4F8",
+  raised: "#E6EAF1",
+  selected: "#D3DAE6",
+  line: "#E0E4EB",
+  text: "#10151D",
+  muted: "#525E70",
+  buy: "#06704C",
+  sell: "#BD2334",
+  accent: "#1659C7",
+  warning: "#735A00",
+  onFill: "#FFFFFF",
+};
+
+export interface Theme {
+  dark: boolean;
+  colours: Palette;
+}
+
+export const themes = {
+  dark: {
+    standard: { dark: true, colours: dark },
+    colourBlind: { dark: true, colours: { ...dark, buy: "#56B4E9", sell: "#FF7A4D" } },
+  },
+  light: {
+    standard: { dark: false, colours: light },
+    colourBlind: { dark: false, colours: { ...light, buy: "#005E94", sell: "#A83C00" } },
+  },
+} satisfies Record<string, Record<string, Theme>>;
