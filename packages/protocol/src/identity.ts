@@ -27,8 +27,10 @@ export const signIn = endpoint({
   body: z.object({
     cpf: z.string().refine(isValidCpf, "This is not a valid CPF"),
     password: z.string().min(1).max(MAX_PASSWORD_LENGTH),
+    /** From an earlier sign-in on this device, which other people's wrong guesses then cannot lock out. */
+    deviceKey: z.string().max(64).optional(),
   }),
-  response: z.object({ token: z.string(), user: userSchema }),
+  response: z.object({ token: z.string(), user: userSchema, deviceKey: z.string() }),
 });
 
 export const signOut = endpoint({

@@ -62,10 +62,10 @@ export async function restoreSession(): Promise<void> {
 
 /** Throws `ApiError` or `NoAnswerError`. */
 export async function signIn(cpf: string, password: string): Promise<void> {
-  const body = { cpf: cpfDigits(cpf), password };
-  const { token } = await new Api({ baseUrl: serverUrl }).call(signInEndpoint, { body });
+  const body = { cpf: cpfDigits(cpf), password, deviceKey: await savedSession.readDeviceKey() };
+  const { token, deviceKey } = await new Api({ baseUrl: serverUrl }).call(signInEndpoint, { body });
   const profile = await fetchProfile(token);
-  await savedSession.writeToken(token);
+  await Promise.all([savedSession.writeToken(token), savedSession.writeDeviceKey(deviceKey)]);
   enter(token, profile);
 }
 

@@ -3,6 +3,7 @@ import { cache, secretStore } from "../platform";
 
 const TOKEN_KEY = "token";
 const PROFILE_KEY = "profile";
+const DEVICE_KEY = "deviceKey";
 
 /** What the server last said about the user, so that the app opens without waiting for it. */
 export interface Profile {
@@ -28,6 +29,9 @@ export const savedSession = {
   // A failed write costs only a sign-in at the next start.
   writeToken: (token: string) => secretStore.write(TOKEN_KEY, token).catch(() => {}),
   writeProfile: (profile: Profile) => secretStore.write(PROFILE_KEY, JSON.stringify(profile)).catch(() => {}),
+  /** It outlives a sign-out, so that the server knows this phone at the next sign-in. */
+  readDeviceKey: async () => (await secretStore.read(DEVICE_KEY).catch(() => null)) ?? undefined,
+  writeDeviceKey: (key: string) => secretStore.write(DEVICE_KEY, key).catch(() => {}),
   erase: () =>
     Promise.allSettled([secretStore.remove(TOKEN_KEY), secretStore.remove(PROFILE_KEY), cache.clear()]),
 };

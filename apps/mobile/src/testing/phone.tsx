@@ -20,7 +20,7 @@ export const user = {
  */
 export async function openApp(overrides = {}) {
   const answers = {
-    "/auth/sign-in": { token: "secret", user },
+    "/auth/sign-in": { token: "secret", user, deviceKey: "this phone" },
     "/me": user,
     "/settings": defaultSettings,
     "/watchlists": [{ id: "w", userId: "u", name: "", symbols: ["PETR4"] }],

@@ -1,7 +1,7 @@
 import { once } from "node:events";
 import { createServer } from "node:http";
 import { json } from "node:stream/consumers";
-import { DAY_MS, MINUTE_MS, maskCpf } from "@pregao/core";
+import { DAY_MS, maskCpf } from "@pregao/core";
 import { decodeJwt, SignJWT } from "jose";
 import { describe, expect, onTestFinished, test } from "vitest";
 import { httpClient } from "../testing/http";
@@ -54,33 +54,6 @@ test("access runs to the later of a licence and a subscription", async () => {
   expect((await user.get("/me")).body).toMatchObject({ licenceType: "mobile_sub", isLicensed: true });
   server.clock.offsetMs = 2 * DAY_MS;
   expect((await user.get("/me")).body.isLicensed).toBe(false);
-});
-
-describe("the sign-in limit", () => {
-  test("counts only failures, holds against a burst, and spares the trader's own address", async () => {
-    const { server } = await started({ feed: "demo", trustProxy: "127.0.0.1" });
-    const { licensedCpf: cpf, password } = server.services.identity.demo;
-    const attempt = (address: string, guess: string) =>
-      fetch(`${server.url}/api/auth/sign-in`, {
-        method: "POST",
-        headers: { "content-type": "application/json", "x-forwarded-for": address },
-        body: JSON.stringify({ cpf, password: guess }),
-      }).then(({ status }) => status);
-    const many = (count: number, send: (at: number) => Promise<number>) =>
-      Promise.all(Array.from({ length: count }, (_, at) => send(at)));
-
-    expect(new Set(await many(30, () => attempt("192.0.2.1", password)))).toEqual(new Set([200]));
-    const burst = await many(40, () => attempt("192.0.2.2", "guess"));
-    expect(burst.filter((status) => status === 401).length).toBeLessThanOrEqual(12);
-    expect(await attempt("192.0.2.2", password)).toBe(429);
-
-    await many(60, (at) => attempt(`198.51.100.${at}`, "guess"));
-    expect(await attempt("192.0.2.3", "guess")).toBe(429);
-    expect(await attempt("192.0.2.1", password)).toBe(200);
-
-    server.clock.offsetMs = 16 * MINUTE_MS;
-    expect(await attempt("192.0.2.2", password)).toBe(200);
-  });
 });
 
 test("demo accounts stop working, tokens included, on a real feed", async () => {

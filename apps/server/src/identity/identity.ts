@@ -1,5 +1,5 @@
 import { cpfDigits } from "@pregao/core";
-import type { User } from "@pregao/protocol";
+import type { InputOf, ResponseOf, signIn } from "@pregao/protocol";
 import type { Logger } from "pino";
 import { HttpError } from "../http/http-error";
 import type { ServerOptions } from "../options";
@@ -9,6 +9,7 @@ import { LicenceGateway } from "./licence-gateway";
 import { verifyPassword } from "./passwords";
 import { loadSigningKey, Sessions } from "./sessions";
 import { SignInLimit } from "./sign-in-limit";
+import { subscriberAddress } from "./subscriber-address";
 import type { UserRow } from "./tables";
 import { describeUser, findUserByCpf } from "./users";
 
@@ -16,7 +17,7 @@ export interface Identity {
   sessions: Sessions;
   demo?: DemoSignIn;
   isLicensed(userId: string): Promise<boolean>;
-  signIn(cpf: string, password: string, address: string): Promise<{ token: string; user: User }>;
+  signIn(credentials: InputOf<typeof signIn>["body"], ip: string): Promise<ResponseOf<typeof signIn>>;
 }
 
 export async function createIdentity(
@@ -49,13 +50,18 @@ export async function createIdentity(
       const user = await db.selectFrom("users").selectAll().where("id", "=", userId).executeTakeFirst();
       return user !== undefined && describeUser(user, clock.nowMs()).isLicensed;
     },
-    async signIn(maskedCpf, password, address) {
+    async signIn({ cpf: maskedCpf, password, deviceKey }, ip) {
       const cpf = cpfDigits(maskedCpf);
-      const user = await limit.attempt(cpf, address, () =>
+      const address = subscriberAddress(ip);
+      const user = await limit.attempt({ cpf, address, deviceKey }, () =>
         gateway ? gateway.verify(cpf, password) : verifyLocally(cpf, password),
       );
       if (!user) throw new HttpError(401, "invalid_credentials", "Wrong CPF or password.");
-      return { token: await sessions.open(user, address), user: describeUser(user, clock.nowMs()) };
+      return {
+        token: await sessions.open(user, address),
+        user: describeUser(user, clock.nowMs()),
+        deviceKey: limit.deviceKeyOf(cpf),
+      };
     },
   };
 }

@@ -1,5 +1,6 @@
 import { randomBytes, type ScryptOptions, scrypt, timingSafeEqual } from "node:crypto";
 import { promisify } from "node:util";
+import pLimit from "p-limit";
 
 /** One of OWASP's equivalent scrypt settings, at 32 MiB a hash. */
 const COST = { N: 2 ** 15, r: 8, p: 3 };
@@ -7,8 +8,14 @@ const KEY_BYTES = 32;
 
 const scryptAsync = promisify<string, string, number, ScryptOptions, Buffer>(scrypt);
 
+/** Node has four worker threads. Were they all hashing, every call's token check would wait behind sign-ins. */
+const inTurn = pLimit(2);
+
 const derive = (password: string, salt: string, cost: typeof COST) =>
-  scryptAsync(password.normalize("NFKC"), salt, KEY_BYTES, { ...cost, maxmem: 256 * cost.N * cost.r });
+  inTurn(scryptAsync, password.normalize("NFKC"), salt, KEY_BYTES, {
+    ...cost,
+    maxmem: 256 * cost.N * cost.r,
+  });
 
 const format = (salt: string, key: Buffer) =>
   ["scrypt", COST.N, COST.r, COST.p, salt, key.toString("base64url")].join("$");

@@ -2,7 +2,7 @@ import { DONE, getMe, signIn, signOut, updateMe } from "@pregao/protocol";
 import type { NodeServices } from "../services";
 
 export function addIdentityRoutes({ route, db, identity, userEvents }: NodeServices): void {
-  route(signIn, ({ body, request }) => identity.signIn(body.cpf, body.password, request.ip));
+  route(signIn, ({ body, request }) => identity.signIn(body, request.ip));
 
   route(signOut, async ({ user, sessionId }) => {
     await identity.sessions.end(sessionId);
