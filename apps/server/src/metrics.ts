@@ -1,7 +1,8 @@
 import { once } from "node:events";
 import { createServer } from "node:http";
 import type { FastifyInstance } from "fastify";
-import { collectDefaultMetrics, Gauge, Histogram, Registry } from "prom-client";
+import { Counter, collectDefaultMetrics, Gauge, Histogram, Registry } from "prom-client";
+import type { UserEvents } from "./user-events";
 
 /** Prometheus metrics, on a port of their own so that the public one never shows them. */
 export class Metrics {
@@ -11,6 +12,13 @@ export class Metrics {
     help: "Time to answer an HTTP request",
     labelNames: ["method", "route", "status"],
     buckets: [0.002, 0.005, 0.01, 0.025, 0.05, 0.1, 0.25, 1, 5],
+    registers: [this.registry],
+  });
+
+  private readonly orderChanges = new Counter({
+    name: "pregao_order_changes_total",
+    help: "Committed changes to orders, by the status that they left",
+    labelNames: ["mode", "status"],
     registers: [this.registry],
   });
 
@@ -37,6 +45,12 @@ export class Metrics {
       collect: () => gauge.set(read()),
     });
     this.registry.registerMetric(gauge);
+  }
+
+  countOrders(userEvents: UserEvents): void {
+    userEvents.on("account", (_userId, event) => {
+      if (event.t === "order") this.orderChanges.inc({ mode: event.mode, status: event.status });
+    });
   }
 
   timeRequests(app: FastifyInstance): void {

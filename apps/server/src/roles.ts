@@ -1,6 +1,5 @@
 import { EventEmitter } from "node:events";
 import type { NatsConnection } from "@nats-io/transport-node";
-import { DONE, getHealth } from "@pregao/protocol";
 import type { FastifyInstance } from "fastify";
 import { sql } from "kysely";
 import { startAlerts } from "./alerts";
@@ -15,6 +14,8 @@ import { Archive } from "./history/archive";
 import { addHistoryRoutes } from "./history/routes";
 import { historyStore } from "./history/tables";
 import { createApp } from "./http/app";
+import { prepareDrain } from "./http/drain";
+import { addHealthRoute } from "./http/health";
 import { serveOpenApi } from "./http/openapi";
 import { createRoute } from "./http/route";
 import { addIdentityRoutes } from "./identity/routes";
@@ -82,6 +83,7 @@ export const startOwner = (node: Node, fence?: Fence, term?: Term): Promise<Role
     if (fence) onStop(() => db.destroy());
 
     const app = await createApp(options, log);
+    const drain = prepareDrain(app);
     await serveOpenApi(app);
     const archive = new Archive(await openStore(historyStore, options));
     onStop(() => archive.db.destroy());
@@ -100,7 +102,8 @@ export const startOwner = (node: Node, fence?: Fence, term?: Term): Promise<Role
     await startTrading(services, replayOf);
     await resumeMarket(services);
 
-    services.route(getHealth, () => sql`select 1`.execute(db).then(() => DONE));
+    addHealthRoute(services);
+    node.metrics?.countOrders(services.userEvents);
     addInstrumentRoutes(services, historyOf(market));
     addHistoryRoutes(services, historyOf, replayOf);
     addResultRoutes(services);
@@ -113,6 +116,7 @@ export const startOwner = (node: Node, fence?: Fence, term?: Term): Promise<Role
     const url = await listen(app, services, topics);
     const stopServingFollowers = term && serveFollowers(term.nats, term.subject, app, services);
     onStop(() => stopServingFollowers?.());
+    onStop(drain);
     function silence() {
       stopServingFollowers?.();
       app.server.closeAllConnections();
@@ -124,10 +128,12 @@ export const startOwner = (node: Node, fence?: Fence, term?: Term): Promise<Role
 export const startFollower = (node: Node, term: Term): Promise<Role> =>
   CleanUps.guard(async (onStop) => {
     const app = await createApp(node.options, node.log);
+    const drain = prepareDrain(app);
     const services = serveAnyUser(node, app, onStop);
     const follower = new Follower(term.nats, term.subject, services.userEvents);
     onStop(() => follower.stop());
     await follower.forwardOtherCalls(app);
     const url = await listen(app, services, follower.topics);
+    onStop(drain);
     return { url, silence: () => app.server.closeAllConnections() };
   });

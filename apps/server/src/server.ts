@@ -1,7 +1,7 @@
-import { destination, pino } from "pino";
 import { CleanUps } from "./clean-ups";
 import type { DemoSignIn } from "./identity/demo-accounts";
 import { createIdentity } from "./identity/identity";
+import { createLog } from "./log";
 import type { ServerOptions } from "./options";
 import { type Node, type Role, startOwner } from "./roles";
 import type { Services } from "./services";
@@ -37,7 +37,7 @@ export const startServer = (options: ServerOptions): Promise<RunningServer> =>
     if (options.nats && !options.database)
       throw new Error("--nats needs --database: nodes cannot share SQLite.");
     if (!options.database) onStop(lockFolder(options.dataDir));
-    const log = pino({ level: options.logLevel }, destination({ dest: process.stderr.fd, sync: true }));
+    const log = createLog(options.logLevel);
     const db = await openStore(accountsStore, options);
     onStop(() => db.destroy());
 
@@ -46,6 +46,7 @@ export const startServer = (options: ServerOptions): Promise<RunningServer> =>
     const metrics = await startMetrics(options, onStop);
     const place = await takeRole({ options, log, metrics, db, identity, isSandbox });
     onStop(() => place.stop());
+    onStop(() => log.info("Stopping"));
 
     const services = () => place.role?.services;
     metrics?.gauge("owner", "1 on the node that owns the market and the accounts", () =>

@@ -12,8 +12,10 @@ import Fastify, {
   LogController,
 } from "fastify";
 import { serializerCompiler, validatorCompiler } from "fastify-type-provider-zod";
+import type { Caller } from "../identity/sessions";
 import type { ServerOptions } from "../options";
 import { HttpError, notFound } from "./http-error";
+import { parseJsonBodies } from "./json-body";
 
 const MAX_BODY_BYTES = 1024 * 1024;
 
@@ -37,12 +39,15 @@ function sendError(error: FastifyError | HttpError, request: FastifyRequest, rep
   return reply.status(status).send({ code, message });
 }
 
-/** Many clients label a DELETE as JSON and send nothing, which Fastify's own parser refuses. */
-function acceptEmptyJson(app: FastifyInstance) {
-  const parseJson = app.getDefaultJsonParser("error", "error");
-  app.addContentTypeParser<string>("application/json", { parseAs: "string" }, (request, text, done) =>
-    text === "" ? done(null, undefined) : parseJson(request, text, done),
-  );
+/** Names the route and not the address that was asked for, which is the caller's own text. */
+function logRequests(app: FastifyInstance) {
+  app.addHook("onResponse", (request, reply, done) => {
+    const { method, routeOptions, log } = request;
+    const userId = request.getDecorator<Caller | null>("caller")?.user.id;
+    const ms = Math.round(reply.elapsedTime);
+    log.info({ method, route: routeOptions.url, status: reply.statusCode, ms, userId }, "Request");
+    done();
+  });
 }
 
 async function serveWebApp(app: FastifyInstance, root: string) {
@@ -51,6 +56,8 @@ async function serveWebApp(app: FastifyInstance, root: string) {
       contentSecurityPolicy: {
         directives: {
           scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+          styleSrc: ["'self'", "'unsafe-inline'"],
+          fontSrc: ["'self'", "data:"],
           // A phone on the local network reaches the server over plain HTTP.
           upgradeInsecureRequests: null,
         },
@@ -71,6 +78,8 @@ export async function createApp(options: ServerOptions, log: FastifyBaseLogger):
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: 30_000,
+    // Requests have drained by the time the app closes.
+    forceCloseConnections: true,
     trustProxy: options.trustProxy ?? false,
     frameworkErrors: sendError,
   });
@@ -78,7 +87,8 @@ export async function createApp(options: ServerOptions, log: FastifyBaseLogger):
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((request, reply) => sendError(notFound("address"), request, reply));
-  acceptEmptyJson(app);
+  parseJsonBodies(app);
+  if (["debug", "info"].includes(options.logLevel)) logRequests(app);
 
   await app.register(compress, {
     encodings: ["gzip"],

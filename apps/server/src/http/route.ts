@@ -14,6 +14,9 @@ export type Route = <E extends Endpoint>(
   handler: (call: Call<E>) => ResponseOf<E> | Promise<ResponseOf<E>>,
 ) => void;
 
+/** Answers are one user's, so nothing on the way may keep them, and a browser must not run them. */
+const ANSWER_HEADERS = { "cache-control": "no-store", "x-content-type-options": "nosniff" };
+
 export function createRoute(
   app: FastifyInstance,
   authenticate: (token: string) => Promise<Caller | undefined>,
@@ -47,6 +50,7 @@ export function createRoute(
         const caller = request.getDecorator<Caller | null>("caller");
         const call = { params: request.params, query: request.query, body: request.body, request, reply };
         const answer = await handler({ ...call, ...caller } as Parameters<typeof handler>[0]);
+        reply.headers(ANSWER_HEADERS);
         if (endpoint.textType) reply.type(`${endpoint.textType}; charset=utf-8`);
         return answer;
       },

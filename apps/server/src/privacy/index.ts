@@ -32,8 +32,7 @@ export async function addPrivacyRoutes({
     for (const data of personalData) await data.assertErasable?.(userId);
   }
 
-  route(exportMyData, async ({ user, reply }) => {
-    reply.header("cache-control", "no-store");
+  route(exportMyData, async ({ user }) => {
     const exported: Record<string, unknown> = await exportAccount(db, user.id);
     for (const data of personalData) exported[data.name] = await data.export(user.id);
     return { exportedAt: iso(options.clock.nowMs()), ...exported };

@@ -90,6 +90,9 @@ export function startRelay(server: Server, services: NodeServices, topics: Topic
   onStop(() => {
     timers.forEach(clearInterval);
     sockets.close();
-    for (const ws of sockets.clients) ws.terminate();
+    for (const ws of sockets.clients) {
+      ws.close(CLOSE_CODES.restarting, "Connect again");
+      ws.terminate();
+    }
   });
 }

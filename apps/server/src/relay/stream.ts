@@ -8,6 +8,8 @@ import { PULSE_CHANNEL, type TopicName, type TopicSource, topicKey } from "./sou
 
 const MAX_SUBSCRIPTIONS = 1000;
 const MAX_MESSAGES_PER_SECOND = 2000;
+/** Explaining a wrong message costs far more than sending one. */
+const MAX_INVALID_MESSAGES = 50;
 const AUTH_TIMEOUT_SECONDS = 10;
 const MAX_CONGESTED_SECONDS = 30;
 const PING_INTERVAL_SECONDS = 45;
@@ -40,6 +42,7 @@ export class Stream {
   private ageSeconds = 0;
   private congestedSeconds = 0;
   private messagesThisSecond = 0;
+  private invalidCount = 0;
   private isAwaitingPong = false;
 
   constructor(
@@ -106,7 +109,7 @@ export class Stream {
   }
 
   private async handle(message: ClientMessage | undefined): Promise<void> {
-    if (!message) return this.refuse("invalid_message", "Expected auth, sub or unsub, as JSON.");
+    if (!message) return this.refuseInvalid();
     if (message.t === "auth") return this.authenticate(message);
     if (!this.caller) return this.close(CLOSE_CODES.unauthorized, "Send auth first");
 
@@ -116,6 +119,13 @@ export class Stream {
     } else {
       this.unsubscribeWhere((name) => name.symbol === symbol && (names?.includes(name.channel) ?? true));
     }
+  }
+
+  private refuseInvalid(): void {
+    this.refuse("invalid_message", "Expected auth, sub or unsub, as JSON.");
+    if (!this.caller) this.close(CLOSE_CODES.unauthorized, "Send auth first");
+    else if (++this.invalidCount > MAX_INVALID_MESSAGES)
+      this.close(CLOSE_CODES.overLimit, "Too many wrong messages");
   }
 
   private async authenticate({ token, format = "plain", replay }: Extract<ClientMessage, { t: "auth" }>) {
