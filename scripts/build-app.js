@@ -4,18 +4,18 @@ import { promisify } from "node:util";
 import { brotliCompress, constants } from "node:zlib";
 import { inRoot, run } from "./steps.js";
 
-/** Runs Expo's command line without letting it call home. */
+/** Keeps Expo's command line from calling home or asking questions. */
+export const QUIET_EXPO = {
+  EXPO_OFFLINE: "1",
+  EXPO_NO_TELEMETRY: "1",
+  EXPO_NO_DEPENDENCY_VALIDATION: "1",
+  CI: "1",
+};
+
 export const expo = (args, env = {}) =>
   run("npx", ["expo", ...args], {
     cwd: inRoot("apps/mobile"),
-    env: {
-      ...process.env,
-      EXPO_OFFLINE: "1",
-      EXPO_NO_TELEMETRY: "1",
-      EXPO_NO_DEPENDENCY_VALIDATION: "1",
-      CI: "1",
-      ...env,
-    },
+    env: { ...process.env, ...QUIET_EXPO, ...env },
   });
 
 async function precompress(file) {

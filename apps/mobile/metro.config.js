@@ -1,7 +1,21 @@
 const { getDefaultConfig } = require("expo/metro-config");
 
+const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL ?? "";
+const isSecureOrigin = URL.canParse(serverUrl) && `https://${new URL(serverUrl).host}` === serverUrl;
+
 const config = getDefaultConfig(__dirname);
 // The web build serves Skia's WebAssembly as an asset.
 config.resolver.assetExts.push("wasm");
+// The address is written into the code, so what was compiled for another server must not be reused.
+config.cacheVersion += serverUrl;
+// Every way of making a release passes through here, and only here is it known to be one, for a phone.
+config.resolver.resolveRequest = (context, name, platform) => {
+  if (!context.dev && platform !== "web" && !isSecureOrigin) {
+    throw new Error(
+      "A release build needs EXPO_PUBLIC_SERVER_URL=https://HOST[:PORT], with nothing after it.",
+    );
+  }
+  return context.resolveRequest(context, name, platform);
+};
 
 module.exports = config;
