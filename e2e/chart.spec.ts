@@ -18,14 +18,30 @@ const picture = async (page: Page) => (await page.getByTestId("chart").screensho
 /** What the chart tells a screen reader is in view, and from that where a price is. */
 async function view(page: Page) {
   const label = await described(page).getAttribute("aria-label");
-  const [, from, to, ...prices] = label.match(/, de (.+) a (.+), preços de (.+) a (.+)$/);
-  const [low, high] = prices.map((text) => Number(text.replace(",", ".")));
+  const [, from, to, ...prices] = label.match(/, de (.+) a (.+), preços de (\S+) a ([\d,.]*\d)/);
+  const [low, high] = prices.map((text) => Number(text.replace(".", "").replace(",", ".")));
   const box = await described(page).boundingBox();
   const at = (price: number, x = 200) => ({
     x,
     y: box.y + ((high - price) / (high - low)) * (box.height - TIME_AXIS_HEIGHT),
   });
   return { from, to, low, high, box, at };
+}
+
+async function showFootprints(page: Page) {
+  await expect(described(page)).toBeVisible();
+  await button(page, /^Tipo de gráfico/).tap();
+  await page.getByRole("switch", { name: "Footprint" }).tap();
+  await expect(described(page)).toHaveAccessibleName(/Footprint/);
+}
+
+async function takenIn(page: Page) {
+  const label = (await described(page).getAttribute("aria-label")).replaceAll(".", "");
+  const [bought, sold] = label
+    .match(/Footprint: (\d+)\D+(\d+)/)
+    .slice(1)
+    .map(Number);
+  return { bought, sold };
 }
 
 test.describe("on a pinned market", () => {
@@ -78,6 +94,70 @@ test.describe("on a pinned market", () => {
     await page.getByLabel("Preço", { exact: true }).fill("186.350");
     await page.getByRole("button", { name: /^Comprar limit/ }).tap();
     await expect.poll(() => ordersOf(user)).toMatchObject([{ symbol: "WING27", qty: 1, price: 186_350 }]);
+  });
+
+  test("an entry takes a bracket from the order sheet, and its exits are dragged", async ({
+    page,
+    open,
+    touch,
+    user,
+    server,
+  }) => {
+    await open("/instrument/PETR4");
+    await readyToTrade(page);
+    await touch.longPress((await view(page)).at(37.5));
+    await page.getByLabel("Preço", { exact: true }).fill("37,50");
+    await button(page, /^Alvo e stop/).tap();
+    await page.getByLabel("Alvo", { exact: true }).fill("8");
+    await sheetButton(page, "Pronto").tap();
+    await expect(page.getByRole("dialog")).toContainText("Alvo +R$ 8,00 · Risco −R$ 10,00");
+    await button(page, "Comprar limite 37,50").tap();
+    await expect.poll(() => ordersOf(user)).toHaveLength(1);
+    server.bridge.trade("PETR4", 37.49);
+    const exitOf = (role: string) => async () => (await ordersOf(user)).find((order) => order.role === role);
+    await expect.poll(exitOf("target")).toMatchObject({ price: 37.58 });
+    await expect(page.getByTestId("toast")).toContainText("Executada");
+
+    const { at } = await view(page);
+    await touch.drag(at(37.4), at(37.44));
+    await expect.poll(exitOf("stop")).toMatchObject({ stopPrice: 37.44, status: "open" });
+    await touch.drag(at(37.58), at(37.62));
+    await expect.poll(exitOf("target")).toMatchObject({ price: 37.62, status: "open" });
+  });
+
+  test("an alert is set, moved and removed on the chart", async ({ page, open, touch, user }) => {
+    const alerts = async () => (await user.get("/alerts")).body.map(({ condition }) => condition);
+    await open("/instrument/PETR4");
+    const { at } = await view(page);
+    await touch.longPress(at(37.6));
+    await page.getByLabel("Preço", { exact: true }).fill("37,60");
+    const listed = page.waitForResponse(
+      (response) => response.url().endsWith("/alerts") && response.request().method() === "GET",
+    );
+    await button(page, "Avisar neste preço").tap();
+    await listed;
+    await expect(page.getByRole("dialog")).toHaveCount(0);
+    await touch.drag(at(37.6), at(37.45));
+    await expect.poll(alerts).toEqual([{ kind: "below", symbol: "PETR4", price: 37.45 }]);
+    await expect(async () => {
+      await touch.tap(at(37.45, 62));
+      await expect.poll(alerts, { timeout: 1000 }).toEqual([]);
+    }).toPass();
+  });
+
+  test("footprints count trades that the phone never received, and stay live", async ({
+    page,
+    open,
+    server,
+  }) => {
+    for (let count = 0; count < 3000; count++) server.bridge.trade("PETR4", 37.51, 100, { agg: "sell" });
+    await server.feedRead();
+    await open("/instrument/PETR4");
+    await showFootprints(page);
+    await expect.poll(() => takenIn(page)).toMatchObject({ sold: 300_000 });
+    const { bought } = await takenIn(page);
+    server.bridge.trade("PETR4", 37.52, 700, { agg: "buy" });
+    await expect.poll(() => takenIn(page)).toEqual({ bought: bought + 700, sold: 300_000 });
   });
 
   test("a long press offers the orders that suit its price", async ({ page, open, touch, user }) => {
@@ -255,6 +335,15 @@ test.describe("on a pinned market", () => {
 
 test.describe("on the demo market", () => {
   test.use({ serverOptions: { feed: "demo" } });
+
+  test("a replay's footprints are its own, and move with it", async ({ page, open }) => {
+    await open("/");
+    await button(page, "Treinar em um pregão passado").tap();
+    await button(page, /^WIN/).first().tap();
+    await showFootprints(page);
+    const first = await takenIn(page);
+    await expect.poll(() => takenIn(page)).not.toEqual(first);
+  });
 
   test("older bars load as the chart is squeezed back in time", async ({ page, open, touch }) => {
     const firstPage = page.waitForResponse(/candles.*limit=600/);

@@ -4,7 +4,7 @@ export { type IndicatorChoice, Series } from "./series/series";
 export { Candles, HeikinAshi, Renko, type Shape } from "./series/shapes";
 export { describeStudies } from "./series/studies";
 export { applyPatch, changeScene, clearBars, createChart, prepareFrame } from "./ui/chart";
-export { drag, glide, hold, pinch, press, release } from "./ui/gestures";
+export { drag, glide, hold, pinch, press, release, zoomToFootprints } from "./ui/gestures";
 export { paintCursor } from "./ui/paint/cursor";
 export { paintMarks } from "./ui/paint/marks";
 export { paintSeries } from "./ui/paint/series";

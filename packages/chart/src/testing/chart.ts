@@ -50,6 +50,7 @@ export const scene = (change: Partial<Scene> = {}): Scene => ({
     axisSteps: axisSteps(),
     studies: [],
     profile: null,
+    footprints: {},
     drawings: [],
     selected: -1,
     tool: null,

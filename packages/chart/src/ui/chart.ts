@@ -9,6 +9,7 @@ import {
   indexAt,
   indexOfTime,
   repaintAll,
+  showsFootprints,
   showsNow,
   timeOfIndex,
   visibleBars,
@@ -107,7 +108,14 @@ function report(chart: Chart): void {
 
   const [first, last] = visibleBars(chart);
   const { min, max } = chart.panes[0];
-  const seen = { fromMs: timeOfIndex(chart, first), toMs: timeOfIndex(chart, last), min, max };
+  const span = { fromMs: timeOfIndex(chart, first), toMs: timeOfIndex(chart, last), min, max };
+  const seen = { ...span, showsFootprints: showsFootprints(chart), buyQty: 0, sellQty: 0 };
+  for (let index = first; seen.showsFootprints && index <= last; index++) {
+    for (const { buyQty, sellQty } of chart.footprints[timeOfIndex(chart, index)] ?? []) {
+      seen.buyQty += buyQty;
+      seen.sellQty += sellQty;
+    }
+  }
   const summary = Object.values(seen).join();
   if (summary !== reported.view) events.push({ type: "viewed", ...seen });
   reported.view = summary;

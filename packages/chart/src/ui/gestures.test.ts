@@ -15,6 +15,7 @@ import {
   press,
   release,
   Series,
+  zoomToFootprints,
 } from "..";
 import { flatBar, scene, walk } from "../testing/chart";
 import { visibleCandles } from "./paint/series";
@@ -64,6 +65,39 @@ test("an order dragged three ticks up moves by exactly that, and its cross cance
   const { chart, touch, at, price } = withOrder();
   expect(touch(at(0), at(3.2))).toEqual([{ type: "orderMoved", id: "a", price: price + 1500 }]);
   expect(touch(chart.cancelButtons[0])).toEqual([{ type: "orderCancelled", id: "a" }]);
+});
+
+test("an exit shows what it would make, also while it is dragged", () => {
+  const { chart, texts, frame, at, price } = withOrder();
+  chart.lines[0].stake = { entry: price + 1000, gainPerUnit: 40 };
+  frame();
+  expect(texts).toContain("C 1 · −4,00");
+  press(chart, at(0));
+  drag(chart, at(12));
+  frame();
+  expect(texts).toContain("C 1 · +20,00");
+});
+
+test("a long press on an order's line that does not drag it picks that price", () => {
+  const { chart, at, price } = withOrder();
+  press(chart, at(1));
+  hold(chart);
+  release(chart, 0, false);
+  expect(chart.events.at(-1)).toEqual({ type: "pricePicked", price: price + 500 });
+});
+
+test("zoomed in, a bar shows what sellers and buyers took, and the difference", () => {
+  const { chart, bars, texts, frame } = open();
+  const { timeMs, high, low } = bars.at(-1);
+  chart.footprints[timeMs] = [
+    { price: low, qty: 12_500, buyQty: 77, sellQty: 12_400 },
+    { price: high + 5000, qty: 1250, buyQty: 1240, sellQty: 3 },
+  ];
+  frame();
+  expect(texts).not.toContain("12k");
+  zoomToFootprints(chart, true);
+  frame();
+  expect(texts).toEqual(expect.arrayContaining(["12k", "77", "3", "1,2k", "−11k"]));
 });
 
 test("a sideways drag, a cancelled touch, a second finger or stopping a glide changes no order", () => {

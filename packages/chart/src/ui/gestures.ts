@@ -5,6 +5,7 @@ import { anchorAt, distance, drawingAt, handleAt, TOOLS } from "./tools";
 import {
   clamp,
   DEFAULT_BAR_WIDTH,
+  FOOTPRINT_WIDTH,
   indexOfTime,
   nowButton,
   pointOf,
@@ -136,11 +137,13 @@ export function drag(chart: Chart, to: Point): void {
   }
 }
 
-/** A long press picks a price, which the finger may still adjust. On an order or a handle it waits for a drag. */
+/** A long press picks a price, which the finger may still adjust. On an order it waits for a drag first. */
 export function hold(chart: Chart): void {
   const { touch } = chart;
   if (touch?.grab.kind !== "pending" || touch.stoppedGlide || !isOnPrices(chart, touch.start)) return;
-  if (chart.tool || chart.selected >= 0 || orderAt(chart, touch.start.y)) return;
+  if (chart.tool || chart.selected >= 0) return;
+  touch.isLong = true;
+  if (orderAt(chart, touch.start.y)) return;
   touch.grab = { kind: "pick" };
   chart.events.push({ type: "stepped" });
   showCrosshair(chart, touch.start);
@@ -160,7 +163,14 @@ export function returnToNow(chart: Chart): void {
   scrollTo(chart, rightAtNow(chart));
 }
 
-function tap(chart: Chart, at: Point): void {
+/** Widens the bars until their footprints can be read, or returns them to their usual width. */
+export function zoomToFootprints(chart: Chart, isWanted: boolean): void {
+  const isAtNow = showsNow(chart);
+  zoom(chart, (isWanted ? FOOTPRINT_WIDTH : DEFAULT_BAR_WIDTH) / chart.view.barWidth, chart.plotWidth / 2);
+  if (isAtNow) returnToNow(chart);
+}
+
+function tap(chart: Chart, at: Point, isLong: boolean | undefined): void {
   const cancel = chart.cancelButtons
     .filter(({ x, y }) => Math.abs(x - at.x) <= REACH && Math.abs(y - at.y) <= REACH)
     .sort((a, b) => distance(a, at) - distance(b, at))[0];
@@ -169,6 +179,7 @@ function tap(chart: Chart, at: Point): void {
     chart.draft.push(anchorAt(chart, at));
     finishDraftIfWhole(chart);
   } else if (cancel) chart.events.push({ type: "orderCancelled", id: cancel.id });
+  else if (isLong) chart.events.push({ type: "pricePicked", price: priceAt(chart, at.y) });
   else if (!showsNow(chart) && distance(nowButton(chart), at) <= REACH) returnToNow(chart);
   else if (at.x >= chart.plotWidth) chart.view.range = null;
   else if (isOnTimeAxis(chart, at)) zoom(chart, DEFAULT_BAR_WIDTH / chart.view.barWidth, chart.plotWidth);
@@ -190,7 +201,7 @@ export function release(chart: Chart, velocityX: number, isCancelled: boolean): 
   if (grab.kind === "pick") chart.crosshair = null;
   if (isCancelled) return;
 
-  if (grab.kind === "pending" && !touch.stoppedGlide) tap(chart, touch.start);
+  if (grab.kind === "pending" && !touch.stoppedGlide) tap(chart, touch.start, touch.isLong);
   else if (grab.kind === "pan") chart.view.velocity = velocityX;
   else if (grab.kind === "draft") finishDraftIfWhole(chart);
   else if (grab.kind === "pick" && crosshair && crosshair.y < chart.panes[0].height) {

@@ -1,6 +1,6 @@
 "worklet";
 
-import { PRICE_SCALE, type Price } from "@pregao/core";
+import { MONEY_SCALE, type Money, PRICE_SCALE, type Price } from "@pregao/core";
 import type { Chart, Wording } from "./scene";
 
 /** The app's own formatter cannot be called from the UI thread. */
@@ -24,6 +24,17 @@ export function valueLabel(wording: Wording, value: number): string {
   const power = Math.min(3, Math.floor(Math.log10(size) / 3));
   return numberLabel(wording, value / 1000 ** power, 1) + wording.magnitudes[power - 1];
 }
+
+/** At most four characters, and a sign. */
+export function shortQtyLabel(wording: Wording, qty: number): string {
+  const size = Math.abs(qty);
+  if (size < 1000) return numberLabel(wording, qty, 0);
+  const [unit, letter] = size < 999_500 ? [1e3, "k"] : [1e6, "M"];
+  return numberLabel(wording, qty / unit, size / unit < 9.95 ? 1 : 0) + letter;
+}
+
+export const gainLabel = (wording: Wording, gain: Money): string =>
+  (gain > 0 ? "+" : "") + numberLabel(wording, gain / MONEY_SCALE, 2);
 
 const twoDigits = (value: number): string => String(value).padStart(2, "0");
 

@@ -1,4 +1,4 @@
-import type { EpochMs, Price, Side } from "@pregao/core";
+import type { EpochMs, Money, Price, PriceVolume, Side } from "@pregao/core";
 import type { Output } from "@pregao/indicators";
 
 export type Layer = "series" | "marks" | "cursor";
@@ -31,7 +31,7 @@ export interface Drawing {
   text?: string;
 }
 
-/** A working order, or the position. */
+/** A working order or a price alert, or else the position. */
 export interface PriceLine {
   id: string;
   price: Price;
@@ -40,6 +40,8 @@ export interface PriceLine {
   kind: "order" | "position";
   /** Whether it can be dragged and cancelled. */
   isEditable: boolean;
+  /** On an exit, which shows what it would make at its price. `gainPerUnit` is for each hundredth above `entry`. */
+  stake?: { entry: Price; gainPerUnit: Money };
 }
 
 export interface FillMark {
@@ -50,7 +52,7 @@ export interface FillMark {
 
 export interface Profile {
   /** Lowest price first. */
-  levels: { price: Price; qty: number; buyQty: number; sellQty: number }[];
+  levels: PriceVolume[];
   pointOfControl: Price;
   valueLow: Price;
   valueHigh: Price;
@@ -119,6 +121,8 @@ export interface Scene {
   axisSteps: number[];
   studies: Study[];
   profile: Profile | null;
+  /** By a bar's time, its volume at each price, lowest first. */
+  footprints: Record<EpochMs, PriceVolume[]>;
   drawings: Drawing[];
   /** An index into `drawings`, or -1. */
   selected: number;
@@ -169,9 +173,20 @@ export type Grab =
   | { kind: "order"; line: PriceLine; price: Price }
   | { kind: "drawing"; index: number; handle: number; before: Drawing; after: Drawing };
 
+export interface Seen {
+  fromMs: EpochMs;
+  toMs: EpochMs;
+  min: number;
+  max: number;
+  showsFootprints: boolean;
+  /** Taken by buyers and by sellers in the footprints on show. */
+  buyQty: number;
+  sellQty: number;
+}
+
 /** What the chart tells the JavaScript thread. None of these is sent per frame. */
 export type ChartEvent =
-  | { type: "viewed"; fromMs: EpochMs; toMs: EpochMs; min: number; max: number }
+  | ({ type: "viewed" } & Seen)
   | { type: "nearOldest" | "stepped" }
   | { type: "pricePicked"; price: Price }
   | { type: "orderGrabbed" }
@@ -191,7 +206,7 @@ export interface Chart extends Scene {
   crosshair: Point | null;
   /** The anchors placed so far with `tool`. */
   draft: Anchor[];
-  touch: { start: Point; at: Point; grab: Grab; stoppedGlide: boolean } | null;
+  touch: { start: Point; at: Point; grab: Grab; stoppedGlide: boolean; isLong?: boolean } | null;
   /** Where each order's cancel button was last painted. */
   cancelButtons: (Point & { id: string })[];
   dirty: Record<Layer, boolean>;

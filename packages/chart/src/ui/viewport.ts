@@ -6,7 +6,10 @@ import type { Anchor, Box, Chart, Pane, Point } from "./scene";
 export const TIME_AXIS_HEIGHT = 22;
 export const DEFAULT_BAR_WIDTH = 7;
 const MIN_BAR_WIDTH = 0.05;
-const MAX_BAR_WIDTH = 60;
+const MAX_BAR_WIDTH = 130;
+const MIN_FOOTPRINT_WIDTH = 44;
+/** Wide enough for every figure in a footprint. */
+export const FOOTPRINT_WIDTH = 72;
 const RIGHT_MARGIN = 20;
 const MIN_BARS_IN_VIEW = 3;
 
@@ -55,6 +58,9 @@ export const barsPerColumn = (chart: Chart): number => Math.ceil(1 / chart.view.
 export const rightAtNow = ({ bars, view }: Chart): number => bars.length - 0.5 + RIGHT_MARGIN / view.barWidth;
 
 export const showsNow = ({ bars, view }: Chart): boolean => view.right >= bars.length - 1;
+
+export const showsFootprints = (chart: Chart): boolean =>
+  chart.style === "candles" && chart.view.barWidth >= MIN_FOOTPRINT_WIDTH;
 
 export function repaintAll(chart: Chart): void {
   chart.dirty = { series: true, marks: true, cursor: true };

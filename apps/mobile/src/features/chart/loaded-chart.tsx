@@ -1,15 +1,15 @@
-import type { ChartEvent } from "@pregao/chart";
+import type { ChartEvent, Seen } from "@pregao/chart";
 import { Cell } from "@pregao/client";
 import type { ChartContent } from "@pregao/protocol";
-
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { haptics } from "../../platform";
 import { ErrorState, Loading } from "../../ui";
 import { useInstrument } from "../instrument/context";
 import { ChartCanvas } from "./canvas/chart-canvas";
 import type { Fonts } from "./canvas/skia-pen";
-import type { ChartPort, Seen } from "./data/chart-port";
+import type { ChartPort } from "./data/chart-port";
+import { followFootprints } from "./data/follow-footprints";
 import { useCountdown } from "./data/use-countdown";
 import { usePlotter } from "./data/use-plotter";
 import { useProfile } from "./data/use-profile";
@@ -54,6 +54,12 @@ function Workspace({
   const trading = useChartTrading(port);
   useCountdown(port, instrument, layout.timeframe);
   useProfile(port, instrument.symbol, layout, seen);
+  // Heikin-Ashi bars are not where the trades were, so only plain candles have footprints.
+  const hasFootprints = layout.chartType === "candle";
+  useEffect(
+    () => (port && hasFootprints ? followFootprints(feed, seen, port) : undefined),
+    [port, hasFootprints, feed, seen],
+  );
 
   function handle(event: ChartEvent) {
     if (event.type === "viewed") seen.set(event);
@@ -82,7 +88,9 @@ function Workspace({
         <FeedState feed={feed} />
       </View>
       {sheet === "timeframe" && <TimeframeSheet {...editing} />}
-      {sheet === "type" && <TypeSheet {...editing} />}
+      {sheet === "type" && (
+        <TypeSheet {...editing} seen={seen} onFootprints={(isWanted) => port?.zoomToFootprints(isWanted)} />
+      )}
       {sheet === "templates" && <TemplatesSheet {...editing} />}
       {sheet === "tools" && <ToolsSheet drawings={drawings} onClose={onClose} />}
       {sheet === "indicators" && (

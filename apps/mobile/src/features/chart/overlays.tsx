@@ -1,3 +1,4 @@
+import type { Seen } from "@pregao/chart";
 import type { Readable } from "@pregao/client";
 import { type Instrument, toPrice } from "@pregao/core";
 import { useEffect, useState } from "react";
@@ -6,7 +7,6 @@ import { useFormat, useTexts } from "../../i18n";
 import { useCell } from "../../state/cell";
 import { Chip, EmptyState, ErrorState, Loading, useTheme } from "../../ui";
 import type { BarFeed } from "./data/bar-feed";
-import type { Seen } from "./data/chart-port";
 import { texts } from "./texts";
 
 const DESCRIBE_AFTER_MS = 300;
@@ -43,8 +43,14 @@ export function Description({
     low: format.price(toPrice(said.min), instrument),
     high: format.price(toPrice(said.max), instrument),
   });
+  const taken = { bought: format.quantity(said.buyQty), sold: format.quantity(said.sellQty) };
   return (
-    <View accessible role="img" aria-label={label} style={[StyleSheet.absoluteFill, styles.untouchable]} />
+    <View
+      accessible
+      role="img"
+      aria-label={said.buyQty + said.sellQty > 0 ? `${label}. ${t("footprintTotals", taken)}` : label}
+      style={[StyleSheet.absoluteFill, styles.untouchable]}
+    />
   );
 }
 

@@ -12,7 +12,15 @@ import { texts } from "./texts";
 const AXIS_STEPS = axisSteps();
 const STYLES = { candle: "candles", heikin_ashi: "candles", line: "line", renko: "bricks" } as const;
 /** These reach the chart from the market and the account, without React. */
-const LIVE_FIELDS = { studies: [], profile: null, lines: [], fills: [], last: null, countdown: "" };
+const LIVE_FIELDS = {
+  studies: [],
+  profile: null,
+  footprints: {},
+  lines: [],
+  fills: [],
+  last: null,
+  countdown: "",
+};
 
 interface SceneSources {
   instrument: Instrument;

@@ -27,11 +27,18 @@ export function describeAlert(
 /** Alerts always belong to the shared market, even during a replay. */
 export function useAlertActions() {
   const { live, queries } = useSession();
-  const saving = (call: Promise<unknown>, notice?: Parameters<typeof toast>[0]) =>
-    call
-      .then(() => notice && toast(notice))
-      .catch((error) => toast({ tone: "error", title: t("failed"), body: describeFailure(error) }))
-      .then(() => queries.invalidateQueries(ALERTS_QUERY));
+  async function saving(call: Promise<unknown>, notice?: Parameters<typeof toast>[0]): Promise<boolean> {
+    try {
+      await call;
+      if (notice) toast(notice);
+      return true;
+    } catch (error) {
+      toast({ tone: "error", title: t("failed"), body: describeFailure(error) });
+      return false;
+    } finally {
+      await queries.invalidateQueries(ALERTS_QUERY);
+    }
+  }
   const add = (body: AlertCondition) =>
     saving(live.api.call(createAlert, { body }), {
       title: t("created"),

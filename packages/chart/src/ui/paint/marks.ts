@@ -1,6 +1,6 @@
 "worklet";
 
-import { faded, priceLabel } from "../labels";
+import { faded, gainLabel, priceLabel } from "../labels";
 import type { Box, Chart, Drawing, Pen, PriceLine } from "../scene";
 import { figureOf } from "../tools";
 import { boxOf, clamp, nowButton, pointOf, showsNow, yOfPrice } from "../viewport";
@@ -99,7 +99,11 @@ function paintPriceLine(chart: Chart, line: PriceLine, taken: Box[], pen: Pen): 
   if (y < 0 || y > chart.panes[0].height + 1) return;
 
   const ink = line.kind === "position" || isDragged ? chart.colors.onFill : null;
-  const width = pen.measure(line.label, true) + PADDING + (line.isEditable ? CANCEL_WIDTH : PADDING);
+  const { stake } = line;
+  const label = stake
+    ? `${line.label} · ${gainLabel(chart.wording, (price - stake.entry) * stake.gainPerUnit)}`
+    : line.label;
+  const width = pen.measure(label, true) + PADDING + (line.isEditable ? CANCEL_WIDTH : PADDING);
   const box = { x: PADDING, y: y - LABEL_HEIGHT / 2, width, height: LABEL_HEIGHT };
   for (const other of taken) {
     if (Math.abs(other.y - box.y) < LABEL_HEIGHT) box.x = Math.max(box.x, other.x + other.width + PADDING);
@@ -111,7 +115,7 @@ function paintPriceLine(chart: Chart, line: PriceLine, taken: Box[], pen: Pen): 
   pen.line(box.x + width, y, chart.plotWidth, y);
   paintAxisTag(chart, y, [priceLabel(chart, price)], line.color, ink, pen);
   paintBadge(chart, box, line.color, ink, pen);
-  pen.text(line.label, box.x + PADDING, y, true);
+  pen.text(label, box.x + PADDING, y, true);
   if (!line.isEditable) return;
   const x = box.x + width - CANCEL_WIDTH / 2;
   pen.ink(ink ?? line.color, 1.5);

@@ -2,8 +2,18 @@
 
 import { faded } from "../labels";
 import type { Chart, Pen, Profile } from "../scene";
-import { barsPerColumn, boxOf, visibleBars, xOf, yOf, yOfPrice } from "../viewport";
+import {
+  barsPerColumn,
+  boxOf,
+  showsFootprints,
+  timeOfIndex,
+  visibleBars,
+  xOf,
+  yOf,
+  yOfPrice,
+} from "../viewport";
 import { paintTimeAxis, paintValueAxis } from "./axes";
+import { paintFootprint, rowsOf } from "./footprint";
 import { paintLine, paintStudy } from "./plots";
 
 const VOLUME_SHARE = 0.13;
@@ -13,6 +23,7 @@ const MIN_PROFILE_ROW = 5;
 const MIN_BODY_WIDTH = 2.5;
 
 interface Candle {
+  index: number;
   x: number;
   open: number;
   high: number;
@@ -39,6 +50,7 @@ export function visibleCandles(chart: Chart): Candle[] {
       total += qty[index] as number;
     }
     candles.push({
+      index: start,
       x: xOf(chart, start + (size - 1) / 2),
       open: open[start] as number,
       high: highest,
@@ -73,6 +85,12 @@ function paintCandles(chart: Chart, pen: Pen): void {
 
     pen.ink(color);
     for (const candle of ofSide) {
+      const levels = showsFootprints(chart) && chart.footprints[timeOfIndex(chart, candle.index)];
+      if (levels && levels.length > 0) {
+        paintFootprint(chart, candle.index, candle.x, levels, pen);
+        pen.ink(color);
+        continue;
+      }
       const x = snap(candle.x - 0.5);
       const highY = snap(yOf(pane, candle.high));
       if (style === "candles" || !hasBody)
@@ -90,24 +108,12 @@ function paintCandles(chart: Chart, pen: Pen): void {
 }
 
 function paintProfile(chart: Chart, profile: Profile, pen: Pen): void {
-  const { colors, terms } = chart;
-  const tickHeight = yOfPrice(chart, 0) - yOfPrice(chart, terms.tick);
-  const ticksPerRow = Math.ceil(MIN_PROFILE_ROW / tickHeight);
-  const rowSpan = ticksPerRow * terms.tick;
-  const rows: Profile["levels"] = [];
-  for (const level of profile.levels) {
-    const price = level.price - (level.price % rowSpan);
-    if (rows[rows.length - 1]?.price !== price) rows.push({ price, qty: 0, buyQty: 0, sellQty: 0 });
-    const row = rows[rows.length - 1] as typeof level;
-    row.qty += level.qty;
-    row.buyQty += level.buyQty;
-    row.sellQty += level.sellQty;
-  }
-
+  const { colors } = chart;
+  const { rows, span, height, topOf } = rowsOf(chart, profile.levels, MIN_PROFILE_ROW);
   const scale = (chart.plotWidth * PROFILE_SHARE) / rows.reduce((most, { qty }) => Math.max(most, qty), 1);
   for (const { price, qty, buyQty, sellQty } of rows) {
-    const top = yOfPrice(chart, price + rowSpan - terms.tick / 2);
-    const alpha = price + rowSpan > profile.valueLow && price <= profile.valueHigh ? "59" : "26";
+    const top = topOf(price);
+    const alpha = price + span > profile.valueLow && price <= profile.valueHigh ? "59" : "26";
     const parts = [
       [colors.buy, buyQty],
       [colors.sell, sellQty],
@@ -116,7 +122,7 @@ function paintProfile(chart: Chart, profile: Profile, pen: Pen): void {
     let x = 0;
     for (const [color, part] of parts) {
       pen.ink(faded(color, alpha));
-      pen.rect(x, top, part * scale, ticksPerRow * tickHeight - 1);
+      pen.rect(x, top, part * scale, height - 1);
       x += part * scale;
     }
   }

@@ -1,4 +1,12 @@
-import { applyPatch, type Chart, type ChartEvent, changeScene, clearBars, type Scene } from "@pregao/chart";
+import {
+  applyPatch,
+  type Chart,
+  type ChartEvent,
+  changeScene,
+  clearBars,
+  type Scene,
+  zoomToFootprints,
+} from "@pregao/chart";
 import { Canvas, Picture, Skia, type SkPicture } from "@shopify/react-native-skia";
 import { useEffect, useEffectEvent } from "react";
 import { StyleSheet, View } from "react-native";
@@ -65,6 +73,7 @@ export function ChartCanvas({ fonts, firstScene, onPort, onEvent }: ChartCanvasP
       change: (change) => scheduleOnUI(actOnStage<Partial<Scene>>, stage, changeScene, change),
       patch: (patch) => scheduleOnUI(actOnStage<typeof patch>, stage, applyPatch, patch),
       clear: () => scheduleOnUI(actOnStage<null>, stage, clearBars, null),
+      zoomToFootprints: (isWanted) => scheduleOnUI(actOnStage<boolean>, stage, zoomToFootprints, isWanted),
     });
     return () => {
       onPort(undefined);

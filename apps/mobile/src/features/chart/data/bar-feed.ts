@@ -28,9 +28,9 @@ export class BarFeed {
   private loads = 0;
 
   constructor(
-    private readonly terminal: Terminal,
+    readonly terminal: Terminal,
     readonly symbol: string,
-    private readonly timeframe: Timeframe,
+    readonly timeframe: Timeframe,
   ) {}
 
   /** Answers how to stop. */

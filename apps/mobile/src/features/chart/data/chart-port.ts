@@ -1,10 +1,9 @@
-import type { ChartEvent, Patch, Scene } from "@pregao/chart";
-
-export type Seen = Extract<ChartEvent, { type: "viewed" }>;
+import type { Patch, Scene } from "@pregao/chart";
 
 /** The way to the chart on the UI thread. Nothing sent through it passes through React. */
 export interface ChartPort {
   change(change: Partial<Scene>): void;
   patch(patch: Patch): void;
   clear(): void;
+  zoomToFootprints(isWanted: boolean): void;
 }

@@ -1,10 +1,10 @@
-import { describeProfile } from "@pregao/chart";
+import { describeProfile, type Seen } from "@pregao/chart";
 import type { Readable } from "@pregao/client";
 import { barStartMs, MINUTE_MS, minutesIn, SECOND_MS } from "@pregao/core";
 import { type ChartContent, getProfile } from "@pregao/protocol";
 import { useEffect } from "react";
 import { useTerminal } from "../../../session";
-import type { ChartPort, Seen } from "./chart-port";
+import type { ChartPort } from "./chart-port";
 
 const REFRESH_MS = 2000;
 

@@ -1,8 +1,11 @@
+import type { Seen } from "@pregao/chart";
+import type { Readable } from "@pregao/client";
 import { fromPrice, type Instrument, isExactPrice, MAX_PRICE, TIMEFRAMES, toPrice } from "@pregao/core";
 import { CHART_TYPES, type ChartContent } from "@pregao/protocol";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useFormat, useLanguage, useTexts } from "../../../i18n";
+import { useSelected } from "../../../state/cell";
 import { Button, Field, Segmented, Sheet, SwitchRow } from "../../../ui";
 import { readNumber, writeNumber } from "../indicators/title";
 import { texts } from "../texts";
@@ -38,8 +41,14 @@ export function TimeframeSheet({ layout, onChange, onClose }: FormSheetProps) {
   );
 }
 
-export function TypeSheet(props: FormSheetProps) {
+interface TypeSheetProps extends FormSheetProps {
+  seen: Readable<Seen | undefined>;
+  onFootprints(isWanted: boolean): void;
+}
+
+export function TypeSheet(props: TypeSheetProps) {
   const { layout, onChange, onClose } = props;
+  const isZoomedIn = useSelected(props.seen, (seen) => seen?.showsFootprints ?? false);
   const t = useTexts(texts);
   return (
     <Sheet title={t("chartType")} onClose={onClose}>
@@ -53,6 +62,17 @@ export function TypeSheet(props: FormSheetProps) {
         }}
       />
       {layout.chartType === "renko" && <BrickField {...props} />}
+      {layout.chartType === "candle" && layout.timeframe !== "D" && layout.timeframe !== "W" && (
+        <SwitchRow
+          label={t("footprint")}
+          hint={t("footprintHint")}
+          value={isZoomedIn}
+          onChange={(isWanted) => {
+            props.onFootprints(isWanted);
+            onClose();
+          }}
+        />
+      )}
       <SwitchRow
         label={t("profile")}
         hint={t("profileHint")}

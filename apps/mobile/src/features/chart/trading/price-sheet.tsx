@@ -3,10 +3,12 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useFormat, useTexts } from "../../../i18n";
 import { useTerminal } from "../../../session";
-import { useSelected } from "../../../state/cell";
+import { useCell, useSelected } from "../../../state/cell";
 import { Button, Row, Sheet } from "../../../ui";
 import type { InstrumentDesk } from "../../instrument/context";
 import { AlertAtPriceRow } from "../../price-alerts/alerts-button";
+import { activeBrackets, describeBracket, termsOf } from "../../protection/bracket";
+import { BracketSheet } from "../../protection/bracket-sheet";
 import { PriceField, priceIn, useTrader, useTradingState } from "../../ticket";
 import { texts } from "../texts";
 import type { PickedPrice } from "./use-chart-trading";
@@ -22,21 +24,33 @@ interface PriceSheetProps extends PickedPrice {
 /** What can be done at a price that was long-pressed. */
 export function PriceSheet(props: PriceSheetProps) {
   const { qty, traded } = props.desk;
-  const title = useTexts(texts)("trading.title", { qty: useFormat().quantity(qty), symbol: traded.symbol });
+  const format = useFormat();
+  const title = useTexts(texts)("trading.title", { qty: format.quantity(qty), symbol: traded.symbol });
+  const [text, setText] = useState(format.price(props.price, traded));
+  const [isProtecting, setProtecting] = useState(false);
+  if (isProtecting)
+    return <BracketSheet instrument={traded} qty={qty} onClose={() => setProtecting(false)} />;
   return (
     <Sheet title={title} onClose={props.onClose}>
-      <Orders {...props} />
+      <Orders {...props} text={text} onText={setText} onProtect={() => setProtecting(true)} />
     </Sheet>
   );
 }
 
-function Orders({ mode, price: picked, desk: { traded, qty, openCross }, onClose }: PriceSheetProps) {
+interface OrdersProps extends PriceSheetProps {
+  text: string;
+  onText(text: string): void;
+  onProtect(): void;
+}
+
+function Orders({ mode, price: picked, desk, text, onText, onProtect, onClose }: OrdersProps) {
+  const { watched, traded, qty, openCross } = desk;
   const t = useTexts(texts);
   const format = useFormat();
   const trader = useTrader();
   const { canEnter } = useTradingState(traded.symbol);
   const last = useSelected(useTerminal().market.quote(traded.symbol), (quote) => quote?.last);
-  const [text, setText] = useState(format.price(picked, traded));
+  const bracket = termsOf(useCell(activeBrackets)[traded.class], traded, qty);
   const price = priceIn(text, traded);
   const limitOfStop = (side: Side, trigger: Price) =>
     Math.max(traded.tick, trigger + sideSign(side) * STOP_SLACK_TICKS * traded.tick);
@@ -57,7 +71,7 @@ function Orders({ mode, price: picked, desk: { traded, qty, openCross }, onClose
         label={t("trading.price")}
         instrument={traded}
         text={text}
-        onChange={setText}
+        onChange={onText}
         near={picked}
       />
       <View style={styles.sides}>
@@ -84,7 +98,12 @@ function Orders({ mode, price: picked, desk: { traded, qty, openCross }, onClose
           );
         })}
       </View>
-      <AlertAtPriceRow symbol={traded.symbol} price={price} onDone={onClose} />
+      <Row
+        label={t("trading.protection")}
+        hint={bracket ? describeBracket(bracket, traded, qty) : t("trading.unprotected")}
+        onPress={onProtect}
+      />
+      <AlertAtPriceRow symbol={watched.symbol} price={price} onDone={onClose} />
       <Row
         label={t("trading.cross")}
         disabled={!canEnter}

@@ -1,5 +1,5 @@
 import type { ChartEvent, PriceLine } from "@pregao/chart";
-import { type Mode, type Order, openPnl, type Price, positionSymbolOf } from "@pregao/core";
+import { type Mode, type Order, openPnl, type Price, positionSymbolOf, sideSign, worth } from "@pregao/core";
 import { useEffect, useState } from "react";
 import { useFormat, useTexts } from "../../../i18n";
 import { useMode, useTerminal } from "../../../session";
@@ -16,6 +16,7 @@ import {
 } from "../../ticket";
 import type { ChartPort } from "../data/chart-port";
 import { texts } from "../texts";
+import { useAlertLines } from "./use-alert-lines";
 
 export interface PickedPrice {
   mode: Mode;
@@ -30,7 +31,8 @@ export function useChartTrading(port: ChartPort | undefined) {
   const { market } = useTerminal();
   const mode = useMode();
   const trader = useTrader();
-  const { traded } = useInstrument();
+  const { traded, watched } = useInstrument();
+  const alerts = useAlertLines(watched.symbol);
   const { fills } = useAccount();
   const orders = useWorkingOrders(traded.symbol);
   const position = usePosition(traded.symbol);
@@ -43,11 +45,18 @@ export function useChartTrading(port: ChartPort | undefined) {
     const orderLines = orders.flatMap((order): PriceLine[] => {
       const price = wishes[order.id] ?? restingPrice(order);
       if (price === undefined) return [];
-      const kind = t(order.stopPrice !== undefined && !order.isTriggered ? "trading.stop" : "trading.limit");
-      const label = `${kind} ${t(`trading.${order.side}`)} ${format.quantity(order.qty - order.filledQty)}`;
-      return [{ id: order.id, kind: "order", price, label, color: colours[order.side], isEditable: canExit }];
+      const { id, side, role } = order;
+      const qty = order.qty - order.filledQty;
+      const isStop = role === "stop" || (order.stopPrice !== undefined && !order.isTriggered);
+      const kind = t(role === "target" ? "trading.target" : isStop ? "trading.stop" : "trading.limit");
+      const label = `${kind} ${t(`trading.${side}`)} ${format.quantity(qty)}`;
+      const line = { id, kind: "order", price, label, color: colours[side], isEditable: canExit } as const;
+      if (!role || !position?.qty) return [line];
+      const stake = { entry: position.avgPrice, gainPerUnit: worth(traded, -sideSign(side) * qty) };
+      return [{ ...line, stake, color: isStop ? colours.sell : colours.buy }];
     });
-    if (!position?.qty) return port?.change({ lines: orderLines });
+    const others = [...orderLines, ...alerts.lines];
+    if (!position?.qty) return port?.change({ lines: others });
 
     const quote = market.quote(traded.symbol);
     const held = `${t(position.qty > 0 ? "trading.buy" : "trading.sell")} ${format.quantity(Math.abs(position.qty))}`;
@@ -60,11 +69,11 @@ export function useChartTrading(port: ChartPort | undefined) {
     const show = () => {
       const last = quote.get()?.last ?? position.last;
       const label = last === null ? held : `${held} · ${format.signedMoney(openPnl(position, traded, last))}`;
-      port?.change({ lines: [{ ...line, label, isEditable: false }, ...orderLines] });
+      port?.change({ lines: [{ ...line, label, isEditable: false }, ...others] });
     };
     show();
     return quote.subscribe(show);
-  }, [port, orders, wishes, position, canExit, market, traded, colours, format, t]);
+  }, [port, orders, alerts.lines, wishes, position, canExit, market, traded, colours, format, t]);
 
   useEffect(() => {
     const own = fills.filter(({ symbol }) => positionSymbolOf(symbol) === traded.positionSymbol);
@@ -81,6 +90,7 @@ export function useChartTrading(port: ChartPort | undefined) {
 
   function handle(event: ChartEvent) {
     if (event.type === "pricePicked") setPicked({ mode, price: event.price });
+    void alerts.handle(event);
     const order = "id" in event && orders.find(({ id }) => id === event.id);
     if (order && event.type === "orderMoved") void move(order, event.price);
     if (order && event.type === "orderCancelled") void trader.cancel(order);
