@@ -10,7 +10,7 @@ config.resolver.assetExts.push("wasm");
 config.cacheVersion += serverUrl;
 // Every way of making a release passes through here, and only here is it known to be one, for a phone.
 config.resolver.resolveRequest = (context, name, platform) => {
-  if (!context.dev && platform !== "web" && !isSecureOrigin) {
+  if (!context.dev && ["ios", "android"].includes(platform) && !isSecureOrigin) {
     throw new Error(
       "A release build needs EXPO_PUBLIC_SERVER_URL=https://HOST[:PORT], with nothing after it.",
     );
