@@ -1,4 +1,5 @@
 import type { EpochMs, IsoDate, Mode, Money, Price, Side } from "@pregao/core";
+import { sql } from "kysely";
 import { primaryKey, required } from "../storage/columns";
 import type { Migrations } from "../storage/migrate";
 
@@ -80,6 +81,12 @@ export const tradingMigrations: Migrations = {
         .addPrimaryKeyConstraint("fillsKey", ["id", "accountId"])
         .execute();
       await schema.createIndex("fillsByAccount").on("fills").columns(["accountId", "serial"]).execute();
+      await schema
+        .createIndex("bustsByAccount")
+        .on("fills")
+        .column("accountId")
+        .where(sql.ref("isBusted"), "=", 1)
+        .execute();
       await schema.createIndex("fillsByDay").on("fills").columns(["day", "accountId"]).execute();
       await schema
         .createTable("exitCommands")

@@ -104,11 +104,20 @@ function classify(symbol: string): Terms & Pick<Instrument, "kind"> & Partial<In
   return unknown;
 }
 
+/** Anyone can make up tickers, so the memo is emptied when it reaches this size. */
+const MAX_DESCRIBED = 10_000;
+const described = new Map<string, Readonly<Instrument>>();
+
 /** Reads an instrument's terms from its ticker. A ticker of no known form can be watched but not traded. */
-export function describeInstrument(symbol: string): Instrument {
+export function describeInstrument(symbol: string): Readonly<Instrument> {
+  const known = described.get(symbol);
+  if (known) return known;
   const terms = classify(symbol);
   const name = listingOf(terms.positionSymbol ?? symbol)?.name ?? "";
-  return { symbol, name, positionSymbol: symbol, tradable: true, ...terms };
+  const instrument = { symbol, name, positionSymbol: symbol, tradable: true, ...terms };
+  if (described.size >= MAX_DESCRIBED) described.clear();
+  described.set(symbol, instrument);
+  return instrument;
 }
 
 export const isExpired = (instrument: Instrument, today: IsoDate): boolean =>

@@ -1,3 +1,4 @@
+export * from "./day-trades";
 export * from "./round-trips";
 export * from "./statistics";
 export * from "./tax";

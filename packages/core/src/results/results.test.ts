@@ -3,7 +3,7 @@ import { expect, test } from "vitest";
 import { describeInstrument } from "../exchange";
 import { applyFill, flatPosition } from "../trading";
 import { toMoney, toPrice } from "../units";
-import { estimateTax, roundTripsOf, statisticsOf } from ".";
+import { DayTrades, estimateTax, RoundTrips, statisticsOf } from ".";
 
 const fill = (side: string, qty: number, decimal: number, more = {}) => {
   const price = toPrice(decimal);
@@ -24,6 +24,13 @@ const dayTrade = (day: string, gain: number, symbol = "PETR4") => [
   fill("buy", 100, 50, { day, symbol }),
   fill("sell", 100, 50 + gain / 100, { day, symbol }),
 ];
+
+function fed(reader, fills) {
+  for (const each of fills) reader.add(each);
+  return reader;
+}
+const roundTripsOf = (fills) => fed(new RoundTrips(), fills).finished;
+const taxOn = (fills) => estimateTax(fed(new DayTrades(), fills));
 
 test("a fill through zero ends one round trip and begins the next, each with its excursions", () => {
   const fills = [
@@ -65,7 +72,7 @@ test("once flat, round trips and day trades both add up to the account's realise
         );
       const { qty } = settle();
       if (qty !== 0) fills.push(fill(qty > 0 ? "sell" : "buy", Math.abs(qty), 10));
-      expect([statisticsOf(roundTripsOf(fills)).gross, estimateTax(fills)[0].result]).toEqual([
+      expect([statisticsOf(roundTripsOf(fills)).gross, taxOn(fills)[0].result]).toEqual([
         settle().realizedDayPnl,
         settle().realizedDayPnl,
       ]);
@@ -75,7 +82,7 @@ test("once flat, round trips and day trades both add up to the account's realise
 
 test("only what is bought and sold on one day is a day trade", () => {
   const fills = [fill("buy", 300, 10), fill("sell", 200, 11), fill("sell", 100, 15, { day: "2027-01-07" })];
-  expect(estimateTax(fills)).toMatchObject([
+  expect(taxOn(fills)).toMatchObject([
     {
       result: toMoney(200),
       tax: toMoney(40),
@@ -92,7 +99,7 @@ test("losses carry forward, a small DARF rolls on, and FIIs stay apart", () => {
     ...dayTrade("2027-01-07", 40, "HGLG11"),
     ...dayTrade("2027-02-03", 1500),
   ];
-  expect(estimateTax(fills)).toMatchObject([
+  expect(taxOn(fills)).toMatchObject([
     { lossCarried: toMoney(500), tax: toMoney(8), darf: 0 },
     {
       lossCarried: 0,

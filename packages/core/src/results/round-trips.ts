@@ -34,15 +34,6 @@ interface Open {
   exitValue: number;
 }
 
-export function instrumentLookup(): (symbol: string) => Instrument {
-  const known = new Map<string, Instrument>();
-  return (symbol) => {
-    const instrument = known.get(symbol) ?? describeInstrument(symbol);
-    known.set(symbol, instrument);
-    return instrument;
-  };
-}
-
 function markTo({ trip, heldQty, entryValue, exitValue }: Open, instrument: Instrument, price: Price): Money {
   const result = worth(instrument, (exitValue + heldQty * price - entryValue) * sideSign(trip.side));
   if (result > trip.best) trip.best = result;
@@ -50,63 +41,65 @@ function markTo({ trip, heldQty, entryValue, exitValue }: Open, instrument: Inst
   return result || 0;
 }
 
-/** The finished round trips in fills given oldest first. A fill through zero ends one and begins the next. */
-export function roundTripsOf(fills: readonly ResultFill[]): RoundTrip[] {
-  const instrumentOf = instrumentLookup();
-  const opens = new Map<string, Open>();
-  const trips: RoundTrip[] = [];
+const openTrip = (symbol: string, { side, time, day }: ResultFill): Open => ({
+  trip: {
+    symbol,
+    side,
+    qty: 0,
+    entryPrice: 0,
+    exitPrice: 0,
+    openedAt: time,
+    closedAt: time,
+    day,
+    gross: 0,
+    fees: 0,
+    best: 0,
+    worst: 0,
+  },
+  heldQty: 0,
+  entryValue: 0,
+  exitValue: 0,
+});
 
-  for (const { symbol: traded, side, price, qty, time, day, fee, low, high } of fills) {
-    const instrument = instrumentOf(traded);
+/** Takes an account's fills, oldest first. A fill through zero ends one round trip and begins the next. */
+export class RoundTrips {
+  readonly finished: RoundTrip[] = [];
+  private readonly opens = new Map<string, Open>();
+
+  add(fill: ResultFill): void {
+    const { side, price, qty, fee } = fill;
+    const instrument = describeInstrument(fill.symbol);
     const symbol = instrument.positionSymbol;
-    let open = opens.get(symbol);
-    const closedQty = open && open.trip.side !== side ? Math.min(qty, open.heldQty) : 0;
+    const held = this.opens.get(symbol);
+    const closedQty = held && held.trip.side !== side ? Math.min(qty, held.heldQty) : 0;
     const closingFee = Math.round((fee * closedQty) / qty);
-    if (open) {
-      markTo(open, instrument, low);
-      markTo(open, instrument, high);
-      open.heldQty -= closedQty;
-      open.exitValue += price * closedQty;
-      open.trip.fees += closingFee;
-    }
-    if (open?.heldQty === 0) {
-      const { trip } = open;
-      trip.gross = markTo(open, instrument, price);
-      trip.entryPrice = open.entryValue / trip.qty;
-      trip.exitPrice = open.exitValue / trip.qty;
-      trip.closedAt = time;
-      trip.day = day;
-      trips.push(trip);
-      opens.delete(symbol);
-      open = undefined;
+    if (held) {
+      markTo(held, instrument, fill.low);
+      markTo(held, instrument, fill.high);
+      held.heldQty -= closedQty;
+      held.exitValue += price * closedQty;
+      held.trip.fees += closingFee;
+      if (held.heldQty === 0) this.finish(held, instrument, fill);
     }
 
     const openedQty = qty - closedQty;
-    if (openedQty === 0) continue;
-    open ??= {
-      trip: {
-        symbol,
-        side,
-        qty: 0,
-        entryPrice: 0,
-        exitPrice: 0,
-        openedAt: time,
-        closedAt: time,
-        day,
-        gross: 0,
-        fees: 0,
-        best: 0,
-        worst: 0,
-      },
-      heldQty: 0,
-      entryValue: 0,
-      exitValue: 0,
-    };
-    opens.set(symbol, open);
+    if (openedQty === 0) return;
+    const open = this.opens.get(symbol) ?? openTrip(symbol, fill);
+    this.opens.set(symbol, open);
     open.heldQty += openedQty;
     open.entryValue += price * openedQty;
     open.trip.qty += openedQty;
     open.trip.fees += fee - closingFee;
   }
-  return trips;
+
+  private finish(open: Open, instrument: Instrument, { price, time, day }: ResultFill): void {
+    const { trip } = open;
+    trip.gross = markTo(open, instrument, price);
+    trip.entryPrice = open.entryValue / trip.qty;
+    trip.exitPrice = open.exitValue / trip.qty;
+    trip.closedAt = time;
+    trip.day = day;
+    this.finished.push(trip);
+    this.opens.delete(trip.symbol);
+  }
 }

@@ -1,7 +1,7 @@
-import { type Instrument, tradingDayOnOrBefore, worth } from "../exchange";
+import { tradingDayOnOrBefore } from "../exchange";
 import { type IsoDate, isoDate } from "../time";
 import { type Money, toMoney } from "../units";
-import { instrumentLookup, type ResultFill } from "./round-trips";
+import type { DayTrades, Pools } from "./day-trades";
 
 const TAX_RATE = 0.2;
 const WITHHELD_RATE = 0.01;
@@ -21,50 +21,12 @@ export interface TaxMonth {
   dueDate: IsoDate;
 }
 
-/** One instrument's day trade: the day's first buys against its first sells. The rest is carried, and not counted. */
-function dayTradeResult(fills: ResultFill[], instrument: Instrument): Money {
-  const qtyOf = (side: string) => fills.reduce((sum, fill) => sum + (fill.side === side ? fill.qty : 0), 0);
-  const matchedQty = Math.min(qtyOf("buy"), qtyOf("sell"));
-  const left = { buy: matchedQty, sell: matchedQty };
-  let result = 0;
-  for (const { side, price, qty, fee } of fills) {
-    const counted = Math.min(qty, left[side]);
-    left[side] -= counted;
-    result +=
-      worth(instrument, price * counted) * (side === "sell" ? 1 : -1) - Math.round((fee * counted) / qty);
-  }
-  return result;
-}
-
-/** Real-estate funds are a pool of their own: their losses offset nothing else, and the other way round. */
-type Pools = Record<"general" | "fii", Money>;
-
-function resultsByDay(fills: readonly ResultFill[]): Map<IsoDate, Pools> {
-  const instrumentOf = instrumentLookup();
-  const byDay = new Map<IsoDate, Map<string, ResultFill[]>>();
-  for (const fill of fills) {
-    const bySymbol = byDay.get(fill.day) ?? new Map<string, ResultFill[]>();
-    const symbol = instrumentOf(fill.symbol).positionSymbol;
-    if (!bySymbol.get(symbol)?.push(fill)) byDay.set(fill.day, bySymbol.set(symbol, [fill]));
-  }
-  const results = new Map<IsoDate, Pools>();
-  for (const day of [...byDay.keys()].sort()) {
-    const pools = { general: 0, fii: 0 };
-    for (const [symbol, own] of byDay.get(day) ?? []) {
-      const instrument = instrumentOf(symbol);
-      pools[instrument.kind === "fii" ? "fii" : "general"] += dayTradeResult(own, instrument);
-    }
-    results.set(day, pools);
-  }
-  return results;
-}
-
 const toCentavo = (money: Money): Money => Math.round(money / 100) * 100;
 
-/** Oldest month first, from fills given oldest first. */
-export function estimateTax(fills: readonly ResultFill[]): TaxMonth[] {
+/** Oldest month first. */
+export function estimateTax(dayTrades: DayTrades): TaxMonth[] {
   const months = new Map<string, Pools & { withheld: Money }>();
-  for (const [day, { general, fii }] of resultsByDay(fills)) {
+  for (const [day, { general, fii }] of dayTrades.byDay()) {
     const sums = months.get(day.slice(0, 7)) ?? { general: 0, fii: 0, withheld: 0 };
     const withheld = sums.withheld + toCentavo(Math.max(0, general + fii) * WITHHELD_RATE);
     months.set(day.slice(0, 7), { general: sums.general + general, fii: sums.fii + fii, withheld });

@@ -1,0 +1,87 @@
+import { setImmediate as nextTurn } from "node:timers/promises";
+import { DayTrades, type IsoDate, RoundTrips, type Side } from "@pregao/core";
+import { sql } from "kysely";
+import { LRUCache } from "lru-cache";
+import type { Database } from "../storage/database";
+
+/** Orders and the relay get a turn after each page, so years of fills hold nobody up. */
+const FILLS_PER_PAGE = 2500;
+/** About 100 MB, over all accounts. */
+const MAX_KEPT_FILLS = 1_000_000;
+
+/** A page comes as one JSON text, because the driver takes several times longer to hand over its cells one by one. */
+const FILL_AS_TEXT = sql<string>`concat(
+  '["', symbol, '","', side, '","', day, '",', concat_ws(',', price, qty, "timeMs", fee, low, high), ']'
+)`;
+type FillCells = [string, Side, IsoDate, number, number, number, number, number, number];
+
+/** What an account's fills add up to, from its first: a round trip or a loss carried may begin before any period. */
+interface Journal {
+  edition: string;
+  lastSerial: string;
+  fillCount: number;
+  roundTrips: RoundTrips;
+  dayTrades: DayTrades;
+}
+
+/** Keeps the journals last asked for, so that a call reads only the fills made since the one before. */
+export class Journals {
+  private readonly kept = new LRUCache<string, Journal>({
+    maxSize: MAX_KEPT_FILLS,
+    sizeCalculation: ({ fillCount }) => Math.min(fillCount + 1, MAX_KEPT_FILLS),
+  });
+
+  constructor(private readonly db: Database) {}
+
+  async of(accountId: string): Promise<Journal> {
+    const edition = await this.editionOf(accountId);
+    const kept = this.kept.get(accountId);
+    const journal =
+      kept?.edition === edition
+        ? kept
+        : { edition, lastSerial: "", fillCount: 0, roundTrips: new RoundTrips(), dayTrades: new DayTrades() };
+    this.kept.set(accountId, journal);
+    while (await this.readPage(accountId, journal)) await nextTurn();
+    // The cache weighs a value only when it is new.
+    this.kept.delete(accountId);
+    this.kept.set(accountId, journal);
+    return journal;
+  }
+
+  /** Fills are only added, except by a reset, which changes the first, and by a bust. */
+  private async editionOf(accountId: string): Promise<string> {
+    const own = this.db.selectFrom("fills").where("accountId", "=", accountId);
+    const first = own.select("serial").orderBy("serial").limit(1);
+    const busts = own.where("isBusted", "=", sql.lit(1)).select(({ fn }) => fn.countAll().as("count"));
+    return JSON.stringify(await this.db.selectNoFrom([first.as("first"), busts.as("busts")]).execute());
+  }
+
+  /** Answers whether there may be more. */
+  private async readPage(accountId: string, journal: Journal): Promise<boolean> {
+    const { lastSerial } = journal;
+    const page = this.db
+      .selectFrom("fills")
+      .select(["serial", FILL_AS_TEXT.as("text")])
+      .where("accountId", "=", accountId)
+      .where("serial", ">", lastSerial)
+      .where("isBusted", "=", 0)
+      .orderBy("serial")
+      .limit(FILLS_PER_PAGE);
+    const { text, serial } = await this.db
+      .selectFrom(page.as("page"))
+      .select(({ fn }) => fn.max<string | null>("serial").as("serial"))
+      .select(sql<string | null>`string_agg(text, ',' order by serial)`.as("text"))
+      .executeTakeFirstOrThrow();
+    // Another call has read this page meanwhile.
+    if (journal.lastSerial !== lastSerial) return true;
+    const fills: FillCells[] = JSON.parse(`[${text ?? ""}]`);
+    for (const [symbol, side, day, price, qty, time, fee, low, high] of fills) {
+      const fill = { symbol, side, day, price, qty, time, fee, low, high };
+      journal.roundTrips.add(fill);
+      journal.dayTrades.add(fill);
+    }
+    journal.lastSerial = serial ?? lastSerial;
+    journal.fillCount += fills.length;
+    return fills.length === FILLS_PER_PAGE;
+  }
+}
