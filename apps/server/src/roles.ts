@@ -99,7 +99,7 @@ export const startOwner = (node: Node, fence?: Fence, term?: Term): Promise<Role
     const historyOf = startHistory(services, archive);
     await startPush(services);
     const replayOf = startPractice(services, archive, historyOf);
-    await startTrading(services, replayOf);
+    await startTrading(services, replayOf, historyOf(market));
     await resumeMarket(services);
 
     addHealthRoute(services);

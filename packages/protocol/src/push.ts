@@ -8,6 +8,7 @@ export const PUSH_CHANNEL = "alerts";
 /** What a tap on a notification opens. */
 export const pushTargetSchema = z.discriminatedUnion("kind", [
   z.object({ kind: z.literal("order"), mode: modeField, orderId: idField, symbol: symbolField }),
+  z.object({ kind: z.literal("positions"), mode: modeField }),
   z.object({ kind: z.literal("symbol"), symbol: symbolField }),
   z.object({ kind: z.literal("event"), date: z.iso.date(), eventId: z.string() }),
 ]);

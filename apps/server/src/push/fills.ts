@@ -1,4 +1,4 @@
-import { describeInstrument, type EpochMs, fromPrice, HOUR_MS, type Order } from "@pregao/core";
+import { describeInstrument, type EpochMs, fromPrice, HOUR_MS, type Mode, type Order } from "@pregao/core";
 import type { Language } from "@pregao/protocol";
 import type { Push } from "./queue";
 
@@ -23,6 +23,9 @@ const WORDS = {
   },
 } satisfies Record<Language, unknown>;
 
+export const titleIn = (mode: Mode, language: Language, title: string): string =>
+  mode === "sim" ? `${WORDS[language].simulator} · ${title}` : title;
+
 function describeFill(order: Order, language: Language) {
   const words = WORDS[language];
   const { decimals } = describeInstrument(order.symbol);
@@ -35,7 +38,7 @@ function describeFill(order: Order, language: Language) {
   const qty = isPartial ? `${filled} ${words.of} ${order.qty.toLocaleString(words.locale)}` : filled;
   const outcome = words[order.side] + (isPartial ? words.partly : "");
   return {
-    title: order.mode === "sim" ? `${words.simulator} · ${outcome}` : outcome,
+    title: titleIn(order.mode, language, outcome),
     body: `${qty} ${order.symbol} ${words.at} ${price}`,
   };
 }

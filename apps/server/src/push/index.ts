@@ -1,10 +1,11 @@
-import { SECOND_MS } from "@pregao/core";
-import { DONE, getPushStatus, registerDevice } from "@pregao/protocol";
+import { type EpochMs, SECOND_MS } from "@pregao/core";
+import { type AccountEvent, DONE, getPushStatus, registerDevice } from "@pregao/protocol";
 import { HttpError } from "../http/http-error";
 import { repeat } from "../repeat";
 import type { Services } from "../services";
 import { fillPush } from "./fills";
-import { isPushOn, queuePush, signedInDevices } from "./queue";
+import { noticePush } from "./notices";
+import { isPushOn, type Push, queuePush, signedInDevices } from "./queue";
 
 /** One request of 100 each time stays under Expo's 600 messages a second. */
 const SEND_PAUSE_MS = 200;
@@ -46,6 +47,13 @@ function addDeviceRoutes(services: Services): void {
   });
 }
 
+function pushOf(event: AccountEvent, nowMs: EpochMs): Push | undefined {
+  if (event.t === "notice") return noticePush(event, nowMs);
+  // A settlement at expiry is no trade, and has a notice of its own.
+  const isTrade = event.t === "order" && event.fills.length > 0 && event.reasonCode !== "expired_contract";
+  return isTrade ? fillPush(event, nowMs) : undefined;
+}
+
 export async function startPush(services: Services): Promise<void> {
   const { options, log, userEvents } = services;
   addDeviceRoutes(services);
@@ -58,7 +66,7 @@ export async function startPush(services: Services): Promise<void> {
   repeat(services, RECEIPT_PAUSE_MS, (stopping) => courier.checkReceipts(stopping));
 
   userEvents.on("account", (userId, event) => {
-    if (event.t !== "order" || event.fills.length === 0) return;
-    queuePush(services, userId, fillPush(event, options.clock.nowMs())).catch((error) => log.error(error));
+    const push = pushOf(event, options.clock.nowMs());
+    if (push) queuePush(services, userId, push).catch((error) => log.error(error));
   });
 }

@@ -69,6 +69,16 @@ test("a fill is pushed to its owner in their language, and only if they want ale
   expect(JSON.stringify(expo.accepted)).not.toContain(brazilian.cpf);
 });
 
+test("a limit that is reached with the app closed is pushed", async () => {
+  const user = await userWithPhone({ language: "en" });
+  await user.patch("/account", { mode: "sim", limits: { dailyLoss: 50 } });
+  await buy(user);
+  server.bridge.pin("PETR4", 37.4, 37.41);
+  await expect
+    .poll(() => sentTo(user).filter(({ data }) => data.kind === "positions"))
+    .toMatchObject([{ title: "Simulator · Daily loss limit reached", data: { mode: "sim" } }]);
+});
+
 test("a fill reaches the stream while the push service hangs, and is pushed after a restart", async () => {
   const user = await userWithPhone();
   const stream = await user.stream();

@@ -82,6 +82,10 @@ export class Desk {
     );
   }
 
+  committedAccounts(): Iterable<Account> {
+    return this.accounts.values();
+  }
+
   modeOfWorkingOrder(userId: string, orderId: string): Mode | undefined {
     return MODES.find((mode) => this.accounts.get(this.accountId({ userId, mode }))?.working.has(orderId));
   }

@@ -1,12 +1,14 @@
+import type { History } from "../history";
 import type { ReplayOf } from "../practice";
 import type { Services } from "../services";
 import { Desk } from "./desk";
+import { settleExpiries } from "./expiries";
 import { tradingPersonalData } from "./personal-data";
 import { addTradingRoutes } from "./routes";
 import { openBroker } from "./venues/broker";
 import { Simulator } from "./venues/simulator";
 
-export async function startTrading(services: Services, replayOf: ReplayOf): Promise<void> {
+export async function startTrading(services: Services, replayOf: ReplayOf, history: History): Promise<void> {
   const { market, db } = services;
   const desk = await Desk.open(services, market, {
     real: await openBroker(services),
@@ -14,5 +16,6 @@ export async function startTrading(services: Services, replayOf: ReplayOf): Prom
   });
   services.onStop(() => desk.stop());
   services.personalData.push(tradingPersonalData(db, desk));
+  settleExpiries(services, desk, history);
   addTradingRoutes(services, desk, replayOf);
 }

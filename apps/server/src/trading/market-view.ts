@@ -13,12 +13,14 @@ export function pricesOf(market: Market, symbol: string): Prices {
   const state = market.state(symbol);
   // Yesterday's book is still on show, but nothing can trade against it.
   const today = state?.day === market.tradingDay() ? state : undefined;
+  const previousClose = today ? today.reference : state?.last;
   const phase = market.phase(symbol);
   return {
     phase,
     last: state?.matchedLast ?? state?.last ?? null,
     bid: today?.bid ?? null,
     ask: today?.ask ?? null,
+    previousClose: previousClose && Math.round(previousClose),
     book: today?.book,
   };
 }

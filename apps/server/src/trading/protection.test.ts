@@ -190,3 +190,59 @@ test("a direct trade away from the market sets off neither a stop nor the daily 
     null,
   ]);
 });
+
+describe("a position carried overnight", () => {
+  async function goTo(date: string, time: string, price: number) {
+    server.bridge.timeMs = brasilia.instant(date, time);
+    await moveTo(price);
+  }
+
+  test("gets its exits back at the next open, where they were left, and the user is told", async () => {
+    const stream = await trader.stream();
+    await trader.buy(2, WIN, undefined, { bracket: { targetTicks: 40, stopTicks: 20 } });
+    await trader.modify((await exits()).target, { price: 200_500 });
+    await goTo("2027-01-06", "18:40", 200_000);
+    await expect.poll(working).toEqual([]);
+    await expect.poll(() => stream.ofType("notice")).toMatchObject([{ code: "exits_carried", symbol: WIN }]);
+
+    await server.restart();
+    await goTo("2027-01-07", "09:01", 200_050);
+    await expect
+      .poll(exits)
+      .toMatchObject({ target: { qty: 2, price: 200_500 }, stop: { qty: 2, stopPrice: 199_900 } });
+  });
+
+  test("is closed at market when the next session opens past its stop", async () => {
+    await trader.buy(2, WIN, undefined, { bracket: { stopTicks: 20 } });
+    await goTo("2027-01-06", "18:40", 200_000);
+    await expect.poll(working).toEqual([]);
+    await goTo("2027-01-07", "09:01", 199_000);
+    await holds({ qty: 0, realizedDayPnl: -400 });
+  });
+
+  test("counts against the daily loss only what it has lost since the previous close", async () => {
+    await trader.buy(1, WIN);
+    await moveTo(199_000);
+    await goTo("2027-01-07", "09:01", 198_900);
+    await configure({ limits: { dailyLoss: 100 } });
+    await server.restart();
+    await moveTo(198_505);
+    await holds({ qty: 1, openPnl: -299 });
+    await moveTo(198_500);
+    await holds({ qty: 0, realizedDayPnl: -300 });
+    expect((await trader.account()).lockedBy).toBe("daily_loss");
+  });
+
+  test("is settled at the last price on record once its contract has expired", async () => {
+    await trader.buy(2, WIN, undefined, { bracket: { stopTicks: 400 }, validity: "gtc" });
+    await moveTo(199_000);
+    await goTo("2027-02-17", "18:00", 199_000);
+    await configure({ limits: { dailyLoss: 10 } });
+    await server.restart();
+    server.bridge.timeMs = brasilia.instant("2027-02-18", "09:30");
+    await server.feedRead();
+    await holds({ qty: 0, realizedDayPnl: -400 });
+    expect([await working(), (await trader.account()).lockedBy]).toEqual([[], undefined]);
+    expect((await trader.get("/results?mode=sim")).body.trips).toMatchObject([{ exitPrice: 199_000 }]);
+  });
+});

@@ -77,7 +77,7 @@ export interface Bracket extends Pick<OrderTerms, "symbol" | "side" | "validity"
   legs: Partial<Record<NonNullable<Order["role"]>, string>>;
   isTargetMoved?: boolean;
   isStopMoved?: boolean;
-  /** Cancelled by the user, or expired. */
+  /** Cancelled by the user. */
   isTargetOff?: boolean;
   isStopOff?: boolean;
   /** The venue would not keep the stop, so the server watches its price instead. */
@@ -88,7 +88,7 @@ export interface Bracket extends Pick<OrderTerms, "symbol" | "side" | "validity"
   retryAtMs: EpochMs;
 }
 
-/** The user's own limits. The loss and the goal are on the day's realised plus open result, before fees. */
+/** The user's own limits. The loss and the goal are on what the day has made, realised plus open, before fees. */
 export interface Limits {
   dailyLoss?: Money;
   dailyGoal?: Money;
@@ -173,6 +173,7 @@ export type AccountInput =
   | { type: "exit"; clientId: string; kind: Exit["kind"]; symbol: string; restriction?: Restriction }
   | { type: "protect"; symbol: string; terms: BracketTerms }
   | { type: "configure"; limits?: Limits; hasRealisticFills?: boolean }
+  | { type: "settle"; symbol: string; price?: Price }
   | { type: "reset" }
   | { type: "clock" }
   | ReportInput;
@@ -182,6 +183,7 @@ export interface Prices {
   last: Price | null;
   bid: Price | null;
   ask: Price | null;
+  previousClose?: Price | null;
   book?: Book;
 }
 
@@ -218,6 +220,8 @@ export const NOTICE_CODES = [
   "stop_jumped",
   "stop_chased",
   "excess_closed",
+  "exits_carried",
+  "contract_settled",
   "fill_busted",
   ...LOCK_REASONS,
 ] as const;

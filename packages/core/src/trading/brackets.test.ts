@@ -67,6 +67,17 @@ test("a stop that the broker rejects is watched here, and a rejected chase is tr
   expect(legsOf(ledger)).toMatchObject({ close: { side: "sell", qty: 1 } });
 });
 
+test("an exit that a broker expires before our own close is placed again, but not at once", () => {
+  const ledger = openLedger();
+  ledger.fill(ledger.open("buy", 1, undefined, { bracket: { stopTicks: 20 } }), 1, 200_000_00);
+  answerAll(ledger);
+  ledger.report(legsOf(ledger).stop.id, { type: "expired" });
+  expect([legsOf(ledger), ledger.notices]).toEqual([{}, ["exits_carried"]]);
+  ledger.market.nowMs += 1000;
+  ledger.take({ type: "clock" });
+  expect(legsOf(ledger)).toMatchObject({ stop: { qty: 1, stopPrice: 199_900_00 } });
+});
+
 test("under any fills, gaps and races, exits never leave the user on the other side", () => {
   const event = fc.record({
     kind: fc.constantFrom("enter", "answer", "answer", "fill", "fill", "fill", "gap", "flatten", "wait"),

@@ -61,6 +61,17 @@ function backOff(draft: Draft, bracket: Bracket): Bracket {
   return { ...bracket, failures: bracket.failures + 1, retryAtMs: draft.context.market.nowMs + waitMs };
 }
 
+/** The position has outlived the session, so an exit that expired goes back as soon as the next one takes it. */
+function withExpiredLeg(draft: Draft, bracket: Bracket, order: OrderRecord): Bracket {
+  if (coverOf(bracket) > 0 && !Object.values(bracket.legs).some(Boolean)) {
+    const message = "The session ended with the position open. Its exits go back when the next one opens.";
+    draft.notify("exits_carried", { symbol: bracket.symbol }, message);
+  }
+  // A broker whose day ends before our timetable's would otherwise be asked again and again.
+  const { day, prices } = draft.context.market;
+  return order.day === day && prices(order.symbol).phase !== "closed" ? backOff(draft, bracket) : bracket;
+}
+
 /** Lets go of exits that have ended. One that the user cancelled stays off; a stop that the venue dropped is watched here. */
 function withEndedLegs(draft: Draft, before: Bracket): Bracket {
   let bracket = before;
@@ -72,7 +83,8 @@ function withEndedLegs(draft: Draft, before: Bracket): Bracket {
     const isPlacedAgain = order?.reasonCode === "bracket" || order?.reasonCode === "undelivered";
     if (order?.status === "filled" || isPlacedAgain) continue;
     const isVenuesDoing = order?.status === "rejected" || order?.reasonCode === "venue";
-    if (role === "target") bracket.isTargetOff = true;
+    if (order?.reasonCode === "expired") bracket = withExpiredLeg(draft, bracket, order);
+    else if (role === "target") bracket.isTargetOff = true;
     else if (role === "stop" && isVenuesDoing) bracket.isStopUnplaced = true;
     else if (isVenuesDoing) bracket = backOff(draft, bracket);
     else bracket = { ...bracket, isStopOff: true, isClosing: false };

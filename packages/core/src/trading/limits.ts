@@ -1,11 +1,11 @@
 import { describeInstrument, INSTRUMENT_CLASSES } from "../exchange";
 import { brasilia, SECOND_MS } from "../time";
-import type { Money } from "../units";
+import type { Money, Price } from "../units";
 import { type Limits, type LockReason, Refusal } from "./account";
 import { cancel } from "./commands";
 import type { Draft } from "./draft";
 import { canFlatten, startExit } from "./exits";
-import { openPnl } from "./position";
+import { openPnl, type Position } from "./position";
 
 /** How long a flatten that the venue refused is left before it is tried again. */
 const FLATTEN_RETRY_MS = 5 * SECOND_MS;
@@ -16,15 +16,33 @@ const LOCK_TEXTS: Record<LockReason, string> = {
   flatten_at: "It is time to flatten.",
 };
 
-/** Realised plus open, before fees, as the screens show it. */
-function dayResult({ account, context }: Draft): Money {
+/** A feed may price only a share's fractional book. */
+const priceOf = ({ context: { market } }: Draft, symbol: string, which: "last" | "previousClose") =>
+  market.prices(symbol)[which] ?? market.prices(`${symbol}F`)[which] ?? undefined;
+
+const openPnlAt = (position: Position, price: Price | undefined): Money =>
+  price === undefined ? 0 : openPnl(position, describeInstrument(position.symbol), price);
+
+/** Where the feed does not tell the previous close, a carried position's day begins at the first price seen. */
+function markCarried(draft: Draft): void {
+  for (const position of Object.values(draft.account.carried)) {
+    if (position.previousClose !== undefined) continue;
+    const { symbol } = position;
+    const previousClose = priceOf(draft, symbol, "previousClose") ?? priceOf(draft, symbol, "last");
+    if (previousClose === undefined) continue;
+    const carried = { ...draft.account.carried, [symbol]: { ...position, previousClose } };
+    draft.account = { ...draft.account, carried };
+  }
+}
+
+/** Realised plus open, before fees, less what carried positions had made or lost before today. */
+function dayResult(draft: Draft): Money {
   let total = 0;
-  for (const position of Object.values(account.positions)) {
-    const last =
-      context.market.prices(position.symbol).last ?? context.market.prices(`${position.symbol}F`).last;
-    total +=
-      position.realizedDayPnl +
-      (last === null ? 0 : openPnl(position, describeInstrument(position.symbol), last));
+  for (const position of Object.values(draft.account.positions)) {
+    const carried = draft.account.carried[position.symbol];
+    const last = priceOf(draft, position.symbol, "last") ?? carried?.previousClose;
+    total += position.realizedDayPnl + openPnlAt(position, last);
+    if (carried) total -= openPnlAt(carried, carried.previousClose);
   }
   return total;
 }
@@ -42,6 +60,7 @@ function reachedLimit(draft: Draft): LockReason | undefined {
 /** Locks an account that has reached a limit, and keeps a locked one flat. */
 export function enforceLimits(draft: Draft): void {
   const { nowMs } = draft.context.market;
+  markCarried(draft);
   if (!draft.account.lock) {
     const reason = reachedLimit(draft);
     if (!reason) return;

@@ -13,6 +13,8 @@ export interface Position {
   dayFees: Money;
   /** Where the market's trades stood at its latest fill. */
   mark?: number;
+  /** On a carried position: the price that the day began from. */
+  previousClose?: Price;
 }
 
 export const flatPosition = (symbol: string): Position => ({

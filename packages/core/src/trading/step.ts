@@ -6,7 +6,7 @@ import { advanceExits, startExit } from "./exits";
 import { enforceLimits, setLimits } from "./limits";
 import { simulatedFill } from "./matching";
 import { applyReport, noteBrokerNames } from "./reports";
-import { followSession, rollDay } from "./trading-day";
+import { followSession, rollDay, settleExpired } from "./trading-day";
 
 function reset(draft: Draft): void {
   for (const order of draft.workingOrders()) draft.finish(order, "cancelled");
@@ -58,6 +58,9 @@ function take(draft: Draft, input: Exclude<AccountInput, { type: "exit" }>): Ord
       return [];
     case "clock":
       followSession(draft);
+      return [];
+    case "settle":
+      settleExpired(draft, input);
       return [];
     case "reset":
       reset(draft);

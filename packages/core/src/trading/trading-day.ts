@@ -1,7 +1,10 @@
 import { describeInstrument, isExpired } from "../exchange";
+import { roundToTick } from "../units";
 import type { OrderRecord } from "./account";
-import { send } from "./commands";
+import { type InputOfType, newOrder, send } from "./commands";
 import type { Draft } from "./draft";
+import { averagePrice } from "./position";
+import { applyReport } from "./reports";
 import { venueReason } from "./risk";
 
 /** A carried position keeps its cost. Day orders end, and so do orders in a contract that has expired. */
@@ -20,6 +23,31 @@ export function rollDay(draft: Draft): void {
     // The broker never reported this expiry, so make sure that it is not still working the order.
     if (order.mode === "real" && order.isSent) draft.request("cancel", ended, {});
   }
+  for (const { id, symbol } of Object.values(draft.account.brackets)) {
+    if (isExpired(describeInstrument(symbol), day)) draft.setBracket(id, undefined);
+  }
+}
+
+/** The exchange settles an expired future in cash. Here that is a closing order which no venue is asked to fill. */
+export function settleExpired(draft: Draft, { symbol, price: lastPrice }: InputOfType<"settle">): void {
+  const instrument = describeInstrument(symbol);
+  const position = draft.position(symbol);
+  if (position.qty === 0 || !isExpired(instrument, draft.account.day)) return;
+  const price = lastPrice ?? roundToTick(averagePrice(position), instrument.tick);
+  // What it made or lost belongs to earlier days, so none of it counts against today's limits.
+  const carried = { ...draft.account.carried, [symbol]: { ...position, previousClose: price } };
+  draft.account = { ...draft.account, carried };
+
+  const [side, qty] = [position.qty > 0 ? "sell" : "buy", Math.abs(position.qty)] as const;
+  const terms = { symbol, side, qty, type: "market", validity: "day" } as const;
+  const facts = { isExit: true, role: "close", reasonCode: "expired_contract" } as const;
+  const { id } = draft.update(newOrder(draft, draft.context.newId(), terms, facts));
+  applyReport(draft, id, { type: "filled", fillId: id, price, qty });
+  draft.notify(
+    "contract_settled",
+    { id, symbol },
+    "The contract expired, and was settled at its last price.",
+  );
 }
 
 /** A broker reports its own expiries, since a closing call may overrun the timetable. */

@@ -34,7 +34,8 @@ export function usePush(): void {
     } else if (target.kind === "symbol") {
       openInstrument(target.symbol);
     } else if (await switchMode(target.mode)) {
-      router.navigate({ pathname: "/orders", params: { order: target.orderId } });
+      if (target.kind === "positions") router.navigate("/positions");
+      else router.navigate({ pathname: "/orders", params: { order: target.orderId } });
     }
   });
 
