@@ -90,8 +90,8 @@ test("zoomed in, a bar shows what sellers and buyers took, and the difference", 
   const { chart, bars, texts, frame } = open();
   const { timeMs, high, low } = bars.at(-1);
   chart.footprints[timeMs] = [
-    { price: low, qty: 12_500, buyQty: 77, sellQty: 12_400 },
-    { price: high + 5000, qty: 1250, buyQty: 1240, sellQty: 3 },
+    { price: low - 1000, qty: 12_500, buyQty: 77, sellQty: 12_400 },
+    { price: high, qty: 1250, buyQty: 1240, sellQty: 3 },
   ];
   frame();
   expect(texts).not.toContain("12k");
