@@ -13,10 +13,11 @@ class Relay : public FIX::NullApplication {
     std::cout << message.toString() << std::endl;
   }
 
-  // Shows what QuickFIX itself found wrong.
+  // Shows what QuickFIX itself found wrong, which is a reject that names a tag.
   void toAdmin(FIX::Message &message, const FIX::SessionID &) override {
     const std::string type = message.getHeader().getField(FIX::FIELD::MsgType);
-    if (type == FIX::MsgType_Reject) std::cerr << message.toString() << std::endl;
+    if (type == FIX::MsgType_Reject && message.isSetField(FIX::FIELD::RefTagID))
+      std::cerr << message.toString() << std::endl;
   }
 };
 
@@ -27,7 +28,7 @@ int main(int, char **arguments) {
   FIX::FileStoreFactory store(settings);
   FIX::SocketAcceptor acceptor(relay, store, settings);
   acceptor.start();
-  std::cerr << "ready" << std::endl;
+  std::cerr << "ready\n";
   for (std::string line; std::getline(std::cin, line);) {
     FIX::Message reply(line, dictionary);
     dictionary.validate(reply);

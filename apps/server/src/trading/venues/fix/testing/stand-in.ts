@@ -27,7 +27,7 @@ export async function startStandInBroker({ tls = undefined } = {}) {
 
   function send(type: string, fields = []) {
     const seq = broker.nextOut++;
-    if (!"012345A".includes(type) || type === "3") sent.set(seq, [type, fields]);
+    if (!"01245A".includes(type)) sent.set(seq, [type, fields]);
     write(fromBroker(type, seq, fields));
   }
 
@@ -78,12 +78,14 @@ export async function startStandInBroker({ tls = undefined } = {}) {
   }
 
   const server = tls ? createSecureServer(tls, accept) : createServer(accept);
+  server.on("connection", () => broker.connectionCount++);
   await once(server.listen(0, "127.0.0.1"), "listening");
   const broker = {
     url: `fix://127.0.0.1:${server.address().port}?${SESSION_QUERY}`,
     exchange: new Exchange(send),
     heard: [] as FixMessage[],
     heardOf: (type: string) => broker.heard.filter((message) => message.type === type),
+    connectionCount: 0,
     nextIn: 1,
     nextOut: 1,
     /** While set, what the broker sends is numbered and kept, but lost on the way. */
