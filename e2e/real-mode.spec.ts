@@ -15,7 +15,6 @@ const test = withoutBroker.extend({
 test.beforeEach(async ({ server, page, open, user }) => {
   server.bridge.pin("PETR4", 37.51, 37.52);
   await open("/");
-  await tab(page, "Ordens").tap();
   await page.getByRole("radio", { name: "Real" }).tap();
   await button(page, "Operar na conta real").tap();
   await expect.poll(async () => (await user.get("/me")).body.mode).toBe("real");
@@ -58,7 +57,6 @@ test("the app says when the broker's link is down or new risk is halted", async 
   const banner = page.getByTestId("connection-banner");
   broker.close();
   await expect(banner).toContainText("Sem conexão com a corretora");
-  await page.screenshot({ path: "/tmp/shots/down.png" });
   broker.isClosed = false;
   await expect(banner).toHaveCount(0);
 
@@ -66,6 +64,5 @@ test("the app says when the broker's link is down or new risk is halted", async 
   await expect(banner).toContainText("Novas entradas suspensas");
   await button(page, /^Comprar Mkt/).tap();
   await expect(page.getByTestId("toast")).toContainText("Novas entradas suspensas");
-  await page.screenshot({ path: "/tmp/shots/halt.png" });
   expect(broker.exchange.requests).toEqual([]);
 });
