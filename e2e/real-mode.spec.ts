@@ -12,6 +12,13 @@ const test = withoutBroker.extend({
   user: async ({ server }, use) => use(await server.addUser({ brokerAccount: "4711" })),
 });
 
+/** One-tap trading is off in Real until the user turns it on, so each order asks first. */
+async function order(page, name: string | RegExp) {
+  await button(page, name).tap();
+  await page.getByRole("dialog").getByRole("button").last().tap();
+  await expect(page.getByRole("dialog")).toHaveCount(0);
+}
+
 test.beforeEach(async ({ server, page, open, user }) => {
   server.bridge.pin("PETR4", 37.51, 37.52);
   await open("/");
@@ -27,7 +34,7 @@ test("Real is confirmed and traded from the DOM through FIX, and shows the broke
   page,
   broker: { exchange },
 }) => {
-  await button(page, "Comprar a 37,50").tap();
+  await order(page, "Comprar a 37,50");
   await expect
     .poll(() => exchange.live)
     .toMatchObject([{ account: "4711", side: "1", qty: 100, price: 37.5 }]);
@@ -35,13 +42,13 @@ test("Real is confirmed and traded from the DOM through FIX, and shows the broke
   exchange.trade(37.5);
   await expect(page.getByTestId("toast")).toContainText("ExecutadaCompra 100 PETR4 a 37,50");
   await expect(page.getByTestId("position-qty")).toHaveText("C 100");
-  await button(page, "Zerar").tap();
+  await order(page, "Zerar");
   await expect.poll(() => exchange.position("4711")).toBe(0);
   await expect(page.getByTestId("position-qty")).not.toHaveText("C 100");
 
   exchange.intercept = (request) =>
     !exchange.end(exchange.open(request), "8", { 58: "Limite de crédito excedido" });
-  await button(page, /^Vender Mkt/).tap();
+  await order(page, /^Vender Mkt/);
   await expect(page.getByTestId("toast")).toContainText("Limite de crédito excedido");
   await button(page, "Voltar").tap();
   await tab(page, "Ordens").tap();
@@ -62,7 +69,7 @@ test("the app says when the broker's link is down or new risk is halted", async 
 
   await setHalted(server.services.db, true, server.clock);
   await expect(banner).toContainText("Novas entradas suspensas");
-  await button(page, /^Comprar Mkt/).tap();
+  await order(page, /^Comprar Mkt/);
   await expect(page.getByTestId("toast")).toContainText("Novas entradas suspensas");
   expect(broker.exchange.requests).toEqual([]);
 });
