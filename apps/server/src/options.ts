@@ -4,7 +4,7 @@ import type { StorageLocation } from "./storage/store";
 export interface ServerOptions extends StorageLocation {
   host: string;
   port: number;
-  /** `demo`, `replay:FILE`, `tcp://HOST:PORT` or `delayed`. */
+  /** `demo`, `replay:FILE`, `tcp://HOST:PORT`, `cedro://HOST:PORT` or `delayed`. */
   feed: string;
   /** Market seconds per real second in a replay. */
   speed: number;

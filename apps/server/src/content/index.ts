@@ -83,9 +83,10 @@ export async function startContent(services: Services): Promise<EventsOn> {
   });
 
   route(listNews, async ({ query: { lang = "pt" } }) => {
-    const items = new Map(
-      [...(await content.news(lang)), ...(market.feed.news?.() ?? [])].map((item) => [item.id, item]),
-    );
+    const vendors = market.feed.news?.() ?? [];
+    // Invented stories never stand beside a vendor's real ones.
+    const others = options.online || vendors.length === 0 ? await content.news(lang) : [];
+    const items = new Map([...others, ...vendors].map((item) => [item.id, item]));
     if (items.size === 0) unavailable();
     return [...items.values()].sort((a, b) => b.datetime - a.datetime).slice(0, MAX_HEADLINES);
   });

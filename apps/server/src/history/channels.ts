@@ -24,6 +24,8 @@ import type { Channels, OpenChannel, Publisher } from "../relay/channel";
 import type { DayLog } from "./day-log";
 import type { History } from "./history";
 
+const FEED_BARS_EVERY_MS = MINUTE_MS / 4;
+
 interface LogView {
   everyMs: number;
   /** `sinceMs` is the start of the last minute already sent, or nothing for a snapshot. */
@@ -41,6 +43,16 @@ function publishLog(market: Market, history: History, symbol: string, view: LogV
   let preparedFor = "";
   let readyFor = "";
   let sent = { version: "", at: Number.NEGATIVE_INFINITY, log: undefined as DayLog | undefined, sinceMs: 0 };
+
+  let completedAtMs = market.nowMs();
+
+  /** A feed with no tape moves the log only through its bars. */
+  function followFeedBars(): void {
+    if (market.source.aggressor !== "unavailable" || market.nowMs() - completedAtMs < FEED_BARS_EVERY_MS)
+      return;
+    completedAtMs = market.nowMs();
+    void Promise.allSettled([history.recorder.completeLog(source, today())]);
+  }
 
   function isReady(): boolean {
     const date = today();
@@ -61,6 +73,7 @@ function publishLog(market: Market, history: History, symbol: string, view: LogV
       return () => messages;
     },
     takeChanges() {
+      followFeedBars();
       if (!isReady() || performance.now() - sent.at < view.everyMs) return undefined;
       const log = currentLog();
       // The minute is part of the version because "the last minutes" move on even when nothing trades.

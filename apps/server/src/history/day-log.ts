@@ -61,9 +61,22 @@ export class DayLog {
     const known = new Set(this.minutes.map(({ bar }) => bar.timeMs));
     const missing = bars.filter(({ timeMs }) => !known.has(timeMs));
     if (missing.length === 0) return;
-    this.minutes.push(...missing.map((bar) => ({ bar })));
+    this.minutes.push(...missing.map((bar) => ({ bar: { ...bar } })));
     this.minutes.sort((a, b) => a.bar.timeMs - b.bar.timeMs);
     this.version++;
+  }
+
+  /** Takes a feed's own bars for the minutes of which only some trades were heard, or that it has since added to. */
+  topUp(bars: Bar[]): void {
+    const byTime = new Map(bars.map((bar) => [bar.timeMs, bar]));
+    for (const minute of this.minutes) {
+      const { timeMs, qty, buyQty, sellQty } = minute.bar;
+      const fuller = byTime.get(timeMs);
+      if (!fuller || fuller.qty <= qty) continue;
+      minute.bar = { ...fuller, buyQty, sellQty };
+      if (minute.flow) this.unsaved.add(minute);
+      this.version++;
+    }
   }
 
   since(fromMs: EpochMs): FlowBar[] {

@@ -48,7 +48,10 @@ export class Recorder {
   async completeLog(symbol: string, date: IsoDate): Promise<DayLog> {
     const { log, ready, midnightMs } = this.entry(symbol, date);
     await ready;
-    log.fillGaps((await this.market.feed.pastBars?.(symbol, "1m", midnightMs, midnightMs + DAY_MS)) ?? []);
+    const { feed } = this.market;
+    const bars = (await feed.pastBars?.(symbol, "1m", midnightMs, midnightMs + DAY_MS)) ?? [];
+    log.fillGaps(bars);
+    if (!feed.invents?.(symbol)) log.topUp(bars);
     return log;
   }
 

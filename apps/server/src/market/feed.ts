@@ -8,6 +8,7 @@ import type {
   MarketSource,
   Phase,
   Price,
+  SymbolRefusal,
   Trade,
 } from "@pregao/core";
 import type { NewsItem } from "@pregao/protocol";
@@ -36,12 +37,19 @@ export interface FeedSink {
   bust(symbol: string, trade: Trade): void;
   book(symbol: string, book: Book): void;
   quote(symbol: string, update: QuoteUpdate): void;
+  /** Trades from before the symbol was wanted, oldest first. They fill the tape and move nothing else. */
+  earlierTrades(symbol: string, trades: Trade[]): void;
+  /** The feed has stopped sending the symbol, so its prices must not be traded on later. */
+  forget(symbol: string): void;
+  refuse(symbol: string, refusal: SymbolRefusal): void;
 }
 
 export interface Schedule {
   phase(instrument: Instrument, nowMs: EpochMs): Phase;
   tradingDay(nowMs: EpochMs): IsoDate;
 }
+
+export const MAX_BOOK_LEVELS = 100;
 
 /** The one market of real, current prices, whichever vendor supplies them. */
 export const LIVE_MARKET_ID = "live";
@@ -64,6 +72,8 @@ export interface Feed {
   symbols?(): Iterable<string>;
   /** Called when something first needs a symbol. The function returned is called when nothing does. */
   want?(symbol: string): () => void;
+  /** While a symbol just wanted has no prices yet: settles when they come, are refused, or are overdue. */
+  firstPrices?(symbol: string): Promise<void> | undefined;
   /** The vendor's own recent stories. */
   news?(): NewsItem[];
   /** Whether the feed makes up this symbol's prices, so that stored real ones must not be shown with them. */

@@ -9,6 +9,7 @@ import {
   phaseAt,
   type Quote,
   SECOND_MS,
+  type SymbolRefusal,
   type Trade,
   tradingDayAt,
 } from "@pregao/core";
@@ -21,6 +22,8 @@ const TICK_INTERVAL_MS = 250;
 
 export interface SymbolListener {
   trade?(trade: Trade, state: SymbolState): void;
+  /** A trade from before the symbol was watched has joined the tape. */
+  earlierTrade?(trade: Trade): void;
   /** A recent trade, by its number, was cancelled. */
   bust?(seq: number): void;
   /** The book or the quote changed other than by a trade. */
@@ -53,6 +56,8 @@ export class Market
 {
   readonly ranges = new PriceRanges();
   private readonly entries = new Map<string, Entry>();
+  /** Trades that only the tape has seen, so that no one else is told of their busts. */
+  private readonly tapeOnly = new WeakSet<Trade>();
   private readonly schedule: Schedule;
   private day = { second: Number.NaN, value: "" };
   private ticker: NodeJS.Timeout | undefined;
@@ -136,6 +141,14 @@ export class Market
     };
   }
 
+  /** Gives a feed that sends only what is wanted the time to price a symbol, before an order is judged by it. */
+  async fetchPrices(symbol: string): Promise<void> {
+    if (!this.feed.firstPrices) return;
+    const release = this.watch(symbol);
+    await this.feed.firstPrices(symbol);
+    release();
+  }
+
   currentQuote(symbol: string): Quote {
     return (this.state(symbol) ?? new SymbolState(symbol)).quote(this.phase(symbol));
   }
@@ -152,7 +165,28 @@ export class Market
     const { state, listeners } = this.todaysEntry(symbol);
     const seq = state.applyBust(trade);
     if (seq !== undefined) for (const listener of listeners) listener.bust?.(seq);
-    this.emit("bust", state, trade);
+    if (!this.tapeOnly.has(trade)) this.emit("bust", state, trade);
+  }
+
+  earlierTrades(symbol: string, trades: Trade[]): void {
+    const { state, listeners } = this.todaysEntry(symbol);
+    for (const trade of trades) {
+      this.tapeOnly.add(trade);
+      state.addToTape(trade);
+      for (const listener of listeners) listener.earlierTrade?.(trade);
+    }
+  }
+
+  forget(symbol: string): void {
+    const entry = this.entries.get(symbol);
+    entry?.state.forget();
+    if (entry?.listeners.length === 0) this.entries.delete(symbol);
+  }
+
+  refuse(symbol: string, refusal: SymbolRefusal): void {
+    const { state } = this.entry(symbol);
+    state.refusal = refusal;
+    state.quoteVersion++;
   }
 
   book(symbol: string, book: Book): void {
@@ -190,6 +224,6 @@ export class Market
     entry.release?.();
     entry.release = undefined;
     // Made-up symbols must not pile up.
-    if (entry.state.day === undefined) this.entries.delete(entry.state.symbol);
+    if (entry.state.day === undefined && !entry.state.refusal) this.entries.delete(entry.state.symbol);
   }
 }

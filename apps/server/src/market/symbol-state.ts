@@ -8,6 +8,7 @@ import {
   type Phase,
   type Price,
   type Quote,
+  type SymbolRefusal,
   type Trade,
 } from "@pregao/core";
 import type { QuoteUpdate } from "./feed";
@@ -30,6 +31,7 @@ export class SymbolState {
   book: Book = EMPTY_BOOK;
   /** The phase that the feed has announced, if it has. */
   feedPhase: Phase | undefined;
+  refusal: SymbolRefusal | undefined;
   /** The number of the latest trade. The first is 1. */
   tradeSeq = 0;
   /** Rises whenever the quote may have changed. */
@@ -48,10 +50,10 @@ export class SymbolState {
   }
 
   quote(phase: Phase): Quote {
-    const { last, bid, ask, open, high, low, volume, timeMs } = this;
+    const { last, bid, ask, open, high, low, volume, timeMs, refusal } = this;
     const base = this.reference ?? open;
     const changePct = last && base ? Math.round((last / base - 1) * 10_000) / 100 : 0;
-    return { last, bid, ask, open, high, low, changePct, volume, phase, timeMs };
+    return { last, bid, ask, open, high, low, changePct, volume, phase, timeMs, refusal };
   }
 
   /** The latest trades, oldest first, ending with number `tradeSeq`. */
@@ -70,9 +72,25 @@ export class SymbolState {
     this.day = day;
   }
 
-  applyTrade(trade: Trade): void {
+  /** The tape's numbering goes on. */
+  forget(): void {
+    this.last = this.matchedLast = this.bid = this.ask = this.open = this.high = this.low = null;
+    this.reference = null;
+    this.day = this.feedPhase = this.refusal = undefined;
+    this.book = EMPTY_BOOK;
+    this.hasDepth = false;
+    this.volume = 0;
+    this.trades = [];
+    this.quoteVersion++;
+  }
+
+  addToTape(trade: Trade): void {
     this.tradeSeq++;
     if (this.trades.push(trade) > 2 * RECENT_TRADES) this.trades = this.recentTrades();
+  }
+
+  applyTrade(trade: Trade): void {
+    this.addToTape(trade);
     this.volume += trade.qty;
     this.timeMs = trade.timeMs;
     this.setLast(trade.price);

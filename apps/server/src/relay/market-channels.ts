@@ -76,6 +76,7 @@ const openTrades: OpenChannel = (market, symbol) => {
   let bustSeqs: number[] = [];
   const close = market.watch(source, {
     trade: (trade) => pending.push(trade),
+    earlierTrade: (trade) => pending.push(trade),
     bust: (seq) => bustSeqs.push(seq),
   });
 

@@ -59,7 +59,11 @@ const newestFirst = (a: OrderRecord, b: OrderRecord): number => (a.id < b.id ? 1
 
 /** A user at the desk that their call is meant for: the shared market's, or that of their own replay. */
 function dealings(db: Database, desk: Desk, userId: string) {
-  const submit = (mode: Mode, input: AccountInput) => desk.submit({ userId, mode }, input).catch(explain);
+  async function submit(mode: Mode, input: AccountInput) {
+    if (input.type === "place") await desk.market.fetchPrices(input.terms.symbol);
+    if (input.type === "cross") await desk.market.fetchPrices(input.symbol);
+    return desk.submit({ userId, mode }, input).catch(explain);
+  }
 
   async function submitOnOrder(input: AccountInput & { orderId: string }) {
     const accountIds = MODES.map((mode) => desk.accountId({ userId, mode }));

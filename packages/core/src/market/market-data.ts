@@ -28,6 +28,9 @@ export interface Book {
 
 export const EMPTY_BOOK: Book = { bids: [], asks: [] };
 
+/** Why a feed sends nothing for a symbol. */
+export type SymbolRefusal = "unknown_symbol" | "unsupported_symbol" | "not_permitted" | "too_many_symbols";
+
 /** A symbol's day so far. A price that the feed has not given yet is null. */
 export interface Quote {
   last: Price | null;
@@ -42,6 +45,7 @@ export interface Quote {
   volume: number;
   phase: Phase;
   timeMs: EpochMs;
+  refusal?: SymbolRefusal;
 }
 
 export const FEED_KINDS = ["demo", "replay", "bridge", "cedro", "delayed"] as const;

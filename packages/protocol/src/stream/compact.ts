@@ -6,6 +6,7 @@ import {
   type Phase,
   type Price,
   type Quote,
+  type SymbolRefusal,
   type Trade,
   UNKNOWN_BROKER,
 } from "@pregao/core";
@@ -29,16 +30,22 @@ export interface CompactQuote extends ChannelMessage {
     phase: Phase,
     timeMs: number,
   ];
+  refusal?: SymbolRefusal;
 }
 
 export function encodeQuote(symbol: string, quote: Quote): CompactQuote {
-  const { last, bid, ask, open, high, low, changePct, volume, phase, timeMs } = quote;
-  return { t: "quote", s: symbol, v: [last, bid, ask, open, high, low, changePct, volume, phase, timeMs] };
+  const { last, bid, ask, open, high, low, changePct, volume, phase, timeMs, refusal } = quote;
+  return {
+    t: "quote",
+    s: symbol,
+    v: [last, bid, ask, open, high, low, changePct, volume, phase, timeMs],
+    refusal,
+  };
 }
 
-export function decodeQuote({ v }: CompactQuote): Quote {
+export function decodeQuote({ v, refusal }: CompactQuote): Quote {
   const [last, bid, ask, open, high, low, changePct, volume, phase, timeMs] = v;
-  return { last, bid, ask, open, high, low, changePct, volume, phase, timeMs };
+  return { last, bid, ask, open, high, low, changePct, volume, phase, timeMs, refusal };
 }
 
 /**

@@ -33,6 +33,7 @@ export const plainQuote = (symbol: string, quote: Quote) => ({
   vol: quote.volume,
   phase: quote.phase,
   ts: quote.timeMs / SECOND_MS,
+  refusal: quote.refusal,
 });
 
 export const plainBook = (symbol: string, book: Book) => ({

@@ -13,6 +13,7 @@ import { CrossSheet } from "../ticket";
 import { TradePadTab } from "../tradepad/tradepad-tab";
 import { InstrumentContext, type InstrumentDesk } from "./context";
 import { InstrumentTitle } from "./instrument-title";
+import { RefusalNote } from "./refusal-note";
 import { TabBoundary } from "./tab-boundary";
 import { texts } from "./texts";
 import { TradingBar } from "./trading-bar";
@@ -79,6 +80,7 @@ function Instrument({ symbol, linkedTab }: { symbol: string; linkedTab: TabName 
         title={<InstrumentTitle instrument={watched} />}
         toolbar={<Tabs tabs={tabs} value={tab} onChange={choose} />}
       >
+        {isFocused && <RefusalNote symbol={symbol} />}
         <View style={styles.tab}>
           <TabBoundary key={`${tab} ${traded.symbol} ${terminal.id}`}>{isFocused && <Tab />}</TabBoundary>
         </View>

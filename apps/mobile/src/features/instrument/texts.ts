@@ -25,6 +25,12 @@ export const texts = defineTexts({
     tabFailedHint: "Os botões abaixo continuam funcionando.",
     reopen: "Reabrir",
     unknownSymbol: "Ativo não encontrado",
+    refusal: {
+      unknown_symbol: "A fonte de cotações não conhece este ativo",
+      unsupported_symbol: "Ativo indisponível nesta fonte de cotações",
+      not_permitted: "O contrato de cotações não cobre este ativo",
+      too_many_symbols: "A fonte de cotações atingiu seu limite de ativos",
+    },
   },
   en: {
     tab: { chart: "Chart", dom: "DOM", tape: "Trades", tradepad: "TradePad" },
@@ -50,5 +56,11 @@ export const texts = defineTexts({
     tabFailedHint: "The buttons below still work.",
     reopen: "Reopen",
     unknownSymbol: "No such symbol",
+    refusal: {
+      unknown_symbol: "The price source does not know this symbol",
+      unsupported_symbol: "This symbol is unavailable from this price source",
+      not_permitted: "The market data contract does not cover this symbol",
+      too_many_symbols: "The price source has reached its limit of symbols",
+    },
   },
 });

@@ -2,7 +2,7 @@ import { createHash } from "node:crypto";
 import { MINUTE_MS, SECOND_MS } from "@pregao/core";
 import type { NewsItem } from "@pregao/protocol";
 import { decodeBuffer } from "encoding-sniffer";
-import { DomUtils, parseDocument, parseFeed } from "htmlparser2";
+import { Parser, parseFeed } from "htmlparser2";
 import { z } from "zod";
 import type { Source } from "../source-cache";
 import { fetchBytes, fetchJson, SourceError } from "./fetch-source";
@@ -11,12 +11,29 @@ const FRESH_FOR_MS = 5 * MINUTE_MS;
 const MAX_ITEMS_PER_SOURCE = 40;
 const MAX_HTML_LENGTH = 20_000;
 
-/** `innerText` leaves out scripts and styles. The space keeps paragraphs from running together. */
-const plainText = (html: string, maxLength: number): string =>
-  DomUtils.innerText(parseDocument(html.slice(0, MAX_HTML_LENGTH).replace(/<\/p>|<br/gi, " $&")).children)
+const isCode = (tag: string) => tag === "script" || tag === "style";
+
+/** Read as a stream, since walking a deeply nested tree would overflow the stack. */
+function plainText(html: string, maxLength: number): string {
+  let text = "";
+  let isInCode = false;
+  new Parser({
+    onopentagname(tag) {
+      isInCode = isCode(tag);
+    },
+    onclosetag(tag) {
+      isInCode = false;
+      if (tag === "p" || tag === "br") text += " ";
+    },
+    ontext(piece) {
+      if (!isInCode) text += piece;
+    },
+  }).end(html.slice(0, MAX_HTML_LENGTH));
+  return text
     .replace(/[\s\0]+/g, " ")
     .trim()
     .slice(0, maxLength);
+}
 
 interface Story {
   headline?: string;

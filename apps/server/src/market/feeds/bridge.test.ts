@@ -19,7 +19,7 @@ test("counts and skips bad lines, and reads one split across packets", async () 
   bridge.trade("PETR4", 37.5, 100, { ts: Date.now() });
   bridge.write(`${"x".repeat(1_000_000)}\n`);
   bridge.write('{"t":"trade","s":"PETR4","p":37.52,');
-  await expect.poll(() => services.market.feed.badLineCount).toBeGreaterThanOrEqual(4);
+  await expect.poll(() => services.market.feed.badLines.count).toBeGreaterThanOrEqual(4);
   bridge.write('"q":300,"agg":"rlp"}\r\n');
   await server.feedRead();
   expect(services.market.state("PETR4").recentTrades()).toMatchObject([
@@ -109,6 +109,6 @@ test("a timestamp far ahead is a bad line when the feed goes on in the present",
   server.bridge.send({ t: "quote", s: "VALE3", last: 70, ts }, { t: "quote", s: "PETR4", last: 37.5 });
   await server.feedRead();
   expect(minutesPastOpen()).toBe(0);
-  expect(server.services.market.feed.badLineCount).toBe(1);
+  expect(server.services.market.feed.badLines.count).toBe(1);
   expect(server.services.market.state("PETR4").last).toBe(3750);
 });

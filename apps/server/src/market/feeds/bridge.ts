@@ -2,16 +2,16 @@ import type { Socket } from "node:net";
 import type { BookLevel, Clock, EpochMs, Price } from "@pregao/core";
 import { plainMessageSchema } from "@pregao/protocol";
 import type { Logger } from "pino";
-import { type Feed, type FeedSink, LIVE_MARKET_ID } from "../feed";
+import { type Feed, type FeedSink, LIVE_MARKET_ID, MAX_BOOK_LEVELS } from "../feed";
 import { FeedClock } from "../feed-clock";
 import type { ClockReading } from "../tables";
+import { BadLines } from "./bad-lines";
 import { LeapGuard } from "./leap-guard";
 import { connectToLines } from "./paced-lines";
 
 const STALE_AFTER_MS = 10_000;
 const RECONNECT_AFTER_SILENCE_MS = 60_000;
 const RECONNECT_DELAY_MS = 500;
-const MAX_BOOK_LEVELS = 100;
 
 function bestFirst(levels: [Price, number, number?][], direction: 1 | -1): BookLevel[] {
   return levels
@@ -36,7 +36,7 @@ export class BridgeFeed implements Feed {
   readonly marketId = LIVE_MARKET_ID;
   readonly source = { kind: "bridge", aggressor: "reported", book: "depth" } as const;
   readonly speed = 1;
-  badLineCount = 0;
+  readonly badLines: BadLines;
 
   private readonly clock: FeedClock;
   private guard: LeapGuard<Message> | undefined;
@@ -51,6 +51,7 @@ export class BridgeFeed implements Feed {
     private readonly log: Logger,
   ) {
     this.clock = new FeedClock(realClock);
+    this.badLines = new BadLines(log);
   }
 
   nowMs(): EpochMs {
@@ -66,7 +67,7 @@ export class BridgeFeed implements Feed {
     this.guard = new LeapGuard(
       { market: this.clock, real: this.realClock },
       (message) => this.apply(message, sink),
-      () => this.countBadLine(),
+      () => this.badLines.add(),
     );
     this.connect();
   }
@@ -100,7 +101,7 @@ export class BridgeFeed implements Feed {
     if (line.trim() === "") return;
     const message = parseLine(line);
     if (message) this.guard?.take(message);
-    else this.countBadLine();
+    else this.badLines.add();
   }
 
   private apply(message: Message, sink: FeedSink): void {
@@ -125,12 +126,5 @@ export class BridgeFeed implements Feed {
         reference: last && typeof chg === "number" ? last / (1 + chg / 100) : undefined,
       });
     }
-  }
-
-  private countBadLine(): void {
-    const count = ++this.badLineCount;
-    // Logging at 1, 10, 100… keeps a broken bridge from flooding the log.
-    if (Number.isInteger(Math.log10(count)))
-      this.log.warn({ count }, "Skipped bad lines from the bridge feed");
   }
 }

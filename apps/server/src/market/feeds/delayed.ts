@@ -8,19 +8,21 @@ import {
   type Instrument,
   MINUTE_MS,
   SECOND_MS,
+  type SymbolRefusal,
   toPrice,
 } from "@pregao/core";
 import type { Logger } from "pino";
 import { SourceError, type SourceSettings } from "../../content/sources/fetch-source";
 import { fetchChart } from "../../content/sources/yahoo";
 import type { Feed, FeedSink } from "../feed";
+import { BarCache, barsBetween } from "./bar-cache";
+import { Demand } from "./demand";
 
 const POLL_EVERY_MS = MINUTE_MS;
 /** One request at a time, this far apart, keeps well clear of Yahoo's unpublished limit. */
 const REQUEST_GAP_MS = 250;
 const STALE_AFTER_MS = 5 * MINUTE_MS;
 const MINUTE_HISTORY_MS = 7 * DAY_MS;
-const MAX_CACHED_SERIES = 300;
 
 /** Yahoo has B3's shares and funds, but not its futures, options or odd lots. */
 const isCovered = ({ kind }: Instrument) => ["stock", "unit", "etf", "fii", "bdr"].includes(kind);
@@ -37,7 +39,8 @@ export class DelayedFeed implements Feed {
   readonly speed = 1;
 
   private readonly dueAtBySymbol = new Map<string, EpochMs>();
-  private readonly series = new Map<string, { dueAtMs: EpochMs; bars: Promise<Bar[]> }>();
+  private readonly bars: BarCache;
+  private demand: Demand | undefined;
   private failingSinceMs: EpochMs | undefined;
   private timer: NodeJS.Timeout | undefined;
   private isStopped = false;
@@ -46,7 +49,9 @@ export class DelayedFeed implements Feed {
     private readonly settings: SourceSettings,
     private readonly clock: Clock,
     private readonly log: Logger,
-  ) {}
+  ) {
+    this.bars = new BarCache(clock, POLL_EVERY_MS);
+  }
 
   nowMs(): EpochMs {
     return this.clock.nowMs();
@@ -57,12 +62,17 @@ export class DelayedFeed implements Feed {
   }
 
   async start(sink: FeedSink): Promise<void> {
-    const [symbol] =
-      [...this.dueAtBySymbol]
-        .filter(([, dueAtMs]) => dueAtMs <= this.nowMs())
-        .sort((a, b) => a[1] - b[1])[0] ?? [];
-    if (symbol) await this.poll(symbol, sink);
-    if (!this.isStopped) this.timer = setTimeout(() => this.start(sink), REQUEST_GAP_MS);
+    this.demand = new Demand(this.clock, {
+      begin: (symbol) => {
+        if (isCovered(describeInstrument(symbol))) this.dueAtBySymbol.set(symbol, 0);
+        else this.refuse(symbol, "unsupported_symbol", sink);
+      },
+      end: (symbol) => {
+        this.dueAtBySymbol.delete(symbol);
+        sink.forget(symbol);
+      },
+    });
+    await this.pollMostOverdue(sink);
   }
 
   stop(): void {
@@ -71,8 +81,11 @@ export class DelayedFeed implements Feed {
   }
 
   want(symbol: string): () => void {
-    if (isCovered(describeInstrument(symbol))) this.dueAtBySymbol.set(symbol, 0);
-    return () => this.dueAtBySymbol.delete(symbol);
+    return this.demand?.want(symbol) ?? (() => {});
+  }
+
+  firstPrices(symbol: string): Promise<void> | undefined {
+    return this.demand?.firstPrices(symbol);
   }
 
   hasMinuteBars(dayMs: EpochMs): boolean {
@@ -81,18 +94,12 @@ export class DelayedFeed implements Feed {
 
   async pastBars(symbol: string, size: "1m" | "D", fromMs: EpochMs, toMs: EpochMs): Promise<Bar[]> {
     if (!isCovered(describeInstrument(symbol))) return [];
-    const key = `${symbol} ${size}`;
-    let cached = this.series.get(key);
-    if (!cached || cached.dueAtMs <= this.nowMs()) {
-      const previous = cached?.bars ?? [];
-      cached = {
-        dueAtMs: this.nowMs() + SERIES[size].freshForMs,
-        bars: this.loadBars(symbol, size).catch(() => previous),
-      };
-      if (this.series.size >= MAX_CACHED_SERIES) this.series.clear();
-      this.series.set(key, cached);
-    }
-    return (await cached.bars).filter(({ timeMs }) => timeMs >= fromMs && timeMs < toMs);
+    const load = () => this.loadBars(symbol, size);
+    return barsBetween(
+      await this.bars.read(`${symbol} ${size}`, SERIES[size].freshForMs, load),
+      fromMs,
+      toMs,
+    );
   }
 
   private async loadBars(symbol: string, size: "1m" | "D"): Promise<Bar[]> {
@@ -109,6 +116,22 @@ export class DelayedFeed implements Feed {
       return [timeMs, { timeMs, ...prices, qty: volume, buyQty: 0, sellQty: 0, tradeCount: 0, turnover: 0 }];
     });
     return [...new Map(byTime).values()];
+  }
+
+  private refuse(symbol: string, refusal: SymbolRefusal, sink: FeedSink): void {
+    this.dueAtBySymbol.delete(symbol);
+    sink.refuse(symbol, refusal);
+    this.demand?.answered(symbol);
+  }
+
+  private async pollMostOverdue(sink: FeedSink): Promise<void> {
+    this.demand?.endIdle();
+    const [symbol] =
+      [...this.dueAtBySymbol]
+        .filter(([, dueAtMs]) => dueAtMs <= this.nowMs())
+        .sort((a, b) => a[1] - b[1])[0] ?? [];
+    if (symbol) await this.poll(symbol, sink);
+    if (!this.isStopped) this.timer = setTimeout(() => this.pollMostOverdue(sink), REQUEST_GAP_MS);
   }
 
   private async poll(symbol: string, sink: FeedSink): Promise<void> {
@@ -129,8 +152,10 @@ export class DelayedFeed implements Feed {
         ...{ last, bid: last, ask: last, timeMs: meta.regularMarketTime * SECOND_MS },
         reference: meta.chartPreviousClose && toPrice(meta.chartPreviousClose),
       });
+      this.demand?.answered(symbol);
     } catch (error) {
-      if (error instanceof SourceError && error.status === 404) return;
+      if (error instanceof SourceError && error.status === 404)
+        return this.refuse(symbol, "unknown_symbol", sink);
       if (this.failingSinceMs === undefined)
         this.log.warn({ cause: String(error) }, "The delayed feed's source failed");
       this.failingSinceMs ??= this.nowMs();

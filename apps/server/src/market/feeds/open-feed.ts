@@ -5,6 +5,8 @@ import { importFile } from "../../history/import/import-file";
 import type { ServerOptions } from "../../options";
 import type { Feed } from "../feed";
 import { BridgeFeed } from "./bridge";
+import { CedroFeed } from "./cedro";
+import { readCedroSettings } from "./cedro/settings";
 import { DelayedFeed } from "./delayed";
 import { DemoFeed } from "./demo";
 import { ReplayFeed } from "./replay";
@@ -14,6 +16,8 @@ function addressOf(feed: string): { host: string; port: number } {
   const url = URL.canParse(feed) ? new URL(feed) : undefined;
   if (!url?.hostname || !url.port)
     throw new Error("--feed needs a host and a port, as in tcp://127.0.0.1:9000.");
+  if (url.username || url.password || url.search)
+    throw new Error("--feed takes only a host and a port. Logins come from the environment.");
   return { host: url.hostname.replace(/^\[|\]$/g, ""), port: Number(url.port) };
 }
 
@@ -31,5 +35,7 @@ export async function openFeed(options: ServerOptions, archive: Archive, log: Lo
   if (feed.startsWith("replay:")) return openReplay(feed.slice("replay:".length), options, archive, log);
   if (feed === "delayed") return new DelayedFeed(readSourceSettings(options.env), clock, log);
   if (feed.startsWith("tcp://")) return new BridgeFeed(addressOf(feed), clock, log);
-  throw new Error("--feed must be demo, replay:FILE, tcp://HOST:PORT or delayed.");
+  if (feed.startsWith("cedro://"))
+    return new CedroFeed(readCedroSettings(addressOf(feed), options.env), clock, log);
+  throw new Error("--feed must be demo, replay:FILE, tcp://HOST:PORT, cedro://HOST:PORT or delayed.");
 }
