@@ -62,10 +62,8 @@ function checkContents() {
   assert.ok(imports.length > 0);
   const loadAll = [...new Set(imports.map(([, name]) => `import "${name}";`))].join("");
   execFileSync(process.execPath, ["--input-type=module", "--eval", loadAll], { cwd: server });
-  assert.equal(
-    execFileSync(command, ["--version"], { encoding: "utf8" }).trim(),
-    manifest(inRoot("")).version,
-  );
+  const version = execFileSync(command, ["--version"], { encoding: "utf8" });
+  assert.equal(version.split(",")[0], manifest(inRoot("")).version);
 }
 
 async function serve() {

@@ -6,6 +6,7 @@ import { addImportCommand } from "./cli/import";
 import { addIndicatorCommand } from "./cli/indicator";
 import { addServeCommand } from "./cli/serve";
 import { addUserCommands } from "./cli/user";
+import { STORAGE_FORMAT } from "./storage/format";
 
 const oneLine = (text: string) =>
   `pregao: ${text
@@ -21,7 +22,7 @@ First steps:
 
 const program = new Command("pregao")
   .description("A phone terminal for day trading on B3")
-  .version(version)
+  .version(`${version}, storage format ${STORAGE_FORMAT}`)
   .addHelpText("after", FIRST_STEPS)
   .configureOutput({ outputError: (text, write) => write(oneLine(text)) });
 
