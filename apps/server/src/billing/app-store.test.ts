@@ -5,20 +5,24 @@ import { DAY_MS } from "@pregao/core";
 import fc from "fast-check";
 import { afterAll, afterEach, beforeAll, expect, test } from "vitest";
 import { startTestServer, type TestServer, tempFolder } from "../testing/server";
-import { APPLE_APP_ID, BUNDLE_ID, makeAppleSigner } from "./testing/apple";
+import { APPLE_APP_ID, BUNDLE_ID, makeAppleSigner, startAppStoreStandIn } from "./testing/apple";
 
 const YEAR_MS = 365 * DAY_MS;
 const STATUS = { active: 1, expired: 2, retry: 3, grace: 4, revoked: 5 };
 const now = Date.now();
 let folder: string;
 let apple: ReturnType<typeof makeAppleSigner>;
+let appStore: Awaited<ReturnType<typeof startAppStoreStandIn>>;
 let server: TestServer;
 
 beforeAll(async () => {
   folder = await tempFolder();
   apple = makeAppleSigner(join(folder, "apple"));
+  appStore = await startAppStoreStandIn(folder);
   server = await startTestServer({
+    logLevel: "silent",
     env: {
+      ...appStore.env,
       PREGAO_APPLE_ROOT_CERTIFICATES: apple.rootFile,
       PREGAO_APPLE_APP_ID: String(APPLE_APP_ID),
       PREGAO_APPLE_ONLINE_CHECKS: "false",
@@ -30,6 +34,7 @@ afterEach(() => {
 });
 afterAll(async () => {
   await server.stop();
+  await appStore.stop();
   await rm(folder, { recursive: true });
 });
 
@@ -62,16 +67,19 @@ const later = (transaction, days, fields = {}) => ({
 const renewalOf = (first, days) =>
   later(first, days, { transactionId: randomUUID(), expiresDate: first.expiresDate + YEAR_MS });
 
-async function notice(notificationType, status, transaction, { renewal = {}, innerSigner = apple } = {}) {
+async function stateOf(status, transaction, { renewal = {}, innerSigner = apple } = {}) {
   const { signedDate, environment } = transaction;
-  const data = {
-    appAppleId: APPLE_APP_ID,
-    bundleId: BUNDLE_ID,
-    environment,
+  return {
     status,
     signedTransactionInfo: await innerSigner.sign(transaction),
     signedRenewalInfo: await apple.sign({ environment, signedDate, ...renewal }),
   };
+}
+
+async function notice(notificationType, status, transaction, changes?) {
+  const { signedDate, environment } = transaction;
+  const state = await stateOf(status, transaction, changes);
+  const data = { appAppleId: APPLE_APP_ID, bundleId: BUNDLE_ID, environment, ...state };
   return apple.sign({ notificationType, notificationUUID: randomUUID(), signedDate, data });
 }
 const send = (signedPayload) => server.anonymous.post("/subscription/notifications/apple", { signedPayload });
@@ -152,6 +160,36 @@ test("a refund ends access, the old receipt cannot bring it back, and a reversal
 
   await notify("REFUND_REVERSED", STATUS.active, later(first, 2));
   expect(await expiryOf(user)).toBe(first.expiresDate);
+});
+
+test("a refund and a renewal with no notification are found by asking Apple, once it answers", async () => {
+  const [refunded, renewer] = [await newUser(), await newUser()];
+  const [first, second] = [bought(refunded), bought(renewer)];
+  const renewal = renewalOf(second, 2);
+  const appleKnows = async (status, transaction) =>
+    appStore.subscriptions.set(transaction.originalTransactionId, await stateOf(status, transaction));
+  async function daysPass(days) {
+    server.clock.offsetMs += days * DAY_MS;
+    await server.restart();
+  }
+  await submit(refunded, first);
+  await notify("SUBSCRIBED", STATUS.active, second);
+  await appleKnows(STATUS.revoked, later(first, 1, { revocationDate: now }));
+  await appleKnows(STATUS.active, renewal);
+
+  appStore.isDown = true;
+  await daysPass(1);
+  await expect.poll(() => appStore.refusedCount).toBe(1);
+  expect(await expiryOf(refunded)).toBe(first.expiresDate);
+
+  appStore.isDown = false;
+  await daysPass(1);
+  await expect.poll(() => expiryOf(refunded)).toBeNull();
+  await expect.poll(() => expiryOf(renewer)).toBe(renewal.expiresDate);
+
+  await appleKnows(STATUS.revoked, later(renewal, 1, { revocationDate: now }));
+  await daysPass(1);
+  await expect.poll(() => expiryOf(renewer)).toBe(second.expiresDate);
 });
 
 test("notifications end in the same access however they are repeated or ordered", async () => {

@@ -10,12 +10,13 @@ import {
   type StoreName,
   submitReceipt,
 } from "@pregao/protocol";
+import pLimit from "p-limit";
 import { HttpError, notFound } from "../http/http-error";
 import { describeUser } from "../identity/users";
-import { repeat } from "../repeat";
 import type { Services } from "../services";
 import { Ledger } from "./ledger";
 import { PlayPurchases } from "./play-purchases";
+import { recheckPurchases } from "./rechecks";
 import { readBillingSettings } from "./settings";
 import { invalidReceipt, type StoreReport } from "./store";
 import { sellTestYear } from "./test-store";
@@ -64,15 +65,19 @@ export async function startBilling(services: Services): Promise<void> {
   services.personalData.push({ name: "purchases", export: (userId) => exportPurchases(services, userId) });
 
   // The stores' libraries are slow to load, so only a server that uses them does.
-  const apple = settings.apple && new (await import("./app-store")).AppStore(settings.apple, appId);
+  const apple =
+    settings.apple && new (await import("./app-store")).AppStore(settings.apple, appId, options.clock);
   const playStore =
     settings.google &&
     new (await import("./play-store")).PlayStore(settings.google, settings, options.clock, log);
-  const google = playStore && new PlayPurchases(services, playStore, ledger);
-  if (google) repeat(services, MINUTE_MS, (stopping) => google.recheckDue(stopping));
+  const google = playStore && new PlayPurchases(playStore, ledger);
+  if (google) recheckPurchases(services, "google", ({ id }) => google.refresh(id));
+  if (apple) recheckPurchases(services, "apple", async (purchase) => recordIfPlan(await apple.ask(purchase)));
   const isOpen: Record<StoreName, unknown> = { apple, google, test: isSandbox };
   const stores = (["apple", "google", "test"] as const).filter((name) => isOpen[name]);
   const countReceipt = limitReceipts(services);
+  // A year starts where the last one sold ends, so two sales must not overlap.
+  const sellInTurn = pLimit(1);
 
   async function entitlementOf(userId: string): Promise<Entitlement> {
     const row = await db.selectFrom("users").selectAll().where("id", "=", userId).executeTakeFirstOrThrow();
@@ -110,7 +115,7 @@ export async function startBilling(services: Services): Promise<void> {
   route(buyInTestStore, async ({ user, body }) => {
     if (!isSandbox) throw notSoldHere();
     if (body.productId !== productId) throw notFound("product");
-    await recordIfPlan(await sellTestYear(services, user.id, body), user.id);
+    await sellInTurn(async () => recordIfPlan(await sellTestYear(services, user.id, body), user.id));
     return entitlementOf(user.id);
   });
 

@@ -1,4 +1,5 @@
 import type { Subscription } from "@pregao/protocol";
+import pLimit from "p-limit";
 import { HttpError } from "../http/http-error";
 import type { Services } from "../services";
 import type { Database } from "../storage/database";
@@ -35,6 +36,9 @@ async function ownerOf(db: Database, report: StoreReport, claimantId?: string): 
 
 /** Keeps every store's purchases, and `users.subscriptionUntilMs` in step with them. */
 export class Ledger {
+  /** On PostgreSQL, two reports at once would each work out the owner and the access without the other. */
+  private readonly inTurn = pLimit(1);
+
   constructor(
     private readonly services: Services,
     private readonly takesSandboxPurchases: boolean,
@@ -47,7 +51,11 @@ export class Ledger {
   }
 
   /** Answers the owner's id, and refuses any other claimant. A repeated or older report changes nothing. */
-  async record(report: StoreReport, claimantId?: string): Promise<string | null> {
+  record(report: StoreReport, claimantId?: string): Promise<string | null> {
+    return this.inTurn(() => this.store(report, claimantId));
+  }
+
+  private async store(report: StoreReport, claimantId?: string): Promise<string | null> {
     const { store, subscriptionId, productId, environment } = report;
     const { ownerId, changed } = await this.services.db.transaction().execute(async (trx) => {
       const userId = await ownerOf(trx, report, claimantId);

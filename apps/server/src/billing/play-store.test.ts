@@ -181,3 +181,13 @@ test("a failed acknowledgement and a renewal with no notification are caught up,
   await expect.poll(() => isAcknowledged(token)).toBe(true);
   await expect.poll(() => isLicensed(renewer)).toBe(true);
 });
+
+test("a refund with no notification ends access within a day", async () => {
+  const user = await newUser();
+  const token = buy(user, { acknowledgementState: "ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED" });
+  expect((await submit(user, token)).body.user.isLicensed).toBe(true);
+  setState(token, "EXPIRED");
+  server.clock.offsetMs = DAY_MS;
+  await server.restart();
+  await expect.poll(() => isLicensed(user)).toBe(false);
+});

@@ -1,16 +1,20 @@
 import { androidpublisher, type androidpublisher_v3, auth } from "@googleapis/androidpublisher";
-import { type Clock, HOUR_MS, MINUTE_MS } from "@pregao/core";
+import type { Clock } from "@pregao/core";
 import { createRemoteJWKSet, jwtVerify } from "jose";
 import type { Logger } from "pino";
 import { z } from "zod";
 import { HttpError } from "../http/http-error";
 import type { GoogleSettings } from "./settings";
-import { type StoreReport, storeUnreachable } from "./store";
+import {
+  RECHECK_SOON_MS,
+  RECHECK_SUSPENDED_MS,
+  recheckOfLive,
+  STORE_TIMEOUT_MS,
+  type StoreReport,
+  storeUnreachable,
+} from "./store";
 import type { Period } from "./tables";
 
-const TIMEOUT_MS = 8000;
-const RECHECK_SOON_MS = 5 * MINUTE_MS;
-const RECHECK_SUSPENDED_MS = 6 * HOUR_MS;
 /** Google's answers for a token that is malformed, unknown or long expired. */
 const NO_SUCH_PURCHASE = [400, 404, 410];
 
@@ -51,7 +55,7 @@ function reportOf(token: string, purchase: Purchase, productId: string, asOfMs: 
 
   let recheckAtMs: number | null = null;
   if (needsAcknowledgement || state === "pending") recheckAtMs = asOfMs + RECHECK_SOON_MS;
-  else if (isLive) recheckAtMs = Math.max(expiresAtMs, asOfMs + RECHECK_SOON_MS);
+  else if (isLive) recheckAtMs = recheckOfLive(expiresAtMs, asOfMs);
   else if (SUSPENDED.includes(storeState)) recheckAtMs = asOfMs + RECHECK_SUSPENDED_MS;
 
   const startedAtMs = purchase.startTime ? Date.parse(purchase.startTime) : asOfMs;
@@ -94,7 +98,7 @@ export class PlayStore {
       version: "v3",
       auth: new auth.JWT({ email, key, scopes: ["https://www.googleapis.com/auth/androidpublisher"] }),
       rootUrl: settings.PREGAO_GOOGLE_API_URL,
-      timeout: TIMEOUT_MS,
+      timeout: STORE_TIMEOUT_MS,
       retry: false,
     }).purchases;
     this.googleKeys = createRemoteJWKSet(new URL(settings.PREGAO_GOOGLE_KEYS_URL));

@@ -13,6 +13,9 @@ const appleSchema = z.object({
     .string()
     .transform((paths) => paths.split(",").map((path) => readFileSync(path))),
   PREGAO_APPLE_APP_ID: z.coerce.number().int().positive(),
+  PREGAO_APPLE_KEY: z.string().transform((path) => readFileSync(path, "utf8")),
+  PREGAO_APPLE_KEY_ID: z.string(),
+  PREGAO_APPLE_ISSUER_ID: z.string(),
   PREGAO_APPLE_ONLINE_CHECKS: z.stringbool().default(true),
 });
 

@@ -39,6 +39,13 @@ test("a purchase runs a year, a renewal adds to it, and a repeated request adds 
   });
 });
 
+test("purchases that arrive together each add their year", async () => {
+  const server = await startSandbox(Date.parse("2027-03-10T15:00:00Z"));
+  const user = await server.addUser({ licenceType: null, licenceUntilMs: null });
+  await Promise.all(["a", "b", "a", "c", "d"].map((clientId) => buy(user, clientId)));
+  expect((await user.get("/me")).body.licenceExpiresAt).toBe("2031-03-10T15:00:00.000Z");
+});
+
 test("on a real feed the test store is shut and what it sold gives no access", async () => {
   const server = await startSandbox(Date.now());
   const user = await server.addUser({ licenceType: null, licenceUntilMs: null });
