@@ -1,6 +1,7 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from "@pregao/core";
 import { PUSH_CHANNEL } from "@pregao/protocol";
 import { Expo, type ExpoPushErrorReceipt, type ExpoPushMessage } from "expo-server-sdk";
+import { z } from "zod";
 import type { Services } from "../services";
 import type { Database } from "../storage/database";
 import type { PushMessageRow } from "./tables";
@@ -12,6 +13,12 @@ const MAX_RETRY_MS = 5 * MINUTE_MS;
 const RECEIPT_DELAY_MS = 15 * MINUTE_MS;
 const RECEIPT_LIFE_MS = 24 * HOUR_MS;
 const PASSING_FAILURES = ["MessageRateExceeded", "ExpoError", "ProviderError"];
+
+/** Expo refuses a whole request over one token of another project, and lists each project's tokens. */
+const mixedProjectsSchema = z.object({
+  code: z.literal("PUSH_TOO_MANY_EXPERIENCE_IDS"),
+  details: z.record(z.string(), z.array(z.string())),
+});
 
 const messageOf = ({ token, json, expiresAtMs }: PushMessageRow): ExpoPushMessage => ({
   ...JSON.parse(json),
@@ -36,14 +43,11 @@ export class Courier {
     if (due.length === 0) return;
     const nowMs = this.nowMs();
     const fresh = due.filter(({ expiresAtMs }) => expiresAtMs > nowMs);
-    const tickets =
-      fresh.length > 0
-        ? await this.answerTo(this.expo.sendPushNotificationsAsync(fresh.map(messageOf)), stopping)
-        : [];
+    const tickets = new Map(fresh.length > 0 ? await this.answerTo(this.sendByProject(fresh), stopping) : []);
 
     await this.services.db.transaction().execute(async (trx) => {
       for (const row of due) {
-        const ticket = tickets?.[fresh.indexOf(row)];
+        const ticket = tickets.get(row.id);
         if (row.expiresAtMs <= nowMs) await remove(trx, row);
         else if (!ticket) await this.retry(trx, row);
         else if (ticket.status === "error") await this.settleFailure(trx, row, ticket);
@@ -66,6 +70,25 @@ export class Courier {
         else if (receipt || nowMs > row.expiresAtMs + RECEIPT_LIFE_MS) await remove(trx, row);
         else await change(trx, row, { dueAtMs: nowMs + RECEIPT_DELAY_MS });
       }
+    });
+  }
+
+  /** Answers each row's id with its ticket. */
+  private async send(rows: PushMessageRow[]) {
+    const tickets = await this.expo.sendPushNotificationsAsync(rows.map(messageOf));
+    return rows.map(({ id }, at) => [id, tickets[at]] as const);
+  }
+
+  private sendByProject(rows: PushMessageRow[]) {
+    return this.send(rows).catch(async (error: unknown) => {
+      const projects = mixedProjectsSchema.safeParse(error).data?.details;
+      if (!projects) throw error;
+      const sent = await Promise.allSettled(
+        Object.values(projects).map((tokens) =>
+          this.send(rows.filter(({ token }) => tokens.includes(token))),
+        ),
+      );
+      return sent.flatMap((result) => (result.status === "fulfilled" ? result.value : []));
     });
   }
 

@@ -33,8 +33,8 @@ const rowsOf = (table) => server.services.db.selectFrom(table).selectAll().execu
 const sentTo = (user) => expo.accepted.filter(({ to }) => to === user.phone);
 const untilQueue = (rows) => expect.poll(() => rowsOf("pushMessages")).toMatchObject(rows);
 
-const queue = (user, topic = "topic", body = "body") =>
-  queuePush(server.services, user.id, {
+const queue = (user, topic = "topic", body = "body", db = server.services.db) =>
+  queuePush({ ...server.services, db }, user.id, {
     topic,
     target: { kind: "event", date: "2027-01-25", eventId: topic },
     expiresAtMs: nowMs + HOUR_MS,
@@ -91,6 +91,26 @@ test("a fill reaches the stream while the push service hangs, and is pushed afte
   await server.restart();
   nowMs += MINUTE_MS;
   await expect.poll(() => sentTo(user)).toHaveLength(1);
+});
+
+test("a fill is pushed though the server stopped before it could queue the message", async () => {
+  await server.restart({ logLevel: "silent" });
+  const user = await userWithPhone();
+  const rename = (from, to) => server.services.db.schema.alterTable(from).renameTo(to).execute();
+  await rename("pushMessages", "outOfReach");
+  expect((await buy(user)).status).toBe("filled");
+  await server.restart();
+  await rename("outOfReach", "pushMessages");
+  await expect.poll(() => sentTo(user)).toMatchObject([{ body: "1.000 PETR4 a 37,52" }]);
+  expect(await rowsOf("pushOutbox")).toEqual([]);
+});
+
+test("a token of another Expo project holds up nobody else's message", async () => {
+  const users = [await userWithPhone({}, "ExponentPushToken[foreign]"), await userWithPhone()];
+  await server.services.db.transaction().execute(async (trx) => {
+    for (const user of users) await queue(user, "topic", "body", trx);
+  });
+  await expect.poll(() => sentTo(users[1])).toHaveLength(1);
 });
 
 test("a failed send waits longer each time, and a receipt ends the message", async () => {
@@ -174,4 +194,11 @@ test("a high-importance event is announced shortly before, once, in the user's l
   await expect
     .poll(() => sentTo(user).map(({ title }) => title))
     .toEqual(["Copom: Selic rate decision", "title"]);
+});
+
+test("an event reaches more users than one request holds, each of them once", async () => {
+  const users = await Promise.all(Array.from({ length: 120 }, () => userWithPhone()));
+  nowMs = brasilia.instant("2027-01-27", "18:22");
+  await untilQueue(Array(users.length).fill({ ticketId: expect.any(String) }));
+  expect(expo.accepted.map(({ to }) => to).sort()).toEqual(users.map(({ phone }) => phone).sort());
 });

@@ -6,6 +6,8 @@ import type { Database } from "../storage/database";
 import { readSettings } from "../workspace/settings";
 
 const MAX_UNSENT_PER_DEVICE = 50;
+/** One request of 100 each time stays under Expo's 600 messages a second. */
+export const SEND_PAUSE_MS = 200;
 
 export interface Push {
   /** An unsent message on the same topic is replaced, so ten partial fills are not ten notifications. */

@@ -19,7 +19,10 @@ export interface PushMessageRow {
 export interface PushTables {
   pushDevices: PushDevice & { sessionId: string };
   pushMessages: PushMessageRow;
-  announcedEvents: { id: string; atMs: EpochMs };
+  /** Account events, until their users' devices have been looked up. */
+  pushOutbox: { id: string; userId: string; atMs: EpochMs; json: string };
+  /** Users are told in the order of their ids. */
+  announcedEvents: { id: string; atMs: EpochMs; lastUserId: string };
 }
 
 export const pushMigrations: Migrations = {
@@ -56,6 +59,14 @@ export const pushMigrations: Migrations = {
         .createTable("announcedEvents")
         .addColumn("id", "text", primaryKey)
         .addColumn("atMs", "bigint", required)
+        .addColumn("lastUserId", "text", required)
+        .execute();
+      await schema
+        .createTable("pushOutbox")
+        .addColumn("id", "text", primaryKey)
+        .addColumn("userId", "text", required)
+        .addColumn("atMs", "bigint", required)
+        .addColumn("json", "text", required)
         .execute();
     },
   },

@@ -1,18 +1,10 @@
 import { type Account, type FillRecord, isWorking, type OrderRecord, type Step } from "@pregao/core";
 import type { Database } from "../storage/database";
+import { inChunks } from "../storage/in-chunks";
 import { commandKeyOf, nextId } from "./ids";
 import { deleteFills, ERASED, WORKING } from "./queries";
 import type { TradingTables } from "./tables";
 import type { Write } from "./venues/venue";
-
-/** Keeps a statement well under the number of parameters that SQLite and PostgreSQL allow. */
-const ROWS_PER_STATEMENT = 500;
-
-async function inChunks<Row>(rows: Row[], insert: (chunk: Row[]) => { execute(): Promise<unknown> }) {
-  for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
-    await insert(rows.slice(start, start + ROWS_PER_STATEMENT)).execute();
-  }
-}
 
 function fillRow(accountId: string, { time, isBusted, ...fill }: FillRecord): TradingTables["fills"] {
   return { ...fill, accountId, serial: nextId(), timeMs: Math.floor(time), isBusted: isBusted ? 1 : 0 };

@@ -13,6 +13,7 @@ import type { AccountEvent } from "@pregao/protocol";
 import pLimit from "p-limit";
 import type { Market } from "../market/market";
 import type { Services } from "../services";
+import type { Database } from "../storage/database";
 import { auditCommand } from "./audit";
 import { Batch } from "./batch";
 import { type AccountKey, accountIdOf } from "./ids";
@@ -24,7 +25,12 @@ import { WatchedSymbols } from "./watched-symbols";
 
 const TICKS_PER_SWEEP = 240;
 
-type Host = Pick<Services, "db" | "log" | "userEvents" | "options">;
+type UserEvent = { userId: string; event: AccountEvent };
+
+/** Stores something of a batch's events, in the transaction of the changes that they tell of. */
+export type StoreEvents = (trx: Database, events: UserEvent[]) => Promise<void>;
+
+type Host = Pick<Services, "db" | "log" | "userEvents" | "options"> & { storeEvents?: StoreEvents };
 
 /** The one owner of a market's accounts. What it holds in memory is always what has been committed. */
 export class Desk {
@@ -172,14 +178,17 @@ export class Desk {
   private async runBatch(jobs: Job[]): Promise<void> {
     const batch = new Batch(this.accounts, this.market, this.venues);
     await batch.recall(this.host.db, jobs);
-    const settlements = jobs.map((job) => this.decide(batch, job));
+    const events: UserEvent[] = [];
+    const settlements = jobs.map((job) => this.decide(batch, job, events));
+    const { storeEvents } = this.host;
+    if (storeEvents && events.length > 0) batch.changes.addWrite((trx) => storeEvents(trx, events));
     await batch.commit(this.host.db);
     for (const [id, account] of batch.changes.accounts) this.keep(id, account);
     for (const settle of settlements) settle();
   }
 
   /** Works out one input, and gives what to do once the batch is committed. */
-  private decide(batch: Batch, job: Job): () => void {
+  private decide(batch: Batch, job: Job, batchEvents: UserEvent[]): () => void {
     const audit = (outcome: unknown) => {
       const write = auditCommand(job, outcome, this.host.options.clock);
       if (write) batch.changes.addWrite(write);
@@ -192,8 +201,10 @@ export class Desk {
       if (first) return () => job.resolve(first);
       const step = batch.take(job);
       audit(step.reply);
+      const events = job.input.type === "reset" ? [] : this.eventsOf(step);
+      for (const event of events) batchEvents.push({ userId: job.key.userId, event });
       return () => {
-        this.publish(step, job.input);
+        this.publish(step, events);
         job.resolve(step.reply);
       };
     } catch (error) {
@@ -202,12 +213,11 @@ export class Desk {
     }
   }
 
-  private publish(step: Step, input: AccountInput): void {
+  private publish(step: Step, events: AccountEvent[]): void {
     const { userId, mode } = step.account;
     const venue = this.venues[mode];
     for (const order of step.orders) this.guard(() => venue.follow?.(order));
     for (const request of step.requests) this.guard(() => venue.send?.(request));
-    const events = input.type === "reset" ? [] : this.eventsOf(step);
     if (step.isRenewed || step.fills.some((fill) => fill.isBusted)) events.push({ t: "account", mode });
     for (const event of events) this.guard(() => this.host.userEvents.emit("account", userId, event));
   }

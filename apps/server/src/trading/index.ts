@@ -1,5 +1,6 @@
 import type { History } from "../history";
 import type { ReplayOf } from "../practice";
+import { intoOutbox } from "../push/outbox";
 import type { Services } from "../services";
 import { Desk } from "./desk";
 import { settleExpiries } from "./expiries";
@@ -10,7 +11,8 @@ import { Simulator } from "./venues/simulator";
 
 export async function startTrading(services: Services, replayOf: ReplayOf, history: History): Promise<void> {
   const { market, db } = services;
-  const desk = await Desk.open(services, market, {
+  const host = { ...services, storeEvents: intoOutbox(services) };
+  const desk = await Desk.open(host, market, {
     real: await openBroker(services),
     sim: (deliver) => new Simulator(market, deliver),
   });

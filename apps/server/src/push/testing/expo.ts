@@ -23,6 +23,12 @@ export async function startExpoStandIn() {
       state.receiptRequests++;
       return answer({ data: state.receipts });
     }
+    const tokens = body.map(({ to }) => to);
+    const foreign = tokens.filter((token) => token.includes("foreign"));
+    if (foreign.length > 0 && foreign.length < tokens.length) {
+      const details = { "@other/app": foreign, "@us/pregao": tokens.filter((to) => !foreign.includes(to)) };
+      return answer({ errors: [{ code: "PUSH_TOO_MANY_EXPERIENCE_IDS", message: "Mixed", details }] }, 400);
+    }
     const failure = state.failures.shift();
     if (failure === "hang") return;
     if (typeof failure === "number") return answer({ errors: [{ code: "DOWN", message: "Down" }] }, failure);
