@@ -7,18 +7,26 @@ const MAX_VALUES = 10_000;
 
 const tooComplex = (message: string) => new HttpError(422, "body_too_complex", message);
 
-function complexityFault(body: unknown): HttpError | null {
+/** Measures the text, since only parsing a megabyte of brackets would already hold up every order. */
+function complexityFault(json: string): HttpError | undefined {
+  let depth = 0;
   let valueCount = 1;
-  let level = [body];
-  for (let depth = 1; level.length > 0; depth++) {
-    const containers = level.filter((value) => typeof value === "object" && value !== null);
-    if (depth > MAX_DEPTH && containers.length > 0)
-      return tooComplex(`A body nests ${MAX_DEPTH} levels at most.`);
-    level = containers.flatMap((container) => Object.values(container));
-    valueCount += level.length;
+  let isInString = false;
+  for (let at = 0; at < json.length; at++) {
+    const character = json[at];
+    if (character === '"') isInString = !isInString;
+    else if (character === "\\") at++;
+    else if (isInString) continue;
+    else if (character === ",") valueCount++;
+    else if (character === "]" || character === "}") depth--;
+    else if (character === "[" || character === "{") {
+      depth++;
+      valueCount++;
+    }
+    if (depth > MAX_DEPTH) return tooComplex(`A body nests ${MAX_DEPTH} levels at most.`);
     if (valueCount > MAX_VALUES) return tooComplex(`A body holds ${MAX_VALUES} values at most.`);
   }
-  return null;
+  return undefined;
 }
 
 export function parseJsonBodies(app: FastifyInstance): void {
@@ -26,6 +34,7 @@ export function parseJsonBodies(app: FastifyInstance): void {
   app.addContentTypeParser<string>("application/json", { parseAs: "string" }, (request, text, done) => {
     // Many clients label a DELETE as JSON and send nothing, which Fastify's own parser refuses.
     if (text === "") return done(null, undefined);
-    parseJson(request, text, (error, body) => done(error ?? complexityFault(body), body));
+    const fault = complexityFault(text);
+    return fault ? done(fault) : parseJson(request, text, done);
   });
 }
