@@ -13,7 +13,7 @@ export interface FixRequestRow {
   sessionId: string;
   day: IsoDate;
   seq: number;
-  /** `skipped` was left out of a resend, and will be given up unless the broker answers it after all. */
+  /** `skipped` may never have arrived, and will be given up unless the broker answers it after all. */
   state: "sent" | "skipped" | "settled";
   brokerOrderId: string | null;
   /** Its body, as JSON pairs of tag and value. */

@@ -17,8 +17,8 @@ const LOGON_TIMEOUT_MS = 10 * SECOND_MS;
 const STALLED_GAP_MS = 5 * SECOND_MS;
 /** A lost request or report shows only with the next message, so one is sent when a request meets silence. */
 const UNANSWERED_REQUEST_MS = SECOND_MS;
-/** The broker may still answer a skipped request that it had queued behind the gap. */
-const SKIPPED_GRACE_MS = SECOND_MS;
+/** The broker may still answer a skipped request that it had taken, or queued behind the gap. */
+const SKIPPED_GRACE_MS = 2 * SECOND_MS;
 
 /** The broker has lost its count. Logging on until the numbers meet would hide whatever lies between. */
 export class NumberingLost extends Error {}
@@ -72,7 +72,7 @@ export class Connection {
       this.oneAtATime(() => this.check()).catch((error) => this.socket.destroy(error));
     }, CHECK_INTERVAL_MS);
     try {
-      await this.outbound.send(MsgType.Logon, logonFields(this.parts));
+      await this.outbound.logOn(logonFields(this.parts));
       const frames = new FrameReader();
       for await (const chunk of this.socket) await this.oneAtATime(() => this.hear(frames.read(chunk)));
     } finally {
@@ -142,7 +142,7 @@ export class Connection {
     if (!isFirst) return message.isSet(Tag.PossDupFlag) && seq < expected ? undefined : this.answer(message);
     this.state = "loggedOn";
     this.giveUpAtMs = performance.now() + SKIPPED_GRACE_MS;
-    await this.outbound.carryOverCancels();
+    await this.outbound.repeatCancels("earlierDays");
   }
 
   private async answer(message: FixMessage): Promise<void> {
@@ -195,6 +195,7 @@ export class Connection {
 
     if (nowMs < this.giveUpAtMs || this.inbound.hasGap) return;
     this.giveUpAtMs = Number.POSITIVE_INFINITY;
+    await this.outbound.repeatCancels("earlierConnections");
     await application.giveUpSkipped();
   }
 }

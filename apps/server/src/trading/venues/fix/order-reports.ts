@@ -47,12 +47,14 @@ export class OrderReports implements Application {
       const reports = request ? await this.read(message, request) : [];
       loose.push(journal.received(nextIn, message, request?.userId));
       if (!request) this.noteStray(message);
-      if (!request || reports.length === 0) continue;
+      if (!request) continue;
 
-      const atBroker = namesIn(message, request);
+      // "Pending" makes no report, but shows that the broker has the request.
+      const atBroker = reports.length > 0 ? namesIn(message, request) : undefined;
       if (request.state !== "settled" || (atBroker && !request.brokerOrderId)) {
         loose.push(journal.settle(request, atBroker && (atBroker.orderId ?? request.id)));
       }
+      if (reports.length === 0) continue;
       committed = this.deliver(
         keyOf(request),
         { orderId: request.orderId, reports, atBroker },

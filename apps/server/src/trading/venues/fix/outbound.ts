@@ -1,5 +1,5 @@
 import type { Socket } from "node:net";
-import type { VenueHost } from "../venue";
+import { all, type VenueHost } from "../venue";
 import type { Journal, Outgoing } from "./journal";
 import type { Field, FixMessage } from "./message";
 import { MsgType, Tag } from "./tags";
@@ -10,6 +10,7 @@ const MAX_UNSENT_BYTES = 8 * 1024 * 1024;
 /** One connection's writing end. A number is committed before its message is written, and they go out in order. */
 export class Outbound {
   lastWriteMs = performance.now();
+  private logonSeq = 0;
 
   constructor(
     private readonly socket: Socket,
@@ -28,11 +29,25 @@ export class Outbound {
     return this.inTurn(() => this.commitAndWrite(this.journal.number(type, body)));
   }
 
-  /** Sends the cancels that an earlier day left unanswered, such as those made while the broker was closed. */
-  carryOverCancels(): Promise<void> {
+  /**
+   * Nothing from an earlier connection may be waited on for ever, since the broker need not ask for what it
+   * missed: QuickFIX counts a Logout that comes past a gap as the missing message.
+   */
+  logOn(body: Field[]): Promise<void> {
+    return this.inTurn(() => {
+      const logon = this.journal.number(MsgType.Logon, body);
+      this.logonSeq = logon.seq;
+      return this.commitAndWrite({ ...logon, write: all(logon.write, this.journal.skip(1, logon.seq)) });
+    });
+  }
+
+  /** Sends again, under new numbers, the cancels that an earlier day or connection left unanswered. */
+  repeatCancels(from: "earlierDays" | "earlierConnections"): Promise<void> {
+    const beforeSeq = from === "earlierDays" ? 0 : this.logonSeq;
     return this.inTurn(async () => {
       for (const request of await this.journal.unanswered("sent")) {
-        if (request.day < this.journal.day) await this.commitAndWrite(this.journal.numberRequest(request));
+        const isLeftOver = request.day < this.journal.day || request.seq < beforeSeq;
+        if (isLeftOver) await this.commitAndWrite(this.journal.numberRequest(request));
       }
     });
   }

@@ -168,6 +168,21 @@ describe("A link that fails", () => {
     await becomes(trader, order, { status: "open", price: 37.3 });
   });
 
+  it("settles requests that the broker passed over without asking for them, but not one that it has as pending", async () => {
+    const { broker, exchange, trader, restingBuy } = await startRealMode();
+    const { order } = await restingBuy();
+    exchange.intercept = (request) =>
+      request.count(38) !== 200 || exchange.report(exchange.open(request), "A");
+    const [lost, pending] = [await trader.buy(100, "PETR4"), await trader.buy(200, "PETR4", 37.3)];
+    await trader.cancel(order);
+    await expect.poll(() => exchange.requests).toHaveLength(4);
+    exchange.intercept = undefined;
+    broker.send("5");
+    await becomes(trader, lost, { status: "rejected", reasonCode: "undelivered" });
+    await becomes(trader, order, { status: "cancelled" });
+    expect(await trader.order(pending)).toMatchObject({ status: "pending" });
+  });
+
   it("places a bracket's exits again if they were lost on the way", async () => {
     const { broker, exchange, trader } = await startRealMode();
     let lostCount = 0;
