@@ -162,11 +162,13 @@ export class Archive {
     );
   }
 
-  async saveTicks(dayId: string, ticks: readonly Tick[]): Promise<void> {
-    const id = nextId();
+  /** Given the `id` of a stored block, it replaces that one. */
+  async saveTicks(dayId: string, ticks: readonly Tick[], id = nextId()): Promise<void> {
+    const packed = await packTicks(ticks);
     await this.db
       .insertInto("blocks")
-      .values({ id, dayId, ...(await packTicks(ticks)) })
+      .values({ id, dayId, ...packed })
+      .onConflict((conflict) => conflict.column("id").doUpdateSet(packed))
       .execute();
   }
 }

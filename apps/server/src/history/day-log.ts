@@ -57,11 +57,15 @@ export class DayLog {
   }
 
   /** Takes a feed's own bars for the minutes in which no trade was heard. */
-  fillGaps(bars: Bar[]): void {
+  fillGaps(bars: Bar[], flowOf: (bar: Bar) => Flow | undefined): void {
     const known = new Set(this.minutes.map(({ bar }) => bar.timeMs));
     const missing = bars.filter(({ timeMs }) => !known.has(timeMs));
     if (missing.length === 0) return;
-    this.minutes.push(...missing.map((bar) => ({ bar: { ...bar } })));
+    for (const bar of missing) {
+      const flow = flowOf(bar);
+      this.minutes.push({ bar: { ...bar }, flow });
+      if (flow) this.flow.addFlow(flow);
+    }
     this.minutes.sort((a, b) => a.bar.timeMs - b.bar.timeMs);
     this.version++;
   }

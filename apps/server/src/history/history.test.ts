@@ -244,3 +244,33 @@ test("a corrected file replaces the prices imported before it", async () => {
   }
   expect(await candles("PETR4", "D")).toMatchObject([{ c: 37.8 }]);
 });
+
+test("relayed trades are stored while the server runs, once each, in few blocks", async () => {
+  const { server } = await started();
+  const db = await openStore(historyStore, server.options);
+  onTestFinished(() => db.destroy());
+  const blocks = async () =>
+    (await db.selectFrom("blocks").select("tickCount").orderBy("id").execute()).map((row) => row.tickCount);
+  server.bridge.trade("PETR4", 37.5);
+  await expect.poll(blocks).toEqual([1]);
+  for (let count = 0; count < 4100; count++) server.bridge.trade("PETR4", 37.5);
+  await server.feedRead();
+  await server.restart();
+  expect(await blocks()).toEqual([4096, 5]);
+});
+
+test("the demo's order flow covers the minutes that nobody watched, and adds up to their bars", async () => {
+  const nowMs = brasilia.instant("2027-01-06", "15:00");
+  const { user, candles } = await started({ feed: "demo", clock: { nowMs: () => nowMs } });
+  const minutes = await candles("WING27", "1m", "&limit=900");
+  const stream = await user.stream();
+  stream.send({ t: "sub", s: "WING27", ch: ["volumes", "brokers"] });
+  await expect.poll(() => ["volumes", "brokers"].every((t) => stream.ofType(t).length > 0)).toBe(true);
+
+  const [[{ levels }], [{ day }]] = [stream.ofType("volumes"), stream.ofType("brokers")];
+  expect(total(levels, "1") / total(minutes, "v")).toBeCloseTo(1, 3);
+  expect([total(day, "balance"), day.length]).toEqual([0, 20]);
+  expect(total(day, "qty") / total(minutes, "v")).toBeCloseTo(2, 3);
+  const { body } = await user.get(`/profile?symbol=WING27&from=${minutes[0].t}&to=${nowMs / 1000}`);
+  expect([body.isEstimated, total(body.levels, "qty")]).toEqual([false, total(minutes, "v")]);
+});

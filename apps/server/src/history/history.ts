@@ -35,8 +35,6 @@ interface Day {
   flowBars(): Promise<FlowBar[]>;
 }
 
-const withoutFlow = (bars: Bar[]): FlowBar[] => bars.map((bar) => ({ bar }));
-
 /** Adjusted series are stored as given, and charted to the hundredth. */
 const rounded = (bar: Bar): Bar => ({
   ...bar,
@@ -217,7 +215,7 @@ export class History {
           total,
           barMinutes,
           bars,
-          flowBars: () => bars().then(withoutFlow),
+          flowBars: async () => (await bars()).map((bar) => ({ bar, flow: feed.flowOf?.(symbol, bar) })),
         });
       }
     }

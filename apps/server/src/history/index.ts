@@ -24,7 +24,7 @@ export function startHistory(services: Services, archive: Archive): HistoryOf {
   };
 
   const { recorder } = historyOf(market);
-  onStop(() => recorder.save(true));
+  onStop(() => recorder.save());
   repeat(services, SAVE_INTERVAL_MS, () =>
     // A busy file only means that an import is running.
     recorder.save().catch((error) => (error.code === "SQLITE_BUSY" ? undefined : Promise.reject(error))),

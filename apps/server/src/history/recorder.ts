@@ -3,12 +3,13 @@ import type { Logger } from "pino";
 import { LIVE_MARKET_ID } from "../market/feed";
 import type { Market } from "../market/market";
 import type { SymbolState } from "../market/symbol-state";
+import { nextId } from "../trading/ids";
 import { Archive } from "./archive";
 import { DayLog } from "./day-log";
 import { TICKS_PER_BLOCK, type Tick } from "./ticks";
 
 export const RECORDED_TRADE_DAYS = 30;
-/** Ticks wait for a block worth compressing, but not for longer than this many saves. */
+/** A block is stored at every save, in place of its shorter self, until it is full or this many have passed. */
 const SAVES_PER_BLOCK = 30;
 /** While storage fails, ticks beyond this are dropped from the recording. Bars still count them. */
 const MAX_UNSAVED_TICKS = 1_000_000;
@@ -21,8 +22,12 @@ interface Entry {
   log: DayLog;
   /** Settles once what traded earlier that day is in the log. */
   ready: Promise<void>;
+  /** Those of the block that is still growing, and any after it. */
   ticks: Tick[];
+  block: { id: string; storedCount: number };
 }
+
+const newBlock = () => ({ id: nextId(), storedCount: 0 });
 
 /** Keeps the log of each day that a market trades, and stores it unless the market is itself a replay. */
 export class Recorder {
@@ -50,7 +55,7 @@ export class Recorder {
     await ready;
     const { feed } = this.market;
     const bars = (await feed.pastBars?.(symbol, "1m", midnightMs, midnightMs + DAY_MS)) ?? [];
-    log.fillGaps(bars);
+    log.fillGaps(bars, (bar) => feed.flowOf?.(symbol, bar));
     if (!feed.invents?.(symbol)) log.topUp(bars);
     return log;
   }
@@ -63,11 +68,14 @@ export class Recorder {
   }
 
   /** What fails to be stored is tried again at the next call. */
-  async save(isLast = false): Promise<void> {
-    const isBlockDue = isLast || ++this.saveCount % SAVES_PER_BLOCK === 0;
+  async save(): Promise<void> {
+    const isBlockDue = ++this.saveCount % SAVES_PER_BLOCK === 0;
     const today = brasilia.date(this.market.nowMs());
     for (const [key, entry] of this.entries) {
-      if (!this.market.feed.earlierBars) await this.saveEntry(entry, isBlockDue || entry.date !== today);
+      if (!this.market.feed.earlierBars) {
+        await this.saveBars(entry);
+        await this.saveTicks(entry, isBlockDue || entry.date !== today);
+      }
       const isUnused = entry.log.minutes.length === 0 && !this.market.state(entry.symbol);
       const isSaved = this.market.feed.earlierBars || entry.log.unsaved.size + entry.ticks.length === 0;
       if (!isUnused && !(entry.date < today && isSaved)) continue;
@@ -123,6 +131,7 @@ export class Recorder {
       log,
       midnightMs: brasilia.instant(date),
       ticks: [],
+      block: newBlock(),
       ready: earlier.then((bars) => log.addEarlier(bars)),
     };
     entry.ready.catch((error) => {
@@ -135,10 +144,7 @@ export class Recorder {
     return entry;
   }
 
-  private async saveEntry(
-    { id, symbol, date, log, ready, ticks }: Entry,
-    isBlockDue: boolean,
-  ): Promise<void> {
+  private async saveBars({ id, symbol, date, log, ready }: Entry): Promise<void> {
     await ready;
     const minutes = [...log.unsaved];
     const total = minutes.length > 0 && log.total();
@@ -167,10 +173,18 @@ export class Recorder {
       }
       await new Promise(setImmediate);
     }
-    while (ticks.length >= (isBlockDue ? 1 : TICKS_PER_BLOCK)) {
-      const block = ticks.slice(0, TICKS_PER_BLOCK);
-      await this.archive.saveTicks(id, block);
-      ticks.splice(0, block.length);
+  }
+
+  private async saveTicks(entry: Entry, isBlockDue: boolean): Promise<void> {
+    for (let isFull = true; isFull && entry.ticks.length > 0; ) {
+      const { block } = entry;
+      const ticks = entry.ticks.slice(0, TICKS_PER_BLOCK);
+      if (ticks.length > block.storedCount) await this.archive.saveTicks(entry.id, ticks, block.id);
+      block.storedCount = ticks.length;
+      isFull = ticks.length === TICKS_PER_BLOCK;
+      if (!isFull && !isBlockDue) return;
+      entry.ticks.splice(0, ticks.length);
+      entry.block = newBlock();
     }
   }
 }

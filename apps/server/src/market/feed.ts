@@ -2,6 +2,7 @@ import type {
   Bar,
   Book,
   EpochMs,
+  Flow,
   FlowBar,
   Instrument,
   IsoDate,
@@ -80,6 +81,8 @@ export interface Feed {
   invents?(symbol: string): boolean;
   /** Set by a replay: the minutes of its day that came before it began to play. */
   earlierBars?(symbol: string, date: IsoDate): Promise<FlowBar[]>;
+  /** The volume by price and by broker in one of the minutes of `pastBars`. */
+  flowOf?(symbol: string, bar: Bar): Flow;
   /** False for a day of which `pastBars` has only the daily bar. */
   hasMinuteBars?(dayMs: EpochMs): boolean;
   /** Bars that start in [fromMs, toMs), oldest first, from a feed that knows its past. */
