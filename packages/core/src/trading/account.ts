@@ -27,6 +27,7 @@ export interface OrderRecord extends Order {
   isSent: boolean;
   isAcknowledged: boolean;
   isCancelling: boolean;
+  wasCancelRefused?: boolean;
   end?: "cancelled" | "rejected";
   /** How many modifies have been sent. A venue's answer names the one it is about. */
   amendmentCount: number;

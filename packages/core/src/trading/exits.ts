@@ -75,6 +75,10 @@ export function advanceExits(draft: Draft): void {
     if (draft.workingOrders(symbol).length === 0) draft.setExit(symbol, undefined);
   }
   for (const order of draft.account.working.values()) {
-    if (isWaiting(order) && ownOrdersInTheWay(draft, order).length === 0) send(draft, order);
+    if (!isWaiting(order)) continue;
+    // A new order or a move of the market may have put another in its way. A refused cancel is not repeated.
+    const inTheWay = ownOrdersInTheWay(draft, order);
+    for (const resting of inTheWay) if (!resting.wasCancelRefused) cancel(draft, resting, "flattened");
+    if (inTheWay.length === 0) send(draft, order);
   }
 }

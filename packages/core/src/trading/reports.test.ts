@@ -154,6 +154,20 @@ describe("getting out through a broker", () => {
     ledger.report(bid, { type: "cancelled" });
     expect(marketSales(ledger)).toMatchObject([{ order: { qty: 3 } }]);
   });
+
+  it("also cancels an own order that gets in a waiting exit's way, but asks a refusing broker only once", () => {
+    const { ledger } = longThreeWithTarget();
+    const first = ledger.open("buy", 1, ledger.prices.bid);
+    ledger.place("sell", 3);
+    const second = ledger.open("buy", 1, ledger.prices.bid);
+    ledger.report(first, { type: "cancel_refused", text: "Too late" });
+    const cancelled = ledger.requests.filter(({ type }) => type === "cancel").map(({ order }) => order.id);
+    expect(cancelled).toEqual([first, second]);
+
+    ledger.fill(first, 1, ledger.prices.bid);
+    ledger.report(second, { type: "cancelled" });
+    expect(marketSales(ledger)).toMatchObject([{ order: { qty: 3 } }]);
+  });
 });
 
 it("lets a simulated fill lapse when a cancel or a modify reached the account first", () => {

@@ -133,7 +133,7 @@ function refuseCancel(draft: Draft, order: OrderRecord, report: ReportOfType<"ca
     draft.request("cancel", order, {});
     return;
   }
-  draft.update(order, { isCancelling: false, reasonCode: undefined });
+  draft.update(order, { isCancelling: false, wasCancelRefused: true, reasonCode: undefined });
   draft.notify("cancel_refused", order, report.text);
   noteRefusal(draft, order);
 }
