@@ -64,10 +64,16 @@ export class Journal {
     return this.db.transaction().execute(all(...writes));
   }
 
-  /** The broker cannot ask for an earlier day's messages, so its unanswered orders and replaces are skipped. */
+  /** The broker cannot ask for an earlier day's messages, so its unanswered requests lose their numbers. */
   async startDay(): Promise<void> {
     const numbers = { day: brasilia.date(this.clock.nowMs()), nextIn: 1, nextOut: 1 };
-    await this.commit(this.store(numbers), this.skip(1, this.nextOut));
+    const unnumber: Write = (trx) =>
+      trx
+        .updateTable("fixRequests")
+        .set({ seq: 0 })
+        .where((eb) => eb.and({ sessionId: this.sessionId, state: "sent" }))
+        .execute();
+    await this.commit(this.store(numbers), this.skip(1, this.nextOut), unnumber);
     Object.assign(this, numbers);
   }
 

@@ -43,11 +43,10 @@ export class Outbound {
 
   /** Sends again, under new numbers, the cancels that an earlier day or connection left unanswered. */
   repeatCancels(from: "earlierDays" | "earlierConnections"): Promise<void> {
-    const beforeSeq = from === "earlierDays" ? 0 : this.logonSeq;
+    const beforeSeq = from === "earlierDays" ? 1 : this.logonSeq;
     return this.inTurn(async () => {
       for (const request of await this.journal.unanswered("sent")) {
-        const isLeftOver = request.day < this.journal.day || request.seq < beforeSeq;
-        if (isLeftOver) await this.commitAndWrite(this.journal.numberRequest(request));
+        if (request.seq < beforeSeq) await this.commitAndWrite(this.journal.numberRequest(request));
       }
     });
   }
@@ -58,9 +57,7 @@ export class Outbound {
     return this.inTurn(async () => {
       const end = Math.min(askedEnd || Number.POSITIVE_INFINITY, journal.nextOut - 1);
       const cancels = (await journal.unanswered("sent"))
-        .filter(
-          ({ type, day, seq }) => type === "cancel" && day === journal.day && seq >= begin && seq <= end,
-        )
+        .filter(({ type, seq }) => type === "cancel" && seq >= begin && seq <= end)
         .sort((a, b) => a.seq - b.seq);
 
       const messages: FixMessage[] = [];
