@@ -5,7 +5,7 @@ test.beforeEach(async ({ server }) => {
   await server.feedRead();
 });
 
-test("a bracket in R$ shows its risk, is saved as a preset, and its stop is dragged on the ladder", async ({
+test("a bracket in R$ shows its risk, is saved, outlasts a restart of the app, and its stop is dragged on the ladder", async ({
   page,
   open,
   user,
@@ -24,6 +24,11 @@ test("a bracket in R$ shows its risk, is saved as a preset, and its stop is drag
   await expect
     .poll(async () => (await user.get("/settings")).body.bracketPresets)
     .toMatchObject([{ name: "Scalp", stop: 4.5 }]);
+  await expect
+    .poll(async () => (await user.get("/settings")).body.activeBrackets)
+    .toHaveProperty("miniIndex");
+  await page.reload();
+  await readyToTrade(page);
 
   await button(page, /^Comprar Mkt/).tap();
   await expect(button(page, "Cancelar: Venda 1 WING27 a 200.025")).toBeVisible();
@@ -77,4 +82,25 @@ test("a price alert is set from the list and arrives as a toast", async ({ page,
   server.bridge.trade("WING27", 200_105, 1);
   await expect(page.getByTestId("toast")).toContainText("WING27 subiu a 200.105");
   await expect(page.getByText("Nenhum alerta ativo.")).toBeVisible();
+});
+
+test("a day trade that leaves shares carried shows in the tax estimate", async ({
+  page,
+  open,
+  server,
+  user,
+}) => {
+  for (const [side, qty, price] of [
+    ["buy", 300, 10],
+    ["sell", 200, 11],
+  ] as const) {
+    server.bridge.pin("PETR4", price, price);
+    await server.feedRead();
+    await place(user, { symbol: "PETR4", side, qty });
+  }
+  await open("/positions");
+  await expect(page.getByTestId("position-row")).toContainText(/C 100.*10,00.*\+200,00/s);
+  await tab(page, "Resultados").tap();
+  await page.getByRole("radio", { name: "IR" }).tap();
+  await expect(page.getByText("199,03")).toBeVisible();
 });

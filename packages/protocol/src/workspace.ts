@@ -80,6 +80,11 @@ const settingsSchema = z.object({
   colourBlind: z.boolean(),
   pushAlerts: z.boolean(),
   bracketPresets: z.array(bracketPresetSchema).max(MAX_BRACKET_PRESETS),
+  /** The bracket that the app sends entries with, by class: 200 points suit WIN and would be absurd for a share. */
+  activeBrackets: z.partialRecord(
+    z.enum(INSTRUMENT_CLASSES),
+    bracketPresetSchema.extend({ name: z.string().max(24) }),
+  ),
 });
 export type Settings = z.output<typeof settingsSchema>;
 
@@ -101,6 +106,7 @@ export const defaultSettings: Settings = {
   colourBlind: false,
   pushAlerts: false,
   bracketPresets: [],
+  activeBrackets: {},
 };
 
 const settingsChangeSchema = settingsSchema

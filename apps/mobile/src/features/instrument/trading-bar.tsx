@@ -3,10 +3,10 @@ import type { Side } from "@pregao/core";
 import { useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useFormat, useTexts } from "../../i18n";
-import { useMode, useTerminal } from "../../session";
-import { useCell, useSelected } from "../../state/cell";
+import { useMode, useSettings, useTerminal } from "../../session";
+import { useSelected } from "../../state/cell";
 import { Button, IconButton, margins, Stepper, Text } from "../../ui";
-import { activeBrackets, describeBracket, termsOf } from "../protection/bracket";
+import { describeBracket, termsOf } from "../protection/bracket";
 import { BracketSheet } from "../protection/bracket-sheet";
 import { useTrader, useTradingState } from "../ticket";
 import { useInstrument } from "./context";
@@ -55,7 +55,7 @@ export function TradingBar({ isOneRow }: { isOneRow: boolean }) {
   const { symbol } = traded;
   const { canEnter, canExit } = useTradingState(symbol);
   const [isProtecting, setProtecting] = useState(false);
-  const bracket = termsOf(useCell(activeBrackets)[traded.class], traded, qty);
+  const bracket = termsOf(useSettings().activeBrackets[traded.class], traded, qty);
   const row = [styles.row, isOneRow && styles.shared];
   return (
     <>

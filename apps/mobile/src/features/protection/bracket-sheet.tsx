@@ -16,7 +16,7 @@ import {
   spellAmount,
 } from "../../ui";
 import { usePosition, useTrader } from "../ticket";
-import { activeBrackets, BRACKET_PARTS, termsOf, ticksOf, worthOfTicks } from "./bracket";
+import { BRACKET_PARTS, termsOf, ticksOf, worthOfTicks } from "./bracket";
 import { texts } from "./texts";
 
 const FIRST_PRESET: BracketPreset = { name: "", unit: "ticks", target: 20, stop: 10 };
@@ -39,10 +39,10 @@ export function BracketSheet({ instrument, qty, onClose }: BracketSheetProps) {
   const trader = useTrader();
   const mode = useMode();
   const { changeSettings } = useSession();
-  const { bracketPresets: presets } = useSettings();
+  const { bracketPresets: presets, activeBrackets } = useSettings();
   const heldQty = Math.abs(usePosition(instrument.symbol)?.qty ?? 0);
   const [isOn, setOn] = useState(true);
-  const [form, setForm] = useState(formOf(activeBrackets.get()[instrument.class] ?? FIRST_PRESET));
+  const [form, setForm] = useState(formOf(activeBrackets[instrument.class] ?? FIRST_PRESET));
 
   const distances = Object.fromEntries(
     BRACKET_PARTS.map((part) => [part, readAmount(form.typed[part] ?? "")]),
@@ -53,7 +53,8 @@ export function BracketSheet({ instrument, qty, onClose }: BracketSheetProps) {
   const others = presets.filter(({ name }) => name !== preset.name);
 
   function finish() {
-    activeBrackets.set({ ...activeBrackets.get(), [instrument.class]: isOn ? preset : undefined });
+    const { [instrument.class]: _replaced, ...otherClasses } = activeBrackets;
+    changeSettings({ activeBrackets: isOn ? { ...otherClasses, [instrument.class]: preset } : otherClasses });
     onClose();
   }
 

@@ -1,13 +1,4 @@
-import { Cell } from "@pregao/client";
-import {
-  type BracketTerms,
-  type Instrument,
-  type InstrumentClass,
-  type Money,
-  toMoney,
-  toPrice,
-  worth,
-} from "@pregao/core";
+import { type BracketTerms, type Instrument, type Money, toMoney, toPrice, worth } from "@pregao/core";
 import type { BracketPreset } from "@pregao/protocol";
 import { currentFormat, translator } from "../../i18n";
 import { texts } from "./texts";
@@ -15,9 +6,6 @@ import { texts } from "./texts";
 const t = translator(texts);
 
 export const BRACKET_PARTS = ["target", "stop", "trail", "breakeven"] as const;
-
-/** The bracket that entries are sent with, by class: 200 points suit WIN and would be absurd for a share. */
-export const activeBrackets = new Cell<Partial<Record<InstrumentClass, BracketPreset>>>({});
 
 export const worthOfTicks = (instrument: Instrument, ticks: number, qty: number): Money =>
   worth(instrument, ticks * instrument.tick * qty);

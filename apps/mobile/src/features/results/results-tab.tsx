@@ -34,6 +34,10 @@ const CURVE_HEIGHT = 96;
 /** Decoding the reply as text drops this, and Excel needs it to read accents. */
 const BYTE_ORDER_MARK = "\uFEFF";
 
+/** Selling part of what was bought today ends no round trip, but is already a taxed day trade. */
+const isEmpty = ({ total, taxEstimate }: Results): boolean =>
+  total.trips === 0 && taxEstimate.every(({ result }) => result === 0);
+
 function Summary({ total, equity }: Results) {
   const t = useTexts(texts);
   const format = useFormat();
@@ -120,8 +124,8 @@ export function ResultsTab() {
       )}
       {results.isPending && <Loading />}
       {results.isError && <ErrorState message={describeFailure(results.error)} onRetry={results.refetch} />}
-      {data?.total.trips === 0 && <EmptyState icon="position" title={t("empty")} />}
-      {data && data.total.trips > 0 && (
+      {data && isEmpty(data) && <EmptyState icon="position" title={t("empty")} />}
+      {data && !isEmpty(data) && (
         <>
           <Summary {...data} />
           <Segmented

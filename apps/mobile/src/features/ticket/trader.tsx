@@ -17,7 +17,7 @@ import { currentFormat } from "../../i18n";
 import { haptics } from "../../platform";
 import { useSession } from "../../session";
 import { confirm, toast } from "../../ui";
-import { activeBrackets, termsOf } from "../protection/bracket";
+import { termsOf } from "../protection/bracket";
 import { OrderSummary } from "./order-summary";
 import { describeOrder, describeProblem, describeRefusal, t } from "./words";
 
@@ -144,7 +144,8 @@ class Trader {
     const isReducing =
       -this.holding(ticket.mode, ticket.symbol).heldQty * sideSign(ticket.side) >= ticket.qty;
     if (ticket.isCross || isReducing) return ticket;
-    return { ...ticket, bracket: termsOf(activeBrackets.get()[instrument.class], instrument, ticket.qty) };
+    const preset = this.session.settings.get().activeBrackets[instrument.class];
+    return { ...ticket, bracket: termsOf(preset, instrument, ticket.qty) };
   }
 
   private quote(symbol: string): Quote | undefined {

@@ -2,12 +2,12 @@ import { type Price, SIDES, type Side, sideSign } from "@pregao/core";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useFormat, useTexts } from "../../../i18n";
-import { useTerminal } from "../../../session";
-import { useCell, useSelected } from "../../../state/cell";
+import { useSettings, useTerminal } from "../../../session";
+import { useSelected } from "../../../state/cell";
 import { Button, Row, Sheet } from "../../../ui";
 import type { InstrumentDesk } from "../../instrument/context";
 import { AlertAtPriceRow } from "../../price-alerts/alerts-button";
-import { activeBrackets, describeBracket, termsOf } from "../../protection/bracket";
+import { describeBracket, termsOf } from "../../protection/bracket";
 import { BracketSheet } from "../../protection/bracket-sheet";
 import { PriceField, priceIn, useTrader, useTradingState } from "../../ticket";
 import { texts } from "../texts";
@@ -50,7 +50,7 @@ function Orders({ mode, price: picked, desk, text, onText, onProtect, onClose }:
   const trader = useTrader();
   const { canEnter } = useTradingState(traded.symbol);
   const last = useSelected(useTerminal().market.quote(traded.symbol), (quote) => quote?.last);
-  const bracket = termsOf(useCell(activeBrackets)[traded.class], traded, qty);
+  const bracket = termsOf(useSettings().activeBrackets[traded.class], traded, qty);
   const price = priceIn(text, traded);
   const limitOfStop = (side: Side, trigger: Price) =>
     Math.max(traded.tick, trigger + sideSign(side) * STOP_SLACK_TICKS * traded.tick);
