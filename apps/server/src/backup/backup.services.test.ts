@@ -27,13 +27,15 @@ test("a SQLite installation moves into PostgreSQL, and back, with its accounts, 
 
   const file = join(dataDir, "move.backup");
   const inPostgres = ["--data", dataDir, "--database", postgres.url];
-  await runCli(["backup", file, "--data", dataDir]);
-  expect(await runCli(["restore", file, ...inPostgres])).toMatchObject({ code: 0 });
+  expect((await runCli(["move", ...inPostgres])).stderr).toMatch(/already running/);
+  await server.restart({ dataDir: join(dataDir, "aside") });
+  expect(await runCli(["move", ...inPostgres])).toMatchObject({ code: 0 });
   await server.restart({ database: postgres.url });
   expect(await everything()).toEqual(before);
-  expect((await runCli(["restore", file, ...inPostgres])).stderr).toMatch(/Stop every node/);
+  expect((await runCli(["move", ...inPostgres])).stderr).toMatch(/already has users/);
 
   await runCli(["backup", file, ...inPostgres]);
+  expect((await runCli(["restore", file, ...inPostgres])).stderr).toMatch(/Stop every node/);
   await runCli(["restore", file, "--data", join(dataDir, "back")]);
   await server.restart({ database: undefined, dataDir: join(dataDir, "back") });
   expect(await everything()).toEqual(before);

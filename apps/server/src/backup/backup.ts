@@ -66,7 +66,7 @@ async function copyStores(file: string, location: StorageLocation, direction: "i
 }
 
 /** Gives `work` a scratch file in `folder`, which is removed however it ends. */
-async function withScratchFile(folder: string, work: (file: string) => Promise<void>): Promise<void> {
+export async function withScratchFile(folder: string, work: (file: string) => Promise<void>): Promise<void> {
   const scratch = await mkdtemp(join(folder, ".pregao-"));
   await work(createPrivateFile(join(scratch, "copy"))).finally(() => rm(scratch, { recursive: true }));
 }

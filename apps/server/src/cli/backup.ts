@@ -2,28 +2,26 @@ import { existsSync } from "node:fs";
 import { mkdir } from "node:fs/promises";
 import { join } from "node:path";
 import type { Command } from "commander";
-import { backUp, isBackup, restore } from "../backup/backup";
+import { backUp, isBackup, restore, withScratchFile } from "../backup/backup";
 import { accountsStore } from "../storage/database";
+import { lockFolder } from "../storage/folder-lock";
 import { openStore } from "../storage/store";
 import { databaseFlag, dataFlag, locationOf, type StorageFlags } from "./flags";
 import { keepServersAway } from "./keep-servers-away";
 
+const holdsData = (folder: string) =>
+  ["accounts.sqlite", "history.sqlite"].some((name) => existsSync(join(folder, name)));
+
 async function backUpTo(file: string, flags: StorageFlags) {
-  if (
-    !flags.database &&
-    !existsSync(join(flags.data, "accounts.sqlite")) &&
-    !existsSync(join(flags.data, "history.sqlite"))
-  ) {
+  if (!flags.database && !holdsData(flags.data))
     throw new Error(`There is nothing to back up in ${flags.data}.`);
-  }
   if (existsSync(file) && !(await isBackup(file)))
     throw new Error(`${file} exists and is not a backup. Choose another name.`);
   await backUp(locationOf(flags), file);
   console.log(`Backed up to ${file}.`);
 }
 
-async function restoreFrom(file: string, flags: StorageFlags) {
-  if (!existsSync(file) || !(await isBackup(file))) throw new Error(`${file} is not a Pregão backup.`);
+async function replaceBy(file: string, flags: StorageFlags) {
   const location = locationOf(flags);
   await mkdir(location.dataDir, { recursive: true, mode: 0o700 });
   const hadFiles = existsSync(join(location.dataDir, "history.sqlite"));
@@ -43,7 +41,29 @@ async function restoreFrom(file: string, flags: StorageFlags) {
   } finally {
     await db.destroy();
   }
+}
+
+async function restoreFrom(file: string, flags: StorageFlags) {
+  if (!existsSync(file) || !(await isBackup(file))) throw new Error(`${file} is not a Pregão backup.`);
+  await replaceBy(file, flags);
   console.log(`Restored from ${file}.`);
+}
+
+async function moveToPostgres(flags: StorageFlags) {
+  if (!holdsData(flags.data)) throw new Error(`There is nothing to move in ${flags.data}.`);
+  // An order taken during the copy would be left behind.
+  const unlock = lockFolder(flags.data);
+  const db = await openStore(accountsStore, locationOf(flags));
+  const someone = db.selectFrom("users").select("id").limit(1).executeTakeFirst();
+  if (await someone.finally(() => db.destroy())) {
+    throw new Error("This database already has users. To replace them, use backup and restore.");
+  }
+  await withScratchFile(flags.data, async (file) => {
+    await backUp({ dataDir: flags.data }, file);
+    await replaceBy(file, flags);
+  });
+  unlock();
+  console.log(`Moved. Serve with --database from now on: the files in ${flags.data} stay as they were.`);
 }
 
 export function addBackupCommands(program: Command): void {
@@ -54,8 +74,11 @@ export function addBackupCommands(program: Command): void {
       .addOption(dataFlag())
       .addOption(databaseFlag());
   command("backup", "copy everything stored into one file, also while the server runs").action(backUpTo);
-  command(
-    "restore",
-    "replace everything stored by a backup; with --database, this moves it into PostgreSQL",
-  ).action(restoreFrom);
+  command("restore", "replace everything stored by a backup").action(restoreFrom);
+  program
+    .command("move")
+    .description("copy a stopped SQLite installation into a PostgreSQL database that has no users")
+    .addOption(dataFlag())
+    .addOption(databaseFlag().makeOptionMandatory())
+    .action(moveToPostgres);
 }
