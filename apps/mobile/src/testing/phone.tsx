@@ -57,6 +57,7 @@ export async function openApp(overrides = {}) {
     close() {},
   }));
   jest.mocked(SecureStore.setItemAsync).mockResolvedValue();
+  jest.mocked(SecureStore.getItemAsync).mockResolvedValue(null);
   access.set({ status: "restoring" });
   await renderRouter("./app");
   const stream = (message: object) => listeners.at(-1)({ data: JSON.stringify(message) });
