@@ -3,6 +3,7 @@ import {
   CLOSE_CODES,
   type ClientMessage,
   type ControlMessage,
+  HEARTBEAT_INTERVAL_MS,
   type MarketPulse,
   STREAM_PATH,
 } from "@pregao/protocol";
@@ -51,6 +52,7 @@ export class Connection {
     connectionMachine.provide({ actors: { socket: fromCallback(({ sendBack }) => this.open(sendBack)) } }),
   );
   private liveSocket: SocketLike | undefined;
+  private lastMessageAtMs = 0;
   private pulse: { marketMs: EpochMs; speed: number; heardAt: number } | undefined;
 
   constructor(private readonly options: ConnectionOptions) {
@@ -71,6 +73,9 @@ export class Connection {
 
   /** Retries at once. Call it when the network comes up or the app returns to the foreground. */
   wake(): void {
+    // A phone that slept has usually lost the socket, and neither its timers nor `performance.now` can tell yet.
+    const isSilent = this.liveSocket && Date.now() - this.lastMessageAtMs > 2 * HEARTBEAT_INTERVAL_MS;
+    if (isSilent) this.actor.send({ type: "dropped" });
     this.actor.send({ type: "wake" });
   }
 
@@ -104,6 +109,7 @@ export class Connection {
     );
     socket.addEventListener("message", ({ data }) => {
       if (!isCurrent) return;
+      this.lastMessageAtMs = Date.now();
       const message = JSON.parse(String(data));
       if (message.t === "ready") this.liveSocket = socket;
       this.control(message, report);

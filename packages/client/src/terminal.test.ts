@@ -1,5 +1,6 @@
 import { getMe, listWatchlists, signOut, updateWatchlist } from "@pregao/protocol";
 import { afterAll, beforeAll, expect, test, vi } from "vitest";
+import WebSocket from "ws";
 import { startTestServer, type TestServer } from "../../../apps/server/src/testing/server";
 import { ApiError, NoAnswerError } from "./api";
 import { retryDelayMs } from "./connection-machine";
@@ -97,6 +98,37 @@ test("listeners hear once a frame, however many trades came", async () => {
   for (const paint of frames) paint();
   expect(listener).toHaveBeenCalledOnce();
   expect(tape.get()?.trades).toHaveLength(5000);
+});
+
+test("in the background prices stop and go stale, and they are back from a snapshot on return", async () => {
+  const { terminal } = await connected();
+  const book = terminal.market.book("BBAS3");
+  book.subscribe(() => {});
+  await expect.poll(book.isFresh.get).toBe(true);
+  terminal.setForeground(false);
+  await expect.poll(book.isFresh.get, { timeout: 15_000 }).toBe(false);
+
+  const heard: string[] = [];
+  terminal.connection.onMessage(({ t }) => heard.push(t));
+  await expect.poll(() => heard).toContain("heartbeat");
+  server.bridge.book("BBAS3", [[24, 100, 1]], []);
+  await server.feedRead();
+  heard.length = 0;
+  await expect.poll(() => heard).toEqual(["heartbeat"]);
+
+  terminal.setForeground(true);
+  await expect.poll(book.isFresh.get).toBe(true);
+  expect(book.get()?.bids).toEqual([[2400, 100, 1]]);
+});
+
+test("a phone that has slept replaces its socket without waiting for a time-out", async () => {
+  const openSocket = vi.fn((url) => new WebSocket(url));
+  const { terminal, status } = await connected({ openSocket });
+  const now = vi.spyOn(Date, "now").mockReturnValue(Date.now() + 60_000);
+  terminal.setForeground(true);
+  now.mockRestore();
+  expect([status(), openSocket.mock.calls.length]).toEqual(["disconnected", 2]);
+  await expect.poll(status).toBe("live");
 });
 
 test("signing out elsewhere ends the stream for good", async () => {

@@ -33,6 +33,12 @@ export class Terminal {
     this.connection.start();
   }
 
+  /** In the background prices stop after a few seconds, to spare data and battery. The account's events go on. */
+  setForeground(isForeground: boolean): void {
+    if (isForeground) this.connection.wake();
+    this.market.setVisible(isForeground);
+  }
+
   /** A stopped terminal cannot be started again. */
   stop(): void {
     this.connection.stop();

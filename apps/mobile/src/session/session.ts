@@ -57,7 +57,8 @@ export class Session {
       onUnauthorized,
       randomId,
       openSocket: (url) => new WebSocket(url),
-      requestFrame: (paint) => requestAnimationFrame(paint),
+      // In a task of its own. Inside an animation frame, rendering and layout would be one long wait for a tap.
+      requestFrame: (paint) => setTimeout(paint),
     };
     this.live = new Terminal(options);
     this.practice = new Practice(
@@ -88,7 +89,7 @@ export class Session {
       onNetworkChange((connected) => connected && connection.wake()),
       onForegroundChange((foreground) => {
         focusManager.setFocused(foreground);
-        if (foreground) connection.wake();
+        for (const terminal of new Set([this.live, this.terminal])) terminal.setForeground(foreground);
       }),
     ];
     this.publish();

@@ -1,4 +1,4 @@
-/** Runs `paint` once, before the next frame. On a phone this is `requestAnimationFrame`. */
+/** Runs `paint` once, soon: after the messages that have arrived, and in time for the next frame. */
 export type RequestFrame = (paint: () => void) => void;
 
 /** Gathers what has changed and announces it once a frame, however often it changed. */

@@ -13,11 +13,15 @@ import { LiveValue, type Source } from "./live-value";
 import { Subscriptions } from "./subscriptions";
 import { type Tape, TapeLog } from "./tape";
 
+/** A glance at another app leaves the tape whole. Counted in heartbeats, since phones stop timers meanwhile. */
+const HIDDEN_HEARTBEATS = 5;
+
 /** Live market data. Asking for a value is free: the server is subscribed only while it has listeners. */
 export class MarketStore {
   private readonly values = new Map<string, LiveValue<unknown>>();
   private readonly subscriptions: Subscriptions;
   private readonly frames: FrameQueue;
+  private heartbeatsUntilPause = Number.POSITIVE_INFINITY;
 
   constructor(connection: Connection, requestFrame: RequestFrame) {
     this.subscriptions = new Subscriptions(connection);
@@ -26,12 +30,21 @@ export class MarketStore {
     let previous = connection.state.get();
     connection.state.subscribe(() => {
       const state = connection.state.get();
-      if (state.status !== "live" || !state.isLicensed)
-        for (const value of this.values.values()) value.expire();
+      if (state.status !== "live" || !state.isLicensed) this.expireAll();
       else if (previous.status === "live" && state.tradingDay !== previous.tradingDay)
         this.subscriptions.renewAll();
       previous = state;
     });
+    connection.onMessage(({ t }) => {
+      if (t !== "heartbeat" || --this.heartbeatsUntilPause !== 0) return;
+      this.subscriptions.pause();
+      this.expireAll();
+    });
+  }
+
+  setVisible(isVisible: boolean): void {
+    this.heartbeatsUntilPause = isVisible ? Number.POSITIVE_INFINITY : HIDDEN_HEARTBEATS;
+    if (isVisible) this.subscriptions.resume();
   }
 
   quote(symbol: string): LiveValue<Quote> {
@@ -95,6 +108,10 @@ export class MarketStore {
     follower: (message: Message) => void,
   ) {
     return this.subscriptions.follow(symbol, channel, follower);
+  }
+
+  private expireAll(): void {
+    for (const value of this.values.values()) value.expire();
   }
 
   private value<Value>(key: string, source: Source<Value>): LiveValue<Value> {

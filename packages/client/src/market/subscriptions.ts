@@ -8,12 +8,13 @@ const keyOf = (symbol: string | undefined, channel: string) => `${symbol} ${chan
 /** Keeps the server's subscriptions equal to what is being followed, across reconnections. */
 export class Subscriptions {
   private readonly topics = new Map<string, { symbol: string; channel: string; followers: Set<Follower> }>();
+  private isPaused = false;
 
   constructor(private readonly connection: Connection) {
     connection.onMessage((message) => {
       if (message.t === "ready" || message.t === "licence") this.requestAll();
       const topic = this.topics.get(keyOf(message.s, message.t === "bust" ? "trade" : message.t));
-      if (topic) for (const follower of topic.followers) follower(message as never);
+      if (topic && !this.isPaused) for (const follower of topic.followers) follower(message as never);
     });
   }
 
@@ -36,15 +37,32 @@ export class Subscriptions {
   }
 
   requestSnapshot(symbol: string, channel: string): void {
-    if (this.connection.state.get().isLicensed) this.connection.send({ t: "sub", s: symbol, ch: [channel] });
+    if (this.isPaused || !this.connection.state.get().isLicensed) return;
+    this.connection.send({ t: "sub", s: symbol, ch: [channel] });
   }
 
   /** Renews every subscription, as when a new day has changed a continuous series' contract. */
   renewAll(): void {
+    this.releaseAll();
+    this.requestAll();
+  }
+
+  /** Followers stay, but hear nothing until `resume` brings them a snapshot. */
+  pause(): void {
+    this.isPaused = true;
+    this.releaseAll();
+  }
+
+  resume(): void {
+    if (!this.isPaused) return;
+    this.isPaused = false;
+    this.requestAll();
+  }
+
+  private releaseAll(): void {
     for (const { symbol, channel } of this.topics.values()) {
       this.connection.send({ t: "unsub", s: symbol, ch: [channel] });
     }
-    this.requestAll();
   }
 
   private requestAll(): void {

@@ -1,9 +1,10 @@
-import type { Instrument, Price, Side } from "@pregao/core";
+import type { Price, Side } from "@pregao/core";
 import { memo } from "react";
 import { Pressable, View } from "react-native";
-import { useFormat, useTexts } from "../../i18n";
+import type { Translate } from "../../i18n";
 import { makeStyles, Text, tint } from "../../ui";
-import { texts } from "./texts";
+import { Depth, Traded } from "./ladder-figures";
+import type { texts } from "./texts";
 
 export const ROW_HEIGHT = 36;
 /** The room at each edge for the user's own orders. */
@@ -14,118 +15,66 @@ export interface LadderTouches {
   press(side: Side, price: Price): void;
 }
 
-interface SizeCellProps {
-  side: Side;
-  price: Price;
-  priceText: string;
-  /** Zero marks a best price whose size the feed does not give. */
-  qty: number | undefined;
-  fullQty: number;
+/** What every row needs, gathered once: a fast market brings a screenful of new rows at a time. */
+export interface LadderKit {
+  t: Translate<typeof texts>;
+  writePrice(price: Price): string;
   disabled: boolean;
   touches: LadderTouches;
 }
 
-const SizeCell = memo(function SizeCell({
-  side,
-  price,
-  priceText,
-  qty,
-  fullQty,
-  disabled,
-  touches,
-}: SizeCellProps) {
-  const t = useTexts(texts);
-  const format = useFormat();
+interface SizeCellProps {
+  side: Side;
+  price: Price;
+  kit: LadderKit;
+}
+
+const SizeCell = memo(function SizeCell({ side, price, kit }: SizeCellProps) {
   const styles = useStyles();
-  const width = `${qty ? Math.min(100, Math.ceil((100 * qty) / fullQty)) : 100}%` as const;
   return (
     <Pressable
       role="button"
-      aria-label={t(`place.${side}`, { price: priceText })}
-      disabled={disabled}
-      onPressIn={() => touches.down(side, price)}
-      onPress={() => touches.press(side, price)}
+      aria-label={kit.t(`place.${side}`, { price: kit.writePrice(price) })}
+      disabled={kit.disabled}
+      onPressIn={() => kit.touches.down(side, price)}
+      onPress={() => kit.touches.press(side, price)}
       style={({ pressed }) => [styles.size, styles[side], pressed && styles.pressed]}
     >
-      {qty !== undefined && <View style={[styles.depth, styles[`${side}Depth`], { width }]} />}
-      {qty ? <Text style={styles.qty}>{format.volume(qty)}</Text> : null}
+      <Depth side={side} price={price} />
     </Pressable>
   );
 });
 
 interface LadderRowProps {
-  instrument: Instrument;
   price: Price;
-  top: number;
-  bidQty: number | undefined;
-  askQty: number | undefined;
-  fullQty: number;
-  /** Today's volume here, written short, and as a percentage of the busiest row in view. */
-  traded: string;
-  tradedPercent: number;
   isLast: boolean;
   isAverage: boolean;
-  disabled: boolean;
-  touches: LadderTouches;
+  kit: LadderKit;
 }
 
-export const LadderRow = memo(function LadderRow(row: LadderRowProps) {
+export const LadderRow = memo(function LadderRow({ price, isLast, isAverage, kit }: LadderRowProps) {
   const styles = useStyles();
-  const { price, fullQty, disabled, touches, isLast } = row;
-  const priceText = useFormat().price(price, row.instrument);
-  const cell = { price, priceText, fullQty, disabled, touches };
   return (
-    <View style={[styles.row, { top: row.top }]}>
-      <SizeCell side="buy" qty={row.bidQty} {...cell} />
-      <View style={[styles.price, isLast && styles.last, row.isAverage && styles.average]}>
+    <View style={styles.row}>
+      <SizeCell side="buy" price={price} kit={kit} />
+      <View style={[styles.price, isLast && styles.last, isAverage && styles.average]}>
         <Text weight={isLast ? "bold" : "regular"} colour={isLast ? "text" : "muted"}>
-          {priceText}
+          {kit.writePrice(price)}
         </Text>
-        {row.traded !== "" && (
-          <>
-            <Text testID="traded-volume" size="label" colour="accent" style={styles.traded}>
-              {row.traded}
-            </Text>
-            <View style={[styles.tradedBar, { width: `${row.tradedPercent}%` }]} />
-          </>
-        )}
+        <Traded price={price} />
       </View>
-      <SizeCell side="sell" qty={row.askQty} {...cell} />
+      <SizeCell side="sell" price={price} kit={kit} />
     </View>
   );
 });
 
 const useStyles = makeStyles(({ colours }) => ({
-  row: {
-    position: "absolute",
-    left: MARKER_WIDTH,
-    right: MARKER_WIDTH,
-    height: ROW_HEIGHT,
-    flexDirection: "row",
-  },
-  size: { flex: 1, justifyContent: "center", borderBottomWidth: 1, borderColor: colours.background },
+  row: { height: ROW_HEIGHT, flexDirection: "row" },
+  size: { flex: 1, height: ROW_HEIGHT - 1, justifyContent: "center" },
   buy: { alignItems: "flex-end", backgroundColor: tint(colours.buy, 0.06) },
   sell: { alignItems: "flex-start", backgroundColor: tint(colours.sell, 0.06) },
   pressed: { backgroundColor: colours.selected },
-  depth: { position: "absolute", top: 2, bottom: 2, borderRadius: 2 },
-  buyDepth: { right: 0, backgroundColor: tint(colours.buy, 0.28) },
-  sellDepth: { left: 0, backgroundColor: tint(colours.sell, 0.28) },
-  qty: { paddingHorizontal: 8 },
-  price: {
-    flex: 1,
-    alignItems: "center",
-    justifyContent: "center",
-    borderWidth: 1,
-    borderColor: "transparent",
-  },
-  traded: { fontSize: 10, lineHeight: 11 },
-  tradedBar: {
-    position: "absolute",
-    left: 0,
-    bottom: 0,
-    height: 2,
-    backgroundColor: tint(colours.accent, 0.5),
-  },
+  price: { flex: 1, height: ROW_HEIGHT, alignItems: "center", justifyContent: "center" },
   last: { backgroundColor: colours.selected },
-  average: { borderColor: colours.accent },
+  average: { borderWidth: 1, borderColor: colours.accent },
 }));

@@ -1,5 +1,5 @@
 import type { Ticket } from "@pregao/client";
-import { type BookLevel, EMPTY_BOOK, type Price, roundToTick, type Side } from "@pregao/core";
+import { type Price, roundToTick, type Side } from "@pregao/core";
 import { useMemo, useRef, useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useFormat, useTexts } from "../../i18n";
@@ -8,12 +8,11 @@ import { useCell } from "../../state/cell";
 import { Chip } from "../../ui";
 import { useInstrument } from "../instrument/context";
 import { usePosition, useTrader, useTradingState } from "../ticket";
-import { LadderRow, type LadderTouches } from "./ladder-row";
+import { LadderFigures } from "./ladder-figures";
+import { type LadderKit, LadderRow, type LadderTouches, MARKER_WIDTH } from "./ladder-row";
 import { OrderMarkers } from "./order-markers";
 import { texts } from "./texts";
 import { useLadderScroll } from "./use-ladder-scroll";
-
-const sizesOf = (levels: readonly BookLevel[]) => new Map(levels.map(([price, qty]) => [price, qty]));
 
 /** Captures the order at touch-down, and sends that one whatever has changed by the time the finger lifts. */
 function useLadderTouches(isSettled: () => boolean): LadderTouches {
@@ -48,26 +47,18 @@ function useLadderTouches(isSettled: () => boolean): LadderTouches {
 export function Ladder({ centre, last, height }: { centre: Price; last: Price | null; height: number }) {
   const t = useTexts(texts);
   const { watched, traded } = useInstrument();
-  const liveBook = useTerminal().market.book(watched.symbol);
-  const { bids, asks } = useCell(liveBook) ?? EMPTY_BOOK;
   const format = useFormat();
-  const volumes = useCell(useTerminal().market.volumes(watched.symbol));
-  const isBookFresh = useCell(liveBook.isFresh);
+  const isBookFresh = useCell(useTerminal().market.book(watched.symbol).isFresh);
   const { canEnter, canExit } = useTradingState(traded.symbol);
   const position = usePosition(traded.symbol);
   const [isDragging, setDragging] = useState(false);
   const scroll = useLadderScroll(centre, watched.tick, height);
   const touches = useLadderTouches(scroll.isSettled);
-
-  const [bidSizes, askSizes] = [sizesOf(bids), sizesOf(asks)];
-  const largest = Math.max(
-    1,
-    ...scroll.prices.map((price) => bidSizes.get(price) ?? askSizes.get(price) ?? 0),
+  const disabled = !canEnter || !isBookFresh;
+  const kit = useMemo<LadderKit>(
+    () => ({ t, writePrice: (price) => format.price(price, watched), disabled, touches }),
+    [t, format, watched, disabled, touches],
   );
-  // The scale moves in steps, or every change of the largest level would redraw every row.
-  const fullQty = 1.5 ** Math.ceil(Math.log(largest) / Math.log(1.5));
-  const tradedAt = (price: Price) => volumes?.get(price) ?? 0;
-  const mostTraded = Math.max(1, ...scroll.prices.map(tradedAt));
   const average = position?.qty ? roundToTick(position.avgPrice, watched.tick) : undefined;
 
   return (
@@ -80,23 +71,19 @@ export function Ladder({ centre, last, height }: { centre: Price; last: Price | 
         {...scroll.scrollProps}
       >
         <View style={{ height: scroll.contentHeight }}>
-          {scroll.prices.map((price) => (
-            <LadderRow
-              key={price}
-              instrument={watched}
-              price={price}
-              top={scroll.topOf(price)}
-              bidQty={bidSizes.get(price)}
-              askQty={askSizes.get(price)}
-              fullQty={fullQty}
-              traded={tradedAt(price) ? format.volume(tradedAt(price)) : ""}
-              tradedPercent={5 * Math.ceil((20 * tradedAt(price)) / mostTraded)}
-              isLast={price === last}
-              isAverage={price === average}
-              disabled={!canEnter || !isBookFresh}
-              touches={touches}
-            />
-          ))}
+          <View style={[styles.rows, { top: scroll.topOf(scroll.prices[0] ?? centre) }]}>
+            <LadderFigures symbol={watched.symbol} prices={scroll.prices}>
+              {scroll.prices.map((price) => (
+                <LadderRow
+                  key={price}
+                  price={price}
+                  isLast={price === last}
+                  isAverage={price === average}
+                  kit={kit}
+                />
+              ))}
+            </LadderFigures>
+          </View>
           <OrderMarkers topOf={scroll.topOf} disabled={!canExit} onDragChange={setDragging} />
         </View>
       </ScrollView>
@@ -113,4 +100,7 @@ export function Ladder({ centre, last, height }: { centre: Price; last: Price | 
   );
 }
 
-const styles = StyleSheet.create({ recentre: { position: "absolute", bottom: 0, alignSelf: "center" } });
+const styles = StyleSheet.create({
+  rows: { position: "absolute", left: MARKER_WIDTH, right: MARKER_WIDTH },
+  recentre: { position: "absolute", bottom: 0, alignSelf: "center" },
+});

@@ -1,11 +1,12 @@
 import type { Price } from "@pregao/core";
-import { type ComponentRef, useCallback, useEffect, useLayoutEffect, useRef, useState } from "react";
+import { type ComponentRef, useCallback, useEffect, useLayoutEffect, useMemo, useRef, useState } from "react";
 import type { NativeScrollEvent, NativeSyntheticEvent, ScrollView } from "react-native";
 import { ROW_HEIGHT } from "./ladder-row";
 
 /** Rows either side of the anchor. WIN's daily limit is well within it. */
 const REACH_ROWS = 5000;
-const OVERSCAN_ROWS = 6;
+/** Rows drawn beyond each edge. A ladder that follows the price redraws them all, so it keeps few until touched. */
+const OVERSCAN_ROWS = { following: 1, touched: 6 };
 /** The price is followed once it comes this close to an edge. */
 const EDGE_ROWS = 2;
 /** The ladder keeps still for this long after a touch, so that a second tap finds the same price. */
@@ -47,8 +48,9 @@ export function useLadderScroll(centre: Price, tick: Price, height: number) {
 
   useLayoutEffect(() => {
     if (recentreCount > 0) motion.current.movedAt = performance.now();
-    goHome();
-  }, [goHome, recentreCount]);
+    // Following the price moves the anchor and not the scroll, and scrolling would force a layout.
+    if (motion.current.offset !== homeOffset) goHome();
+  }, [goHome, homeOffset, recentreCount]);
 
   const rowsFromTop = rowOf(centre) - topRow;
   const isNearEdge = rowsFromTop < EDGE_ROWS || rowsFromTop >= visibleRows - EDGE_ROWS;
@@ -80,12 +82,17 @@ export function useLadderScroll(centre: Price, tick: Price, height: number) {
     onTouchCancel: letGo,
   };
 
-  const firstRow = Math.max(0, topRow - OVERSCAN_ROWS);
-  const prices = Array.from({ length: visibleRows + 2 * OVERSCAN_ROWS }, (_, at) => priceOf(firstRow + at));
+  const overscan = OVERSCAN_ROWS[isFollowing && !isHeld ? "following" : "touched"];
+  const highest = priceOf(Math.max(0, topRow - overscan));
+  const rowCount = Math.min(visibleRows + 2 * overscan, Math.ceil(highest / tick));
+  const prices = useMemo(
+    () => Array.from({ length: rowCount }, (_, at): Price => highest - at * tick),
+    [rowCount, highest, tick],
+  );
   return {
     scrollProps,
     contentHeight: (2 * REACH_ROWS + 1) * ROW_HEIGHT,
-    prices: prices.filter((price) => price > 0),
+    prices,
     topOf: (price: Price) => rowOf(price) * ROW_HEIGHT,
     isSettled: useCallback(() => performance.now() - motion.current.movedAt > SETTLE_MS, []),
     isFollowing,

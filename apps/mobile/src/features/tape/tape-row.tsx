@@ -1,9 +1,12 @@
-import type { Aggressor, BrokerCode, Instrument, Trade } from "@pregao/core";
+import type { Readable } from "@pregao/client";
+import type { Aggressor, BrokerCode, Instrument } from "@pregao/core";
 import { memo } from "react";
-import { Text as NativeText, View } from "react-native";
-import { type Format, type Translate, useTexts } from "../../i18n";
+import { Text as NativeText, type TextStyle, View } from "react-native";
+import { type Format, useTexts } from "../../i18n";
+import { useSelected } from "../../state/cell";
 import { fontSizes, fonts, MAX_FONT_SCALE, makeStyles, margins, Text, tint } from "../../ui";
 import { texts } from "./texts";
+import type { TapePage } from "./use-tape-rows";
 
 export const TAPE_ROW_HEIGHT = 26;
 
@@ -13,7 +16,7 @@ const COLUMNS = ["time", "price", "qty", "buyer", "seller", "aggressor"] as cons
 export interface RowKit {
   instrument: Instrument;
   format: Format;
-  t: Translate<typeof texts>;
+  aggressorMarks: ReadonlyMap<Aggressor, string>;
   brokerName(code: BrokerCode): string;
   styles: ReturnType<typeof useTapeStyles>;
   largeQty: number;
@@ -21,9 +24,33 @@ export interface RowKit {
 
 const toneOf = (aggressor: Aggressor) =>
   aggressor === "buy" || aggressor === "sell" ? aggressor : "neutral";
-const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE };
 
-export const TapeRow = memo(function TapeRow({ trade, kit }: { trade: Trade; kit: RowKit }) {
+interface CellProps {
+  text: string;
+  type: TextStyle;
+  column: TextStyle;
+  ink: TextStyle;
+}
+
+/** A row's next trade often has the same time, price or side, and then that cell is left alone. */
+const Cell = memo(function Cell({ text, type, column, ink }: CellProps) {
+  return (
+    <NativeText numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE} style={[type, column, ink]}>
+      {text}
+    </NativeText>
+  );
+});
+
+interface TapeRowProps {
+  page: Readable<TapePage | undefined>;
+  place: number;
+  kit: RowKit;
+}
+
+/** Whichever trade is at one place on the page. The row follows the page itself, so the list is not rendered. */
+export const TapeRow = memo(function TapeRow({ page, place, kit }: TapeRowProps) {
+  const trade = useSelected(page, (shown) => shown?.rows[place]);
+  if (!trade) return null;
   const { format, styles, brokerName } = kit;
   const tone = toneOf(trade.aggressor);
   const isLarge = trade.qty >= kit.largeQty;
@@ -32,24 +59,17 @@ export const TapeRow = memo(function TapeRow({ trade, kit }: { trade: Trade; kit
   const plainInk = tone === "neutral" ? ink : styles.plainInk;
   return (
     <View testID="tape-row" style={[styles.row, isLarge && styles[`${tone}Ground`]]}>
-      <NativeText {...ONE_LINE} style={[type, styles.time, styles.neutralInk]}>
-        {format.time(trade.timeMs)}
-      </NativeText>
-      <NativeText {...ONE_LINE} style={[type, styles.price, ink]}>
-        {format.price(trade.price, kit.instrument)}
-      </NativeText>
-      <NativeText {...ONE_LINE} style={[type, styles.qty, plainInk]}>
-        {format.quantity(trade.qty)}
-      </NativeText>
-      <NativeText {...ONE_LINE} style={[type, styles.buyer, plainInk]}>
-        {brokerName(trade.buyBroker)}
-      </NativeText>
-      <NativeText {...ONE_LINE} style={[type, styles.seller, plainInk]}>
-        {brokerName(trade.sellBroker)}
-      </NativeText>
-      <NativeText {...ONE_LINE} style={[type, styles.aggressor, ink]}>
-        {kit.t(`aggressor.${trade.aggressor}`)}
-      </NativeText>
+      <Cell text={format.time(trade.timeMs)} type={type} column={styles.time} ink={styles.neutralInk} />
+      <Cell text={format.price(trade.price, kit.instrument)} type={type} column={styles.price} ink={ink} />
+      <Cell text={format.quantity(trade.qty)} type={type} column={styles.qty} ink={plainInk} />
+      <Cell text={brokerName(trade.buyBroker)} type={type} column={styles.buyer} ink={plainInk} />
+      <Cell text={brokerName(trade.sellBroker)} type={type} column={styles.seller} ink={plainInk} />
+      <Cell
+        text={kit.aggressorMarks.get(trade.aggressor) ?? ""}
+        type={type}
+        column={styles.aggressor}
+        ink={ink}
+      />
     </View>
   );
 });

@@ -1,4 +1,4 @@
-import type { Tape } from "@pregao/client";
+import { Cell, type Tape } from "@pregao/client";
 import { TapeRows, type TapeView, type Trade } from "@pregao/core";
 import { useEffect, useState } from "react";
 import { useTerminal } from "../../session";
@@ -56,7 +56,7 @@ class TapeReader {
 /** The tape's rows, newest first. While held they keep still, and the trades that come meanwhile are kept. */
 export function useTapeRows(symbol: string, view: TapeView, minQty: number) {
   const tape = useTerminal().market.tape(symbol);
-  const [page, setPage] = useState<TapePage>();
+  const [page] = useState(() => new Cell<TapePage | undefined>(undefined));
   const [controls, setControls] = useState<{ hold(): void; resume(): void }>();
   const [isHeld, setHeld] = useState(false);
 
@@ -70,7 +70,7 @@ export function useTapeRows(symbol: string, view: TapeView, minQty: number) {
       const latest = tape.get();
       if (!latest || held) return;
       reader.read(latest);
-      setPage(reader.page(latest.followsGap, LIVE_ROWS));
+      page.set(reader.page(latest.followsGap, LIVE_ROWS));
       isBehind = false;
       pause = setTimeout(() => {
         pause = undefined;
@@ -83,7 +83,7 @@ export function useTapeRows(symbol: string, view: TapeView, minQty: number) {
       held = next;
       setHeld(held);
       clearTimeout(pause);
-      if (held) setPage(reader.page(tape.get()?.followsGap ?? false));
+      if (held) page.set(reader.page(tape.get()?.followsGap ?? false));
       else redraw();
     }
 
@@ -100,7 +100,7 @@ export function useTapeRows(symbol: string, view: TapeView, minQty: number) {
       unsubscribe();
       clearTimeout(pause);
     };
-  }, [tape, view, minQty]);
+  }, [page, tape, view, minQty]);
 
   return { page, isHeld, ...controls };
 }
