@@ -1,7 +1,6 @@
 import { defaultSettings } from "@pregao/protocol";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { renderRouter } from "expo-router/testing-library";
-import * as SecureStore from "expo-secure-store";
 import { access } from "../session";
 
 export const user = {
@@ -56,17 +55,15 @@ export async function openApp(overrides = {}) {
     send() {},
     close() {},
   }));
-  jest.mocked(SecureStore.setItemAsync).mockResolvedValue();
-  jest.mocked(SecureStore.getItemAsync).mockResolvedValue(null);
   access.set({ status: "restoring" });
   await renderRouter("./app");
   const stream = (message: object) => listeners.at(-1)({ data: JSON.stringify(message) });
   return { answers, sent, stream };
 }
 
-export async function signIn(cpf = user.cpf) {
+export async function signIn(cpf = user.cpf, password = "password") {
   await fireEvent.changeText(await screen.findByLabelText("CPF"), cpf);
-  await fireEvent.changeText(screen.getByLabelText("Senha de cotações"), "password");
+  await fireEvent.changeText(screen.getByLabelText("Senha de cotações"), password);
   await fireEvent.press(screen.getByRole("button", { name: "Entrar" }));
 }
 

@@ -48,5 +48,24 @@ jest.mock("expo-iap", () => ({
   purchaseErrorListener: jest.fn(() => ({ remove() {} })),
 }));
 
-jest.mock("expo-secure-store");
+jest.mock("expo-local-authentication", () => ({
+  SecurityLevel: { NONE: 0 },
+  getEnrolledLevelAsync: jest.fn(),
+  authenticateAsync: jest.fn(),
+}));
+jest.mock("expo-keep-awake", () => ({
+  activateKeepAwakeAsync: jest.fn(async () => {}),
+  deactivateKeepAwake: jest.fn(async () => {}),
+}));
+jest.mock("expo-secure-store", () => {
+  const keychain = new Map();
+  return {
+    keychain,
+    getItemAsync: jest.fn(async (key) => keychain.get(key) ?? null),
+    setItemAsync: jest.fn(async (key, value) => void keychain.set(key, value)),
+    deleteItemAsync: jest.fn(async (key) => void keychain.delete(key)),
+  };
+});
+beforeEach(() => require("expo-secure-store").keychain.clear());
+
 jest.mock("expo-network", () => ({ addNetworkStateListener: () => ({ remove() {} }) }));

@@ -18,6 +18,8 @@ export function Input({ style, ...rest }: InputProps) {
   return (
     <Native
       autoCorrect={false}
+      // Without it, the number pads of iOS have no key that closes them.
+      returnKeyType="done"
       keyboardAppearance={dark ? "dark" : "light"}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colours.muted}

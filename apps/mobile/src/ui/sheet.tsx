@@ -1,11 +1,13 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { Portal } from "@gorhom/portal";
 import { type ReactNode, useEffect, useEffectEvent } from "react";
-import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
+import { Keyboard, Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useTexts } from "../i18n";
 import { onBackButton } from "../platform";
+import { Boundary } from "./boundary";
 import { IconButton } from "./button";
+import { ErrorState } from "./states";
 import { Text } from "./text";
 import { texts } from "./texts";
 import { COLUMN_WIDTH, makeStyles, margins, radii } from "./theme";
@@ -26,6 +28,10 @@ const TALL = ["92%"];
 
 /** It leaves at once rather than sliding out, so its buttons cannot be hit twice and the prices are back. */
 export function Sheet({ open = true, ...sheet }: SheetProps) {
+  useEffect(() => {
+    // A sheet rises only above its own keyboard, and would open behind the screen's.
+    if (open) Keyboard.dismiss();
+  }, [open]);
   if (!open) return null;
   return (
     <Portal>
@@ -71,7 +77,7 @@ function OpenSheet({ title, onClose, tall, children }: SheetProps) {
                 </Text>
                 <IconButton icon="close" label={t("close")} onPress={onClose} />
               </View>
-              {children}
+              <Boundary fallback={(retry) => <ErrorState onRetry={retry} />}>{children}</Boundary>
             </View>
           </BottomSheetScrollView>
         </BottomSheet>

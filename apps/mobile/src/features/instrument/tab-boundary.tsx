@@ -1,21 +1,18 @@
-import { Component, type ReactNode } from "react";
-import { translator } from "../../i18n";
-import { EmptyState } from "../../ui";
+import type { ReactNode } from "react";
+import { useTexts } from "../../i18n";
+import { Boundary, EmptyState } from "../../ui";
 import { texts } from "./texts";
 
-const t = translator(texts);
-
 /** Keeps a failing tab from taking the trading bar down with it. */
-export class TabBoundary extends Component<{ children: ReactNode }, { hasFailed: boolean }> {
-  override state = { hasFailed: false };
-
-  static getDerivedStateFromError() {
-    return { hasFailed: true };
-  }
-
-  override render() {
-    if (!this.state.hasFailed) return this.props.children;
-    const action = { label: t("reopen"), onPress: () => this.setState({ hasFailed: false }) };
-    return <EmptyState icon="warning" title={t("tabFailed")} hint={t("tabFailedHint")} action={action} />;
-  }
+export function TabBoundary({ children }: { children: ReactNode }) {
+  const t = useTexts(texts);
+  const fallback = (retry: () => void) => (
+    <EmptyState
+      icon="warning"
+      title={t("tabFailed")}
+      hint={t("tabFailedHint")}
+      action={{ label: t("reopen"), onPress: retry }}
+    />
+  );
+  return <Boundary fallback={fallback}>{children}</Boundary>;
 }

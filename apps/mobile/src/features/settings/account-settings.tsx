@@ -6,6 +6,7 @@ import { useFormat, useTexts } from "../../i18n";
 import { phoneStore } from "../../platform/store";
 import { signOut, useApi, useUser } from "../../session";
 import { confirm, Row, toast } from "../../ui";
+import { LockSwitch } from "../lock/lock-switch";
 import { texts } from "./texts";
 
 function Licence() {
@@ -56,6 +57,7 @@ export function AccountSettings() {
       {/* Screenshots of a terminal get shared, so only the middle of the CPF shows. */}
       <Row label={displayName} value={`•••${maskCpf(cpf).slice(3, -2)}••`} />
       <Licence />
+      <LockSwitch />
       <Row label={t("signOut.label")} onPress={askToSignOut} />
     </>
   );

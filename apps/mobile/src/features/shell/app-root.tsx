@@ -1,9 +1,9 @@
-import type { ErrorBoundaryProps } from "expo-router";
 import { useEffect } from "react";
 import { useTexts } from "../../i18n";
 import { access, restoreSession, SessionProvider } from "../../session";
 import { useCell } from "../../state/cell";
-import { EmptyState, ErrorState, Loading, Screen, SheetLayer, UiRoot } from "../../ui";
+import { ErrorState, Loading, Screen, SheetLayer, UiRoot } from "../../ui";
+import { LockGate } from "../lock/lock-gate";
 import { SignInScreen } from "../sign-in/sign-in-screen";
 import { SignedIn } from "./signed-in";
 import { texts } from "./texts";
@@ -16,9 +16,11 @@ function Gate() {
   if (current.status === "signedIn") {
     return (
       <SessionProvider session={current.session}>
-        <SheetLayer>
-          <SignedIn />
-        </SheetLayer>
+        <LockGate>
+          <SheetLayer>
+            <SignedIn />
+          </SheetLayer>
+        </LockGate>
       </SessionProvider>
     );
   }
@@ -41,19 +43,5 @@ export function AppRoot() {
     <UiRoot>
       <Gate />
     </UiRoot>
-  );
-}
-
-export function CrashScreen({ retry }: ErrorBoundaryProps) {
-  const t = useTexts(texts);
-  return (
-    <Screen>
-      <EmptyState
-        icon="warning"
-        title={t("crashed")}
-        hint={t("crashedHint")}
-        action={{ label: t("reopen"), onPress: retry }}
-      />
-    </Screen>
   );
 }

@@ -4,8 +4,10 @@ import { usePush } from "../alerts/use-push";
 import { useAlertToasts } from "../price-alerts/use-alerts";
 import { useAccountToasts } from "../ticket";
 import { ConnectionBanner } from "./connection-banner";
+import { CrashedScreen } from "./crash-screen";
 import { ModeStrip, ModeSwitch } from "./mode";
 import { useLicenceRouting } from "./use-licence-routing";
+import { useStayAwake } from "./use-stay-awake";
 
 const chrome = { action: <ModeSwitch />, strip: <ModeStrip />, overlay: <ConnectionBanner /> };
 
@@ -15,6 +17,7 @@ function SignedInEffects() {
   useAccountToasts();
   useAlertToasts();
   usePush();
+  useStayAwake();
   return null;
 }
 
@@ -22,7 +25,10 @@ export function SignedIn() {
   const { colours } = useTheme();
   return (
     <ScreenChrome value={chrome}>
-      <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colours.background } }} />
+      <Stack
+        unstable_screenErrorBoundary={CrashedScreen}
+        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colours.background } }}
+      />
       <SignedInEffects />
     </ScreenChrome>
   );

@@ -1,5 +1,6 @@
 import { Tabs } from "expo-router/js-tabs";
 import { AboveTabBar, useTheme } from "../../ui";
+import { CrashedScreen } from "./crash-screen";
 import { TABS, TabBar } from "./tab-bar";
 
 export function TabsLayout() {
@@ -7,6 +8,7 @@ export function TabsLayout() {
   return (
     <AboveTabBar value={true}>
       <Tabs
+        unstable_screenErrorBoundary={CrashedScreen}
         tabBar={() => <TabBar />}
         screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: colours.background } }}
       >
