@@ -6,6 +6,7 @@ import {
   extendBar,
   Flow,
   type FlowBar,
+  MINUTE_MS,
   openFlowBar,
   regroupBars,
   type Trade,
@@ -25,11 +26,7 @@ export class DayLog {
 
   /** A negative `qty` takes a cancelled trade back out. */
   add(trade: Trade): void {
-    const startMs = barStartMs("1m", trade.timeMs);
-    let minute = this.minutes.at(-1);
-    if (minute?.bar.timeMs !== startMs)
-      minute = this.find(startMs) ?? this.insert(openFlowBar(startMs, trade.price));
-
+    const minute = this.minuteOf(trade);
     const { close, qty } = minute.bar;
     addTradeToBar(minute, trade);
     // A trade reported late counts, but it is not its minute's close.
@@ -92,6 +89,13 @@ export class DayLog {
       this.minutes.map(({ bar }) => bar),
       "D",
     )[0];
+  }
+
+  private minuteOf({ timeMs, price }: Trade): FlowBar {
+    const latest = this.minutes.at(-1);
+    if (latest && timeMs >= latest.bar.timeMs && timeMs < latest.bar.timeMs + MINUTE_MS) return latest;
+    const startMs = barStartMs("1m", timeMs);
+    return this.find(startMs) ?? this.insert(openFlowBar(startMs, price));
   }
 
   private find(startMs: EpochMs): FlowBar | undefined {

@@ -42,8 +42,11 @@ export async function packTicks(ticks: readonly Tick[]) {
   );
   const lastMs = ticks.reduce((latest, { timeMs }) => Math.max(latest, timeMs), 0);
   const numbers = new Int32Array(ticks.length * TICK_WIDTH);
-  for (const [at, tick] of ticks.entries()) writeTick(numbers, at * TICK_WIDTH, tick, firstMs);
-  const data = await promisify(deflateRaw)(numbers, { level: constants.Z_BEST_SPEED });
+  let at = 0;
+  for (const tick of ticks) writeTick(numbers, at++ * TICK_WIDTH, tick, firstMs);
+  // With room for all of its output, zlib finishes on its own thread instead of waiting for this one.
+  const options = { level: constants.Z_BEST_SPEED, chunkSize: numbers.byteLength + constants.Z_MIN_CHUNK };
+  const data = await promisify(deflateRaw)(numbers, options);
   return { firstMs, lastMs, tickCount: ticks.length, data };
 }
 

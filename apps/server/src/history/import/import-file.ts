@@ -8,7 +8,6 @@ import { nextId } from "../../trading/ids";
 import type { Archive } from "../archive";
 import { DayLog } from "../day-log";
 import type { DayRow } from "../tables";
-import { TICKS_PER_BLOCK, type Tick } from "../ticks";
 import { barMinutesOf } from "./bar-rows";
 import { describeFault, type FileContents, readMarketFile } from "./read-file";
 import type { ReadOptions } from "./table";
@@ -52,18 +51,14 @@ async function storeTicks(archive: Archive, importId: string, spooled: SpooledDa
   };
   await archive.saveDays([day]);
   const log = new DayLog();
-  let block: Tick[] = [];
   // One block is compressed on another thread while the next is put together.
   let saving = Promise.resolve();
-  for (const tick of spooled.ticks()) {
-    if (tick.qty > 0) log.add(tick);
-    if (block.push(tick) < TICKS_PER_BLOCK) continue;
+  for (const block of spooled.blocks()) {
+    for (const tick of block) if (tick.qty > 0) log.add(tick);
     await saving;
     saving = archive.saveTicks(day.id, block);
-    block = [];
   }
   await saving;
-  if (block.length > 0) await archive.saveTicks(day.id, block);
   await archive.saveBars(day.id, log.minutes);
   const total = log.total();
   await (total

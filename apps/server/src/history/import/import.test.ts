@@ -89,6 +89,7 @@ test.each([
   [b3.replace("100105000", "256105000"), /line 4: "256105000" is not a Brasília time/],
   [b3.replaceAll("2026-11-17", "03/11/2026"), /line 2: the date "03\/11\/2026" is ambiguous.*--date-order/],
   [b3.replaceAll(";", ","), /line 2: the row has 10 cells where 9/],
+  [tradeSamples["profit-trades.csv"].replace(/;(Direto)/, ';"$1'), /line \d: a quote is left open/],
   [b3.slice(0, -20), /line 5: the date is missing/],
   [tradeSamples["NEG_20261117.txt"].replace(/RT.*/, ""), /cut short/],
   [barSamples["profit-bare.csv"].replace(";5401;", ";"), /line \d: /],
@@ -105,21 +106,22 @@ test.each([
   },
 );
 
-test("rows in any order give the trades in time order, across blocks and spills", async () => {
-  const header = b3.split("\n")[0];
-  await fc.assert(
-    fc.asyncProperty(fc.constantFrom(3, 50, 20_000), fc.constantFrom(7, 7919), async (count, stride) => {
-      const rows = Array.from({ length: count }, (_, at) => {
-        const id = ((at * stride) % count) + 1;
-        return `2026-11-17;WINZ26;0;${180_000 + 5 * (id % 9)},000;${id};${100_000_000 + Math.floor(id / 3)};${id};1;2026-11-17`;
-      });
-      const trades = await tradesOf(await imported("shuffled.csv", [header, ...rows].join("\n")));
-      expect(trades.map(({ qty }) => qty).join()).toBe(rows.map((_, at) => at + 1).join());
-      expect(trades[0].timeMs).toBe(brasilia.instant("2026-11-17", "10:00"));
-    }),
-    { numRuns: 6 },
-  );
-});
+test.each([
+  [3, 7],
+  [20_000, 1],
+  [140_003, 7919],
+])(
+  "%i rows in steps of %i give the trades in time order, across blocks, spills and stretches",
+  async (count, stride) => {
+    const rows = Array.from({ length: count }, (_, at) => {
+      const id = ((at * stride) % count) + 1;
+      return `2026-11-17;WINZ26;0;${180_000 + 5 * (id % 9)},000;${id};${100_000_000 + Math.floor(id / 3)};${id};1;2026-11-17`;
+    });
+    const trades = await tradesOf(await imported("shuffled.csv", [b3.split("\n")[0], ...rows].join("\n")));
+    expect(trades.map(({ qty }) => qty).join()).toBe(rows.map((_, at) => at + 1).join());
+    expect(trades[0].timeMs).toBe(brasilia.instant("2026-11-17", "10:00"));
+  },
+);
 
 test("damaged text is either read or refused in words, and never crashes", async () => {
   const samples = [...Object.values(tradeSamples), ...Object.values(barSamples), cotahistSample];

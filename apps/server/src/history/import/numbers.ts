@@ -2,6 +2,7 @@ import { fromPrice, type Instrument, MAX_PRICE, numberReadings, PRICE_SCALE, typ
 import { FileError } from "./texts";
 
 const MAX_QTY = 2 ** 53;
+const CODE_OF_ZERO = "0".charCodeAt(0);
 
 function readings(text: string, what: string): number[] {
   const found = numberReadings(text.replace(/^R\$/, ""));
@@ -13,9 +14,19 @@ function readings(text: string, what: string): number[] {
 /** For quantities and sums of money, "1.156" and "1,156" are thousands. */
 export const readAmount = (text: string, what: string): number => Math.max(...readings(text, what));
 
+/** Nothing unless the text is all digits. It is several times faster than `Number` and a pattern. */
+export function readDigits(text: string): number | undefined {
+  let value = 0;
+  for (let at = 0; at < text.length; at++) {
+    const digit = text.charCodeAt(at) - CODE_OF_ZERO;
+    if (digit < 0 || digit > 9) return undefined;
+    value = value * 10 + digit;
+  }
+  return text === "" ? undefined : value;
+}
+
 export function readWhole(text: string, what: string, max = MAX_QTY): number {
-  const plain = Number(text);
-  const value = /^\d+$/.test(text) ? plain : readAmount(text, what);
+  const value = readDigits(text) ?? readAmount(text, what);
   if (!Number.isInteger(value)) throw new FileError(`the ${what} "${text}" is not a whole number`);
   if (value > max) throw new FileError(`the ${what} "${text}" is too large`);
   return value;

@@ -7,13 +7,13 @@ import {
   type Price,
   SYMBOL_PATTERN,
 } from "@pregao/core";
-import Papa from "papaparse";
+import { type DSV, dsvFormat } from "d3-dsv";
 import { type Column, type Layout, layoutOf } from "./layouts";
 import { readFilePrice } from "./numbers";
 import { FileError } from "./texts";
 import { type DateOrder, dateOrderOf, looksLikeDate, readDate, readTime, splitDateTime } from "./times";
 
-const SEPARATORS = [";", "\t", ",", "|"];
+const FORMATS = [";", "\t", ",", "|"].map((separator) => ({ separator, dsv: dsvFormat(separator) }));
 const MAX_LINES_BEFORE_TABLE = 50;
 const MAX_REMEMBERED = 100_000;
 
@@ -22,9 +22,6 @@ export interface ReadOptions {
   symbol?: string;
   dateOrder?: DateOrder;
 }
-
-const parseRows = (text: string, delimiter: string): string[][] =>
-  Papa.parse<string[]>(text, { delimiter, newline: "\n" }).data;
 
 function symbolFromName(name: string): string | undefined {
   const words = name
@@ -36,15 +33,15 @@ function symbolFromName(name: string): string | undefined {
 
 /** Files repeat the same few symbols, dates and prices millions of times. */
 function remembering<Value>(read: (text: string) => Value): (text: string) => Value {
-  const known = new Map<string, Value>();
+  const known = new Map<string, { text: string; value: Value }>();
   let latest: { text: string; value: Value } | undefined;
   return (text) => {
-    if (text === latest?.text) return latest.value;
+    if (text !== latest?.text) latest = known.get(text);
+    if (latest) return latest.value;
     if (known.size > MAX_REMEMBERED) known.clear();
-    const value = known.get(text) ?? read(text);
-    known.set(text, value);
-    latest = { text, value };
-    return value;
+    latest = { text, value: read(text) };
+    known.set(text, latest);
+    return latest.value;
   };
 }
 
@@ -64,14 +61,13 @@ export class Table {
   });
 
   private readonly dayOf = remembering((text) => {
-    const [dateText, timeText] = splitDateTime(text);
-    const date = readDate(dateText, this.dateOrder);
-    return { date, timeText, midnightMs: brasilia.instant(date) };
+    const date = readDate(splitDateTime(text)[0], this.dateOrder);
+    return { date, midnightMs: brasilia.instant(date) };
   });
 
   private constructor(
     readonly layout: Layout,
-    private readonly separator: string,
+    private readonly format: { separator: string; dsv: DSV },
     /** The header, or the first row where there is none. */
     private readonly firstLine: { number: number; cells: string[] },
     private readonly fallbackSymbol: string,
@@ -80,16 +76,16 @@ export class Table {
   /** Finds the table in a file's first lines, below any title. */
   static find(start: string, fileName: string, options: ReadOptions): Table {
     for (const [at, line] of start.split("\n", MAX_LINES_BEFORE_TABLE).entries()) {
-      const splits = SEPARATORS.map((separator) => ({
-        separator,
-        cells: (parseRows(line, separator)[0] ?? []).map((cell) => cell.trim()),
+      const splits = FORMATS.map((format) => ({
+        format,
+        cells: (format.dsv.parseRows(line)[0] ?? []).map((cell) => cell.trim()),
       }));
-      for (const { separator, cells } of splits) {
+      for (const { format, cells } of splits) {
         const layout = layoutOf(cells);
         if (!layout) continue;
         const table = new Table(
           layout,
-          separator,
+          format,
           { number: at + 1, cells },
           options.symbol ?? symbolFromName(fileName) ?? "",
         );
@@ -110,20 +106,21 @@ export class Table {
   /** Calls `onRow` with each row of data in `piece` as the current one. */
   read(piece: string, onRow: () => void): void {
     const { firstLine, layout } = this;
-    const rows = parseRows(piece, this.separator);
-    // The piece's last newline starts no row.
-    if (rows.at(-1)?.join("") === "") rows.pop();
-    for (const cells of rows) {
+    const hasQuotes = piece.includes('"');
+    this.format.dsv.parseRows(piece, (cells) => {
       this.line++;
       this.cells = cells;
-      if (this.line < firstLine.number + Number(layout.hasHeader) || this.isFiller()) continue;
+      if (this.line < firstLine.number + Number(layout.hasHeader) || this.isFiller()) return undefined;
       if (cells.length > layout.width && cells.slice(layout.width).some((cell) => cell.trim() !== "")) {
         throw new FileError(
-          `the row has ${cells.length} cells where ${layout.width} were expected. Is "${this.separator}" also inside a number?`,
+          `the row has ${cells.length} cells where ${layout.width} were expected. Is "${this.format.separator}" also inside a number?`,
         );
       }
+      // It would swallow the rows below it without a word.
+      if (hasQuotes && cells.some((cell) => cell.includes("\n"))) throw new FileError("a quote is left open");
       onRow();
-    }
+      return undefined;
+    });
   }
 
   has(column: Column): boolean {
@@ -149,9 +146,12 @@ export class Table {
 
   /** With `isTimeNeeded` false, a row with only a date is at midnight. */
   when(isTimeNeeded = true): { date: IsoDate; midnightMs: EpochMs; timeMs: EpochMs } {
-    const { date, midnightMs, timeText } = this.dayOf(this.dateText());
-    const time = this.has("date") && this.has("time") ? this.text("time") : timeText;
-    const isDaily = time === "" && !isTimeNeeded && !(this.has("date") && this.has("time"));
+    const isApart = this.has("date") && this.has("time");
+    const [dateText, time] = isApart
+      ? [this.text("date"), this.text("time")]
+      : splitDateTime(this.dateText());
+    const { date, midnightMs } = this.dayOf(dateText);
+    const isDaily = time === "" && !isTimeNeeded && !isApart;
     return { date, midnightMs, timeMs: midnightMs + (isDaily ? 0 : readTime(time)) };
   }
 
@@ -171,11 +171,11 @@ export class Table {
   }
 
   private dateOrderIn(start: string): DateOrder | undefined {
-    for (const cells of parseRows(start, this.separator)) {
+    for (const cells of this.format.dsv.parseRows(start)) {
       this.cells = cells;
       const order = dateOrderOf(this.dateText());
       if (order) return order;
     }
-    return this.layout.isProfit && this.separator === ";" ? "dmy" : undefined;
+    return this.layout.isProfit && this.format.separator === ";" ? "dmy" : undefined;
   }
 }

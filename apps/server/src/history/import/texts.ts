@@ -40,7 +40,8 @@ async function* piecesOf(bytes: Readable, onBytes: (count: number) => void): Asy
     rest = all.slice(end);
     if (rest.length > MAX_LINE_LENGTH)
       throw new FileError("a line is over 64 KB long, so this is not a table of trades or bars");
-    if (end > 0) yield all.slice(0, end).replace(/\r\n?/g, "\n");
+    const piece = all.slice(0, end);
+    if (piece !== "") yield piece.includes("\r") ? piece.replace(/\r\n?/g, "\n") : piece;
   }
   if (rest !== "") yield `${rest.replace(/\r$/, "")}\n`;
 }

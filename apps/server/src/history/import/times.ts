@@ -1,4 +1,5 @@
 import { HOUR_MS, type IsoDate, isoDate, MINUTE_MS, SECOND_MS } from "@pregao/core";
+import { readDigits } from "./numbers";
 import { FileError } from "./texts";
 
 export type DateOrder = "dmy" | "mdy";
@@ -85,7 +86,7 @@ function msOfDay(text: string, hours: number, minutes: number, seconds: number, 
 
 /** Milliseconds since midnight, from 10:15:07.570 or B3's 101507570, which may have lost a leading zero. */
 export function readTime(text: string): number {
-  const packed = text.length >= 8 ? Number(text) : Number.NaN;
+  const packed = text.length >= 8 ? (readDigits(text) ?? Number(text)) : Number.NaN;
   if (Number.isInteger(packed) && packed >= 0) {
     return msOfDay(
       text,

@@ -8,7 +8,7 @@ import {
 } from "@pregao/core";
 import type { Tick } from "../ticks";
 import { type Column, wordKey } from "./layouts";
-import { isFuture, readWhole } from "./numbers";
+import { isFuture, readDigits, readWhole } from "./numbers";
 import type { Table } from "./table";
 import { FileError } from "./texts";
 import type { TickSpool } from "./tick-spool";
@@ -35,7 +35,8 @@ const BROKERS_BY_NAME = new Map(
 /** From "00000114", "3 - XP Investimentos" or a bare name. */
 function readBroker(text: string): BrokerCode {
   if (text === "") return UNKNOWN_BROKER;
-  const code = Number.parseInt(text.includes(" ") ? text : text.replace(/[.,](?=\d{3}$)/, ""), 10);
+  const code =
+    readDigits(text) ?? Number.parseInt(text.includes(" ") ? text : text.replace(/[.,](?=\d{3}$)/, ""), 10);
   return code >= 0 && code <= MAX_INT32 ? code : (BROKERS_BY_NAME.get(wordKey(text)) ?? UNKNOWN_BROKER);
 }
 
