@@ -6,8 +6,10 @@ import { startAlerts } from "./alerts";
 import { startBilling } from "./billing";
 import { addChartRoutes } from "./charts";
 import { CleanUps } from "./clean-ups";
+import type { Door } from "./cluster/door";
 import { Follower } from "./cluster/follower";
 import { serveFollowers } from "./cluster/followers";
+import { answerOnlyInTerm } from "./cluster/no-owner";
 import { startContent } from "./content";
 import { startHistory } from "./history";
 import { Archive } from "./history/archive";
@@ -43,7 +45,10 @@ import { addWatchlistRoutes } from "./workspace/watchlists";
 // The one place where features are wired together.
 
 /** What a process keeps when its role changes. */
-export type Node = Pick<NodeServices, "options" | "log" | "metrics" | "db" | "identity" | "isSandbox">;
+export type Node = Pick<NodeServices, "options" | "log" | "metrics" | "db" | "identity" | "isSandbox"> & {
+  /** Without one, the role listens on the port itself. */
+  door?: Door;
+};
 
 /** How the nodes reach each other during one owner's term. */
 export interface Term {
@@ -54,8 +59,7 @@ export interface Term {
 export interface Role {
   url: string;
   services?: Services;
-  /** Cuts every client off at once, so that none is given an answer that may be wrong. */
-  silence(): void;
+  stopServingFollowers?(): void;
   stop(): Promise<void>;
 }
 
@@ -69,10 +73,15 @@ function serveAnyUser(node: Node, app: FastifyInstance, onStop: CleanUps["add"])
   return services;
 }
 
-function listen(app: FastifyInstance, services: NodeServices, topics: TopicSource): Promise<string> {
+function listen(
+  { door }: Node,
+  app: FastifyInstance,
+  services: NodeServices,
+  topics: TopicSource,
+): Promise<string> {
   services.onStop(() => app.close());
   startRelay(app.server, services, topics);
-  return app.listen({ host: services.options.host, port: services.options.port });
+  return door?.openTo(app) ?? app.listen({ host: services.options.host, port: services.options.port });
 }
 
 /** Runs the feed, the broker's session and every account. A lone server is always the owner. */
@@ -84,8 +93,9 @@ export const startOwner = (node: Node, fence?: Fence, term?: Term): Promise<Role
 
     const app = await createApp(options, log);
     const drain = prepareDrain(app);
+    if (fence) answerOnlyInTerm(app, fence);
     await serveOpenApi(app);
-    const archive = new Archive(await openStore(historyStore, options));
+    const archive = new Archive(await openStore(historyStore, options, fence));
     onStop(() => archive.db.destroy());
     const market = new Market(await openFeed(options, archive, log), options.rules);
     // While an import holds the file, recording gives up and tries later, instead of stalling the server.
@@ -113,15 +123,11 @@ export const startOwner = (node: Node, fence?: Fence, term?: Term): Promise<Role
     await startBilling(services);
     announceEvents(services, await startContent(services));
 
-    const url = await listen(app, services, topics);
+    const url = await listen(node, app, services, topics);
     const stopServingFollowers = term && serveFollowers(term.nats, term.subject, app, services);
     onStop(() => stopServingFollowers?.());
     onStop(drain);
-    function silence() {
-      stopServingFollowers?.();
-      app.server.closeAllConnections();
-    }
-    return { url, services, silence };
+    return { url, services, stopServingFollowers };
   });
 
 /** Holds streams and signs users in, and passes everything else to the owner. */
@@ -133,7 +139,7 @@ export const startFollower = (node: Node, term: Term): Promise<Role> =>
     const follower = new Follower(term.nats, term.subject, services.userEvents);
     onStop(() => follower.stop());
     await follower.forwardOtherCalls(app);
-    const url = await listen(app, services, follower.topics);
+    const url = await listen(node, app, services, follower.topics);
     onStop(drain);
-    return { url, silence: () => app.server.closeAllConnections() };
+    return { url };
   });

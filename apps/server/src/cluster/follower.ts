@@ -4,6 +4,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from "fastify";
 import { HttpError } from "../http/http-error";
 import type { UserEvents } from "../user-events";
 import { Link, type ToFollower, type ToOwner } from "./link";
+import { noOwner } from "./no-owner";
 import { RemoteTopics } from "./remote-topics";
 
 const CATCH_UP_INTERVAL_MS = 100;
@@ -59,12 +60,7 @@ export class Follower {
       address: ip,
     } as const;
     if (this.forwarded.size >= MAX_FORWARDED_REQUESTS || !this.send(request, body as Buffer | undefined)) {
-      throw new HttpError(
-        503,
-        "no_owner",
-        "The trading service is starting, and nothing was changed. Try again.",
-        1,
-      );
+      throw noOwner();
     }
     this.forwarded.set(id, reply);
   }

@@ -3,7 +3,9 @@ import { setTimeout as sleep } from "node:timers/promises";
 import { connect, type NatsConnection } from "@nats-io/transport-node";
 import { loadSigningKey } from "../identity/sessions";
 import { type Node, type Role, startFollower, startOwner } from "../roles";
-import { currentEpoch, LEASE_MS, releaseLease, renewLease, takeLease } from "./lease";
+import { Door } from "./door";
+import { currentEpoch, LEASE_MS, takeLease } from "./lease";
+import { Tenure } from "./tenure";
 
 const POLL_INTERVAL_MS = 400;
 
@@ -26,19 +28,27 @@ function connectToNats(servers: string, env: Node["options"]["env"]): Promise<Na
 export class Membership {
   role: Role | undefined;
 
+  private readonly door: Door;
+  /** The subject on which the owner keeps repeating its epoch. */
+  private readonly announcements: string;
   private epoch: number | undefined;
   /** The term that this node holds, from before its role has started. */
-  private heldEpoch: number | undefined;
+  private tenure: Tenure | undefined;
   private isStopping = false;
   private watching: Promise<void> | undefined;
-  private renewal: NodeJS.Timeout | undefined;
 
   private constructor(
     private readonly node: Node,
     private readonly nats: NatsConnection | undefined,
     /** Keeps platforms that share a NATS server apart. */
     private readonly subjectPrefix: string,
-  ) {}
+  ) {
+    this.door = new Door(node.options);
+    this.announcements = `${subjectPrefix}.epoch`;
+    nats?.subscribe(this.announcements, {
+      callback: (error, message) => void (error ?? this.hearAnnouncement(Number(message.string()))),
+    });
+  }
 
   static async join(node: Node): Promise<Membership> {
     const { nats, env } = node.options;
@@ -62,6 +72,7 @@ export class Membership {
     this.isStopping = true;
     await this.watching;
     await this.leaveRole();
+    this.door.close();
     await this.nats?.close();
   }
 
@@ -91,53 +102,46 @@ export class Membership {
   }
 
   private async settle(): Promise<void> {
-    if (this.role?.services) {
-      if (this.heldEpoch !== undefined) return;
-      await this.leaveRole();
+    if (this.role && this.tenure?.isOver === false) {
+      this.nats?.publish(this.announcements, `${this.tenure.epoch}`);
+      return;
     }
+    if (this.tenure) await this.leaveRole();
     const taken = await takeLease(this.node.db);
     const epoch = taken ?? (await currentEpoch(this.node.db));
     if (this.role && epoch === this.epoch) return;
 
     await this.leaveRole();
     this.epoch = epoch;
+    const node = { ...this.node, door: this.door };
     const term = this.nats && { nats: this.nats, subject: `${this.subjectPrefix}.${epoch}` };
     if (taken !== undefined) {
-      this.hold(epoch);
-      const fence = { epoch, onBroken: (reason: string) => this.abdicate(epoch, reason) };
-      this.role = await startOwner(this.node, fence, term);
+      this.tenure = new Tenure(node.db, epoch, (reason) => {
+        node.log.warn({ epoch, reason }, "This node is no longer the owner");
+        this.silence();
+      });
+      this.role = await startOwner(node, this.tenure, term);
     } else if (term) {
-      this.role = await startFollower(this.node, term);
+      this.role = await startFollower(node, term);
     }
-    // Port 0 must not mean another port in each term.
-    if (this.role) this.node.options.port = Number(new URL(this.role.url).port || this.node.options.port);
-    this.node.log.info({ epoch, isOwner: taken !== undefined }, "A new term began");
+    node.log.info({ epoch, isOwner: taken !== undefined }, "A new term began");
   }
 
-  /** While the database is out of reach the owner carries on: it can commit nothing, and prices still flow. */
-  private hold(epoch: number): void {
-    this.heldEpoch = epoch;
-    this.renewal = setInterval(async () => {
-      const isHeld = await renewLease(this.node.db, epoch).catch(() => true);
-      if (!isHeld) this.abdicate(epoch, "Another node has taken the lease");
-    }, LEASE_MS / 4);
+  /** An owner that is cut off from the database alone can learn only here that it has been replaced. */
+  private hearAnnouncement(epoch: number): void {
+    if (this.tenure && epoch > this.tenure.epoch) this.tenure.end("Another node has begun a later term");
   }
 
-  private abdicate(epoch: number, reason: string): void {
-    if (this.heldEpoch !== epoch) return;
-    this.node.log.warn({ epoch, reason }, "This node is no longer the owner");
-    this.heldEpoch = undefined;
-    this.role?.silence();
+  private silence(): void {
+    this.door.shut();
+    this.role?.stopServingFollowers?.();
   }
 
   private async leaveRole(): Promise<void> {
-    const { role, renewal, epoch } = this;
-    this.role = this.renewal = undefined;
-    if (!this.isStopping) role?.silence();
+    if (!this.isStopping) this.silence();
+    const { role, tenure } = this;
+    this.role = this.tenure = undefined;
     await role?.stop().catch((error) => this.node.log.error(error, "A role did not stop cleanly"));
-    clearInterval(renewal);
-    this.heldEpoch = undefined;
-    // Failing that, the lease runs out by itself.
-    if (renewal && epoch !== undefined) await releaseLease(this.node.db, epoch).catch(() => undefined);
+    await tenure?.release();
   }
 }

@@ -2,8 +2,8 @@ import {
   CompiledQuery,
   type DatabaseConnection,
   type Dialect,
+  type Driver,
   PostgresDialect,
-  type PostgresDialectConfig,
   PostgresDriver,
   type TransactionSettings,
 } from "kysely";
@@ -15,48 +15,98 @@ const CONNECT_TIMEOUT_MS = 3000;
 /** A frozen owner's open transaction would otherwise keep the lease from its successor. */
 const OWNER_IDLE_TRANSACTION_MS = 3000;
 
-/** Ties a connection pool's transactions to one term of ownership. */
+/** Ties all that a connection pool writes to one term of ownership. */
 export interface Fence {
-  epoch: number;
+  readonly epoch: number;
+  readonly isOver: boolean;
+  /** Whether the term is certainly still running. It asks the database only when in doubt. */
+  holds(): Promise<boolean>;
   /** Called before the caller hears of the failure, when this owner's memory can no longer be trusted. */
-  onBroken(reason: string): void;
+  end(reason: string): void;
 }
 
 /** The lock makes a takeover wait for this transaction, and no later one finds the row. */
 const HOLD_LEASE = "select 1 from lease where epoch = $1 for key share";
+const WRITES = ["InsertQueryNode", "UpdateQueryNode", "DeleteQueryNode"];
 
-class FencedDriver extends PostgresDriver {
-  private isBroken = false;
+interface FencedConnection extends DatabaseConnection {
+  pooled: DatabaseConnection;
+  isInTransaction: boolean;
+}
 
+class FencedDriver implements Driver {
   constructor(
-    config: PostgresDialectConfig,
+    private readonly pool: Driver,
     private readonly fence: Fence,
-  ) {
-    super(config);
+  ) {}
+
+  init() {
+    return this.pool.init();
   }
 
-  override async beginTransaction(connection: DatabaseConnection, settings: TransactionSettings) {
-    if (this.isBroken) throw new Error("This node is no longer the owner.");
-    await super.beginTransaction(connection, settings);
+  destroy() {
+    return this.pool.destroy();
+  }
+
+  async acquireConnection(): Promise<FencedConnection> {
+    const pooled = await this.pool.acquireConnection();
+    const connection: FencedConnection = {
+      pooled,
+      isInTransaction: false,
+      streamQuery: pooled.streamQuery.bind(pooled),
+      executeQuery: (query) =>
+        connection.isInTransaction || !WRITES.includes(query.query.kind)
+          ? pooled.executeQuery(query)
+          : this.writeAlone(connection, query),
+    };
+    return connection;
+  }
+
+  releaseConnection({ pooled }: FencedConnection) {
+    return this.pool.releaseConnection(pooled);
+  }
+
+  async beginTransaction(connection: FencedConnection, settings: TransactionSettings) {
+    if (this.fence.isOver) throw new Error("This node is no longer the owner.");
+    await this.pool.beginTransaction(connection.pooled, settings);
+    connection.isInTransaction = true;
     if (settings.accessMode === "read only") return;
     try {
       const { rows } = await connection.executeQuery(CompiledQuery.raw(HOLD_LEASE, [this.fence.epoch]));
       if (rows.length === 0) this.break("Another node has taken the lease");
     } catch (error) {
       // Kysely rolls back only a transaction that it saw begin.
-      await connection.executeQuery(CompiledQuery.raw("rollback"));
+      await this.rollbackTransaction(connection);
       throw error;
     }
   }
 
-  override async commitTransaction(connection: DatabaseConnection) {
+  async commitTransaction(connection: FencedConnection) {
+    connection.isInTransaction = false;
     // The commit may have happened all the same, which only reading everything again can tell.
-    await super.commitTransaction(connection).catch(() => this.break("A commit went unanswered"));
+    await this.pool.commitTransaction(connection.pooled).catch(() => this.break("A commit went unanswered"));
+    // A node that was frozen just now must not go on to tell the broker, whose session may be another's by now.
+    if (!(await this.fence.holds())) this.break("The lease ran out during a commit");
+  }
+
+  rollbackTransaction(connection: FencedConnection) {
+    connection.isInTransaction = false;
+    return this.pool.rollbackTransaction(connection.pooled);
+  }
+
+  /** Gives a lone statement a transaction of its own, so that it too checks the lease. */
+  private async writeAlone<Row>(connection: FencedConnection, query: CompiledQuery) {
+    await this.beginTransaction(connection, {});
+    const result = await connection.executeQuery<Row>(query).catch(async (error) => {
+      await this.rollbackTransaction(connection);
+      throw error;
+    });
+    await this.commitTransaction(connection);
+    return result;
   }
 
   private break(reason: string): never {
-    this.isBroken = true;
-    this.fence.onBroken(reason);
+    this.fence.end(reason);
     throw new Error(reason);
   }
 }
@@ -82,6 +132,6 @@ export function postgresDialect(url: string, durability: Durability, fence?: Fen
   const config = { pool, cursor: Cursor };
   return Object.assign(
     new PostgresDialect(config),
-    fence && { createDriver: () => new FencedDriver(config, fence) },
+    fence && { createDriver: () => new FencedDriver(new PostgresDriver(config), fence) },
   );
 }
