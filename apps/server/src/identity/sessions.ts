@@ -1,7 +1,9 @@
 import { randomBytes, randomUUID, webcrypto } from "node:crypto";
 import { addDays, brasilia, type Clock } from "@pregao/core";
 import type { User } from "@pregao/protocol";
+import DataLoader from "dataloader";
 import { jwtVerify, SignJWT } from "jose";
+import { LRUCache } from "lru-cache";
 import type { Database } from "../storage/database";
 import type { UserRow } from "./tables";
 import { describeUser } from "./users";
@@ -9,6 +11,8 @@ import { describeUser } from "./users";
 const SESSION_DAYS = 30;
 /** A session never runs out while the market is open. */
 const SESSION_END_TIME = "04:00";
+const MAX_VERIFIED_TOKENS = 20_000;
+const MAX_SESSIONS_PER_QUERY = 500;
 
 export interface Caller {
   user: User;
@@ -30,6 +34,22 @@ export async function loadSigningKey(db: Database): Promise<Buffer> {
 /** Tokens are JWTs that also name a stored session, so that signing out ends them. */
 export class Sessions {
   private readonly key: Promise<webcrypto.CryptoKey>;
+  /** The session that each well-signed token names. Whether that session is still good is never remembered. */
+  private readonly verified = new LRUCache<string, string>({ max: MAX_VERIFIED_TOKENS });
+  /** Requests that arrive together share one query, made after they arrived, so a sign-out holds at once on every node. */
+  private readonly lookups = new DataLoader<string, Caller | undefined>(
+    async (sessionIds) => {
+      const found = new Map(
+        (await this.callers([...sessionIds])).map((caller) => [caller.sessionId, caller]),
+      );
+      return sessionIds.map((id) => found.get(id));
+    },
+    {
+      cache: false,
+      maxBatchSize: MAX_SESSIONS_PER_QUERY,
+      batchScheduleFn: (dispatch) => setImmediate(dispatch),
+    },
+  );
 
   constructor(
     private readonly db: Database,
@@ -64,10 +84,8 @@ export class Sessions {
   }
 
   async authenticate(token: string): Promise<Caller | undefined> {
-    const checks = { algorithms: ["HS256"], currentDate: new Date(this.clock.nowMs()) };
-    const verified = await jwtVerify(token, await this.key, checks).catch(() => undefined);
-    const sessionId = verified?.payload.jti;
-    return sessionId ? (await this.callers([sessionId]))[0] : undefined;
+    const sessionId = this.verified.get(token) ?? (await this.verify(token));
+    return sessionId ? this.lookups.load(sessionId) : undefined;
   }
 
   /** Those of these sessions that are still good, with their users as they stand now. */
@@ -92,5 +110,13 @@ export class Sessions {
 
   async end(sessionId: string): Promise<void> {
     await this.db.deleteFrom("sessions").where("id", "=", sessionId).execute();
+  }
+
+  /** A token expires with its session, so its signature is all that needs checking, and only once. */
+  private async verify(token: string): Promise<string | undefined> {
+    const checks = { algorithms: ["HS256"], currentDate: new Date(this.clock.nowMs()) };
+    const sessionId = (await jwtVerify(token, await this.key, checks).catch(() => undefined))?.payload.jti;
+    if (sessionId) this.verified.set(token, sessionId);
+    return sessionId;
   }
 }

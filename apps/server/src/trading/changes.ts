@@ -6,8 +6,10 @@ import { deleteFills, ERASED, WORKING } from "./queries";
 import type { TradingTables } from "./tables";
 import type { Write } from "./venues/venue";
 
-function fillRow(accountId: string, { time, isBusted, ...fill }: FillRecord): TradingTables["fills"] {
-  return { ...fill, accountId, serial: nextId(), timeMs: Math.floor(time), isBusted: isBusted ? 1 : 0 };
+function fillRow(accountId: string, fill: FillRecord): TradingTables["fills"] {
+  const { id, orderId, symbol, side, price, qty, day, fee, low, high } = fill;
+  const [serial, timeMs, isBusted] = [nextId(), Math.floor(fill.time), fill.isBusted ? 1 : 0] as const;
+  return { accountId, id, serial, day, orderId, symbol, side, price, qty, timeMs, fee, low, high, isBusted };
 }
 
 /** What a batch of inputs has changed, in any number of accounts, until one transaction stores it. */

@@ -1,4 +1,5 @@
 import type { Account, FillRecord, IsoDate, OrderRecord } from "@pregao/core";
+import { sql } from "kysely";
 import type { Database } from "../storage/database";
 import type { TradingTables } from "./tables";
 
@@ -91,13 +92,24 @@ export const fillsOf = (db: Database, accountId: string) =>
 export const deleteFills = (db: Database, accountId: string) =>
   db.deleteFrom("fills").where("accountId", "=", accountId).execute();
 
-const fillsOn = (db: Database, accountId: string, day: IsoDate) =>
-  fillsOf(db, accountId).where("day", "=", day);
+// A day's fills are an account's latest, so they need no index of their own, which every commit would pay for.
 
 /** The day's latest fills that stand, oldest first. */
 export async function latestFills(db: Database, accountId: string, day: IsoDate, limit: number) {
-  const standing = fillsOn(db, accountId, day).where("isBusted", "=", 0);
-  return (await standing.orderBy("serial", "desc").limit(limit).execute()).reverse().map(parseFill);
+  const latest = fillsOf(db, accountId).where("isBusted", "=", 0).orderBy("serial", "desc").limit(limit);
+  const rows = db.selectFrom(latest.as("latest")).selectAll().where("day", "=", day).orderBy("serial");
+  return (await rows.execute()).map(parseFill);
+}
+
+function fillsOn(db: Database, accountId: string, day: IsoDate) {
+  const own = fillsOf(db, accountId);
+  const lastEarlier = own
+    .clearSelect()
+    .select("serial")
+    .where("day", "!=", day)
+    .orderBy("serial", "desc")
+    .limit(1);
+  return own.where("serial", ">", db.fn.coalesce(lastEarlier, sql.lit("")));
 }
 
 /** The fills with these ids and, given `day`, all of that day's, oldest first. */

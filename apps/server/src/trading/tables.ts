@@ -87,7 +87,6 @@ export const tradingMigrations: Migrations = {
         .column("accountId")
         .where(sql.ref("isBusted"), "=", 1)
         .execute();
-      await schema.createIndex("fillsByDay").on("fills").columns(["day", "accountId"]).execute();
       await schema
         .createTable("exitCommands")
         .addColumn("commandKey", "text", primaryKey)
