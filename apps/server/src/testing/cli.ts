@@ -14,11 +14,10 @@ export function runCli(args: string[], { input = "", env = {} } = {}) {
   });
 }
 
-/** `pregao serve` in a process of its own, so that it can be killed or measured. */
-export async function spawnServer(args: string[], env: object = {}) {
-  const child = spawn(process.execPath, [PREGAO, "serve", "--port", "0", ...args], {
-    env: { ...process.env, ...env },
-  });
+/** `pregao serve` in a process of its own, so that it can be killed or measured. A `launcher` must exec it. */
+export async function spawnServer(args: string[], env: object = {}, launcher: string[] = []) {
+  const [command, ...rest] = [...launcher, process.execPath, PREGAO, "serve", "--port", "0", ...args];
+  const child = spawn(command, rest, { env: { ...process.env, ...env } });
   const exited = new Promise((resolve) => child.on("exit", resolve));
   let output = "";
   const url = await new Promise<string>((resolve, reject) => {
