@@ -1,11 +1,5 @@
 import { Command } from "commander";
 import { version } from "../package.json";
-import { addBackupCommands } from "./cli/backup";
-import { addBrokerCommands } from "./cli/broker";
-import { addImportCommand } from "./cli/import";
-import { addIndicatorCommand } from "./cli/indicator";
-import { addServeCommand } from "./cli/serve";
-import { addUserCommands } from "./cli/user";
 import { STORAGE_FORMAT } from "./storage/format";
 
 const oneLine = (text: string) =>
@@ -26,11 +20,17 @@ const program = new Command("pregao")
   .addHelpText("after", FIRST_STEPS)
   .configureOutput({ outputError: (text, write) => write(oneLine(text)) });
 
-addServeCommand(program);
-addUserCommands(program);
-addBrokerCommands(program);
-addImportCommand(program);
-addIndicatorCommand(program);
-addBackupCommands(program);
+const COMMANDS = new Map([
+  ["serve", async () => (await import("./cli/serve")).addServeCommand],
+  ["user", async () => (await import("./cli/user")).addUserCommands],
+  ["broker", async () => (await import("./cli/broker")).addBrokerCommands],
+  ["import", async () => (await import("./cli/import")).addImportCommand],
+  ["indicator", async () => (await import("./cli/indicator")).addIndicatorCommand],
+  ["backup", async () => (await import("./cli/backup")).addBackupCommands],
+]);
+
+// Loading libraries is most of a small job's time, so a command named here loads only its own.
+const named = COMMANDS.get(process.argv[2] ?? "");
+for (const load of named ? [named] : COMMANDS.values()) (await load())(program);
 
 await program.parseAsync().catch((error: Error) => program.error(error.message));

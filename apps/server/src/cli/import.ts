@@ -36,9 +36,14 @@ const totalsOf = (day: DayRow) => ({
 
 /** One line for each symbol and day. Where files overlap, it is the most complete one, as charts choose. */
 function distinctDays(days: DayRow[]): DayRow[] {
-  const keyOf = ({ symbol, date }: DayRow) => `${symbol} ${date}`;
-  const best = new Map(days.toSorted((a, b) => a.qty - b.qty).map((day) => [keyOf(day), day]));
-  return [...best.values()].sort((a, b) => (keyOf(a) < keyOf(b) ? -1 : 1));
+  const byText = (a: string, b: string) => (a === b ? 0 : a < b ? -1 : 1);
+  const byDay = (a: DayRow, b: DayRow) => byText(a.symbol, b.symbol) || byText(a.date, b.date);
+  return days
+    .toSorted((a, b) => byDay(a, b) || a.qty - b.qty)
+    .filter((day, at, sorted) => {
+      const next = sorted[at + 1];
+      return !next || byDay(day, next) !== 0;
+    });
 }
 
 function summarise(days: DayRow[]): void {

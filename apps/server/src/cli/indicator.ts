@@ -51,8 +51,10 @@ function parseRequest(request: string) {
 }
 
 /** ISO 8601 on Brasília's clock, as in the file. */
-const timeCell = (timeMs: number): string =>
-  `${brasilia.date(timeMs)}T${brasilia.time(timeMs)}-0${-brasilia.offsetMs(timeMs) / HOUR_MS}:00`;
+function timeCell(timeMs: number): string {
+  const offsetMs = brasilia.offsetMs(timeMs);
+  return `${new Date(timeMs + offsetMs).toISOString().slice(0, 19)}-0${-offsetMs / HOUR_MS}:00`;
+}
 
 /** Fourteen digits keep every real figure and drop floating-point noise. */
 const valueCell = (value = Number.NaN): string =>

@@ -1,6 +1,6 @@
 import { type Bar, type EpochMs, Flow, type FlowBar, type IsoDate } from "@pregao/core";
 import { nextId } from "../trading/ids";
-import type { DayRow, HistoryDatabase } from "./tables";
+import type { DayRow, HistoryDatabase, HistoryTables } from "./tables";
 import { packTicks, type Tick, unpackTicks } from "./ticks";
 
 const ROWS_PER_STATEMENT = 500;
@@ -145,7 +145,13 @@ export class Archive {
   }
 
   saveBars(dayId: string, bars: FlowBar[]): Promise<void> {
-    const rows = bars.map(({ bar, flow }) => ({ ...bar, dayId, flowJson: flow ? flowToJson(flow) : null }));
+    return this.saveBarsOfDays([{ dayId, bars }]);
+  }
+
+  saveBarsOfDays(days: { dayId: string; bars: FlowBar[] }[]): Promise<void> {
+    const rows = days.flatMap(({ dayId, bars }) =>
+      bars.map(({ bar, flow }) => ({ dayId, flowJson: flow ? flowToJson(flow) : null, ...bar })),
+    );
     const replaced = [...BAR_COLUMNS, "flowJson"] as const;
     return inStatements(rows, (some) =>
       this.db
@@ -160,6 +166,10 @@ export class Archive {
         )
         .execute(),
     );
+  }
+
+  addBlocks(blocks: HistoryTables["blocks"][]): Promise<void> {
+    return inStatements(blocks, (some) => this.db.insertInto("blocks").values(some).execute());
   }
 
   /** Given the `id` of a stored block, it replaces that one. */

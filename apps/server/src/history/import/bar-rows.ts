@@ -9,11 +9,11 @@ import {
   SYMBOL_PATTERN,
 } from "@pregao/core";
 import { readAmount, readWhole } from "./numbers";
+import { remembering } from "./remembering";
 import type { Table } from "./table";
 import { FileError } from "./texts";
 import { readDate } from "./times";
 
-const NOT_GIVEN = { buyQty: 0, sellQty: 0, tradeCount: 0, turnover: 0 };
 const USUAL_GAP_SHARE = 0.02;
 const FEWEST_DAYS_BETWEEN_WEEKS = 5;
 
@@ -84,7 +84,18 @@ export function barRowReader(table: Table, series: BarSeries): () => void {
       throw new FileError("the open and the close must lie between the low and the high, above zero");
     }
     const qty = table.has(qtyColumn) ? readWhole(table.text(qtyColumn), "quantity") : 0;
-    const bar: Bar = { timeMs, open, high, low, close, qty, ...NOT_GIVEN };
+    const bar: Bar = {
+      timeMs,
+      open,
+      high,
+      low,
+      close,
+      qty,
+      buyQty: 0,
+      sellQty: 0,
+      tradeCount: 0,
+      turnover: 0,
+    };
     if (hasMoney)
       bar.turnover = turnoverOf(bar, readAmount(table.text("volume"), "volume"), centavosPerPoint);
     series.add(symbol, bar);
@@ -94,6 +105,8 @@ export function barRowReader(table: Table, series: BarSeries): () => void {
 const COTAHIST_LENGTH = 245;
 /** Spot, odd lots, calls and puts. Forwards and exercises repeat a ticker within a day. */
 const COTAHIST_MARKETS = new Set(["010", "020", "070", "080"]);
+
+const midnightOf = remembering((date) => brasilia.instant(readDate(date, undefined)));
 
 /** Reads one line of B3's daily history, whose fields are at fixed places with two implied decimals. */
 export function readCotahistLine(line: string, series: BarSeries): void {
@@ -105,14 +118,16 @@ export function readCotahistLine(line: string, series: BarSeries): void {
   if (!SYMBOL_PATTERN.test(symbol)) throw new FileError(`"${symbol}" is not a symbol`);
   const field = (from: number, to: number, what: string) => readWhole(line.slice(from - 1, to), what);
   const bar: Bar = {
-    ...NOT_GIVEN,
-    timeMs: brasilia.instant(readDate(line.slice(2, 10), undefined)),
+    timeMs: midnightOf(line.slice(2, 10)),
     open: field(57, 69, "open"),
     high: field(70, 82, "high"),
     low: field(83, 95, "low"),
     close: field(109, 121, "close"),
-    tradeCount: field(148, 152, "trade count"),
     qty: field(153, 170, "quantity"),
+    buyQty: 0,
+    sellQty: 0,
+    tradeCount: field(148, 152, "trade count"),
+    turnover: 0,
   };
   bar.turnover = turnoverOf(bar, field(171, 188, "money volume") / 100, 100);
   series.add(symbol, bar);

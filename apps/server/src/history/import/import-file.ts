@@ -9,6 +9,7 @@ import type { Archive } from "../archive";
 import { DayLog } from "../day-log";
 import type { DayRow } from "../tables";
 import { barMinutesOf } from "./bar-rows";
+import { ImportWriter } from "./import-writer";
 import { describeFault, type FileContents, readMarketFile } from "./read-file";
 import type { ReadOptions } from "./table";
 import { FileError, type OnProgress } from "./texts";
@@ -36,7 +37,7 @@ async function digestOf(path: string, { symbol, dateOrder }: ReadOptions): Promi
   return hash.digest("hex");
 }
 
-async function storeTicks(archive: Archive, importId: string, spooled: SpooledDay): Promise<void> {
+async function storeTicks(writer: ImportWriter, importId: string, spooled: SpooledDay): Promise<void> {
   const { symbol, date, source } = spooled;
   const day: DayRow = {
     ...EMPTY_BAR,
@@ -49,24 +50,22 @@ async function storeTicks(archive: Archive, importId: string, spooled: SpooledDa
     barMinutes: 1,
     hasTrades: 1,
   };
-  await archive.saveDays([day]);
+  await writer.addDay(day);
   const log = new DayLog();
-  // One block is compressed on another thread while the next is put together.
-  let saving = Promise.resolve();
   for (const block of spooled.blocks()) {
     for (const tick of block) if (tick.qty > 0) log.add(tick);
-    await saving;
-    saving = archive.saveTicks(day.id, block);
+    await writer.addTicks(day.id, block);
   }
-  await saving;
-  await archive.saveBars(day.id, log.minutes);
-  const total = log.total();
-  await (total
-    ? archive.saveDays([{ ...day, ...total }])
-    : archive.db.deleteFrom("days").where("id", "=", day.id).execute());
+  await writer.addDay({ ...day, ...log.total() }, log.minutes);
 }
 
-async function storeBars(archive: Archive, importId: string, symbol: string, bars: Bar[], isDaily: boolean) {
+async function storeBars(
+  writer: ImportWriter,
+  importId: string,
+  symbol: string,
+  bars: Bar[],
+  isDaily: boolean,
+) {
   const barMinutes = barMinutesOf(bars, isDaily);
   const common = {
     marketId: LIVE_MARKET_ID,
@@ -77,20 +76,13 @@ async function storeBars(archive: Archive, importId: string, symbol: string, bar
     aggressor: "unavailable",
     book: "unavailable",
   } as const;
-  const days = regroupBars(bars, "D").map((total) => ({
-    ...total,
-    ...common,
-    id: nextId(),
-    date: brasilia.date(total.timeMs),
-  }));
-  await archive.saveDays(days);
-  if (barMinutes === MINUTES_PER_DAY) return;
+  const isIntraday = barMinutes < MINUTES_PER_DAY;
   let from = 0;
-  for (const { id, timeMs } of days) {
+  for (const total of isIntraday ? regroupBars(bars, "D") : bars) {
     let to = from;
-    while ((bars[to]?.timeMs ?? Number.POSITIVE_INFINITY) < timeMs + DAY_MS) to++;
-    await archive.saveBars(
-      id,
+    while (isIntraday && (bars[to]?.timeMs ?? Number.POSITIVE_INFINITY) < total.timeMs + DAY_MS) to++;
+    await writer.addDay(
+      { id: nextId(), date: brasilia.date(total.timeMs), ...total, ...common },
       bars.slice(from, to).map((bar) => ({ bar })),
     );
     from = to;
@@ -103,20 +95,28 @@ async function store(
   { spool, series, isDaily }: FileContents,
   onProgress: OnProgress,
 ) {
+  const writer = new ImportWriter(archive);
   const jobs = [
     ...[...spool.days.values()]
       .filter(({ symbol }) => !spool.tooFine.has(symbol))
-      .map((day) => () => storeTicks(archive, importId, day)),
+      .map((day) => () => storeTicks(writer, importId, day)),
     ...[...series.entries()].map(
       ({ symbol, bars }) =>
         () =>
-          storeBars(archive, importId, symbol, bars, isDaily),
+          storeBars(writer, importId, symbol, bars, isDaily),
     ),
   ];
   for (const [at, job] of jobs.entries()) {
     await job();
     onProgress((at + 1) / jobs.length);
   }
+  await writer.flush();
+  // These had only quotes or cancelled trades.
+  await archive.db
+    .deleteFrom("days")
+    .where("importId", "=", importId)
+    .where("timeMs", "=", EMPTY_BAR.timeMs)
+    .execute();
 }
 
 const daysOf = ({ db }: Archive, importId: string) =>

@@ -10,12 +10,12 @@ import {
 import { type DSV, dsvFormat } from "d3-dsv";
 import { type Column, type Layout, layoutOf } from "./layouts";
 import { readFilePrice } from "./numbers";
+import { remembering } from "./remembering";
 import { FileError } from "./texts";
 import { type DateOrder, dateOrderOf, looksLikeDate, readDate, readTime, splitDateTime } from "./times";
 
 const FORMATS = [";", "\t", ",", "|"].map((separator) => ({ separator, dsv: dsvFormat(separator) }));
 const MAX_LINES_BEFORE_TABLE = 50;
-const MAX_REMEMBERED = 100_000;
 
 export interface ReadOptions {
   /** Names the symbol of a file that does not. */
@@ -29,20 +29,6 @@ function symbolFromName(name: string): string | undefined {
     .replace(/\.\w+$/, "")
     .split(/[^A-Z0-9]+/);
   return words.find((word) => describeInstrument(word).kind !== "other") ?? words.find(Boolean);
-}
-
-/** Files repeat the same few symbols, dates and prices millions of times. */
-function remembering<Value>(read: (text: string) => Value): (text: string) => Value {
-  const known = new Map<string, { text: string; value: Value }>();
-  let latest: { text: string; value: Value } | undefined;
-  return (text) => {
-    if (text !== latest?.text) latest = known.get(text);
-    if (latest) return latest.value;
-    if (known.size > MAX_REMEMBERED) known.clear();
-    latest = { text, value: read(text) };
-    known.set(text, latest);
-    return latest.value;
-  };
 }
 
 /** A table of a known layout, and the row of it that is being read. */
