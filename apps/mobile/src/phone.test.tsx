@@ -1,3 +1,4 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, screen, waitFor } from "@testing-library/react-native";
 import * as Store from "expo-iap";
 import * as Notifications from "expo-notifications";
@@ -19,6 +20,7 @@ test("signing in keeps the token in the keychain, and every screen then renders"
   await signIn();
   expect(await screen.findByText("PETR4")).toBeOnTheScreen();
   expect(SecureStore.setItemAsync).toHaveBeenCalledWith("token", "secret", expect.anything());
+  expect(JSON.stringify(jest.mocked(AsyncStorage.setItem).mock.calls)).not.toMatch(/secret|52998224725/);
   const source = { kind: "demo", aggressor: "reported", book: "depth" };
   await act(async () =>
     stream({ t: "ready", source, ts: 1_799_254_800, speed: 1, day: "2027-01-06", stale: false }),
@@ -36,6 +38,16 @@ test("signing in keeps the token in the keychain, and every screen then renders"
     await act(async () => router.navigate(path));
     expect(await screen.findByText(text)).toBeOnTheScreen();
   }
+});
+
+test("a phone keeps the key that marks it as known, and shows it at the next sign-in", async () => {
+  const { sent } = await openApp();
+  await screen.findByLabelText("CPF");
+  jest.mocked(SecureStore.getItemAsync).mockResolvedValueOnce("from before");
+  await signIn();
+  await screen.findByText("PETR4");
+  expect(sent[0].body.deviceKey).toBe("from before");
+  expect(SecureStore.setItemAsync).toHaveBeenCalledWith("deviceKey", "this phone", expect.anything());
 });
 
 describe("buying in the phone's store", () => {
@@ -70,6 +82,14 @@ describe("buying in the phone's store", () => {
       receipt: "receipt",
     });
     expect(Store.finishTransaction).toHaveBeenCalledWith({ purchase, isConsumable: false });
+  });
+
+  test("a purchase that completed while the app was closed is sent without opening Subscribe", async () => {
+    jest.mocked(Store.getAvailablePurchases).mockResolvedValueOnce([purchase]);
+    const { sent } = await openApp({ "/subscription/receipts": { user, subscription: null } });
+    await signIn();
+    await waitFor(() => expect(Store.finishTransaction).toHaveBeenCalled());
+    expect(sent.at(-1)).toMatchObject({ path: "/subscription/receipts", body: { receipt: "receipt" } });
   });
 
   test.each([

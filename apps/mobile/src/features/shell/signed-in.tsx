@@ -2,6 +2,7 @@ import { Stack } from "expo-router";
 import { ScreenChrome, useTheme } from "../../ui";
 import { usePush } from "../alerts/use-push";
 import { useAlertToasts } from "../price-alerts/use-alerts";
+import { usePurchaseDelivery } from "../subscribe/use-entitlements";
 import { useAccountToasts } from "../ticket";
 import { ConnectionBanner } from "./connection-banner";
 import { CrashedScreen } from "./crash-screen";
@@ -18,6 +19,7 @@ function SignedInEffects() {
   useAlertToasts();
   usePush();
   useStayAwake();
+  usePurchaseDelivery();
   return null;
 }
 

@@ -8,7 +8,7 @@ import { Checkout } from "./checkout";
 import { Note } from "./note";
 import { StillOpen } from "./still-open";
 import { texts } from "./texts";
-import { useEntitlements, usePurchaseDelivery } from "./use-entitlements";
+import { useEntitlements } from "./use-entitlements";
 
 const BENEFITS = ["market", "chart", "orders", "simulator"] as const;
 
@@ -37,7 +37,6 @@ export function SubscribeScreen() {
   const t = useTexts(texts);
   const styles = useStyles();
   const user = useUser();
-  usePurchaseDelivery();
   return (
     <Screen title={t("title")} back={user.isLicensed}>
       <ScrollView contentContainerStyle={styles.page}>
