@@ -9,7 +9,7 @@ const WINDOW_MS = 15 * MINUTE_MS;
 const MAX_FAILURES = { perCpfAndAddress: 8, perAddress: 100, perCpf: 50 };
 const MAX_WAITING_CHECKS = 2000;
 /** Longer than a check of a password, so that a refusal's timing does not tell whether one was made. */
-const REFUSAL_MS = 500;
+const REFUSAL_MS = 1000;
 /** Stands for the address of an attempt from a device that has signed in with this CPF before. */
 const KNOWN_DEVICE = "known device";
 

@@ -17,6 +17,11 @@ function addDeviceRoutes(services: Services): void {
         .select(["token", "language"])
         .where("userId", "=", userId)
         .execute(),
+    async erase(userId) {
+      await db
+        .transaction()
+        .execute((trx) => trx.deleteFrom("pushOutbox").where("userId", "=", userId).execute());
+    },
   });
 
   route(getPushStatus, () => ({ isAvailable: isPushOn(services) }));
@@ -45,12 +50,9 @@ function addDeviceRoutes(services: Services): void {
 }
 
 export async function startPush(services: Services): Promise<void> {
-  const { options, db } = services;
+  const { options } = services;
   addDeviceRoutes(services);
-  if (!options.env.PREGAO_PUSH) {
-    await db.deleteFrom("pushOutbox").execute();
-    return;
-  }
+  if (!options.env.PREGAO_PUSH) return;
   if (!isPushOn(services)) throw new Error("PREGAO_PUSH is either expo or unset.");
 
   // Loaded here so that a server without push does not pay for Expo's SDK at start.

@@ -22,7 +22,7 @@ function pushOf(event: AccountEvent, atMs: EpochMs): Push | undefined {
  * Keeps what deserves a push in the transaction that makes it true, so that a crash loses none. It touches no
  * other row, so a fill never waits for push and cannot fail over it.
  */
-export function intoOutbox({ options }: Services): StoreEvents | undefined {
+export function intoOutbox({ options }: Pick<Services, "options">): StoreEvents | undefined {
   if (!isPushOn({ options })) return undefined;
   return (trx, events) => {
     const atMs = options.clock.nowMs();

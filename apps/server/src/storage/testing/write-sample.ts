@@ -4,6 +4,7 @@ import { DAY_MS } from "@pregao/core";
 import { expect, onTestFinished, vi } from "vitest";
 import { startSources } from "../../content/testing/sources";
 import { tradeSamples } from "../../history/testing/samples";
+import { intoOutbox } from "../../push/outbox";
 import { startExpoStandIn } from "../../push/testing/expo";
 import { runCli } from "../../testing/cli";
 import { nextCpf, startTestServer } from "../../testing/server";
@@ -116,6 +117,10 @@ export async function writeSample(): Promise<void> {
 
   // The answers come from a server that, like the reader's, knows only what was stored.
   await server.restart({ broker: undefined, online: false, env: {} });
+  // A server that pushes empties its outbox at once, so this stands for what a crash would leave there.
+  const event = { t: "notice", mode: "sim", code: "stop_jumped", symbol: "VALE3", message: "" };
+  const options = { ...server.options, env: { PREGAO_PUSH: "expo" } };
+  await intoOutbox({ options })(server.services.db, [{ userId: trader.id, event }]);
   const answers = {};
   for (const path of QUESTIONS) {
     answers[path] = await accepted(trader.get(path));
