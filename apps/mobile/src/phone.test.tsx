@@ -31,7 +31,7 @@ test("signing in keeps the token in the keychain, and every screen then renders"
     ["/positions", "Nenhuma posição hoje."],
     ["/markets", "Commodities"],
     ["/settings", "Quantidade padrão"],
-    ["/instrument/PETR4?tab=dom", "Preço médio"],
+    ["/instrument/PETR4?tab=dom", "Médio"],
     ["/instrument/VALE3?tab=tape", "Agrupado"],
     ["/instrument/ITUB4?tab=tradepad", "Revisar compra"],
   ]) {

@@ -118,6 +118,9 @@ const dateField = z.iso
   .date()
   .refine((date) => date >= "2000" && date < "2100", "The year must be 2000 to 2099");
 
+/** How long before a high-importance event the user is warned of it. */
+export const EVENT_NOTICE_MS = 10 * 60_000;
+
 export const listEvents = endpoint({
   method: "GET",
   path: "/calendar",

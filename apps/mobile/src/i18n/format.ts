@@ -64,6 +64,8 @@ function createFormat({ group, point, magnitudes, date }: Conventions) {
     signedCurrency: (money: Money): string => signed(reais(money), 2).replace(/\d/, "R$ $&"),
     /** +0,84% */
     percent: (percent: number): string => `${signed(percent, 2)}%`,
+    /** 1500,5: as it would be typed, with no thousands mark. */
+    typed: (value: number): string => String(Number(value.toFixed(2))).replace(".", point),
     quantity: (qty: number): string => number(qty),
     /** 9,8 mi */
     volume(volume: number): string {

@@ -2,12 +2,15 @@ import "intl-pluralrules";
 import { getLocales } from "expo-localization";
 import { createInstance } from "i18next";
 import { initReactI18next, useTranslation } from "react-i18next";
+import { declareLanguage } from "../platform/page-language";
 
 export type Language = "pt" | "en";
 
 const deviceLanguage = (): Language => (getLocales()[0]?.languageCode === "en" ? "en" : "pt");
 
 export const i18n = createInstance();
+
+i18n.on("languageChanged", (language) => declareLanguage(language === "pt" ? "pt-BR" : language));
 
 void i18n.use(initReactI18next).init({
   lng: deviceLanguage(),

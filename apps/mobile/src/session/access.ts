@@ -28,13 +28,14 @@ function currentSession(): Session | undefined {
   return current.status === "signedIn" ? current.session : undefined;
 }
 
-function enter(token: string, profile: Profile): void {
+function enter(token: string, profile: Profile): Session {
   currentSession()?.stop();
   const session: Session = new Session(token, profile, () => {
     if (currentSession() === session) leave({ wasEnded: true });
   });
   session.start();
   access.set({ status: "signedIn", session });
+  return session;
 }
 
 function leave({ wasEnded }: { wasEnded: boolean }): void {
@@ -51,7 +52,7 @@ export async function restoreSession(): Promise<void> {
   if (!saved) return access.set({ status: "signedOut", wasEnded: false });
   const { token, profile } = saved;
   if (profile && Math.abs(Date.now() - profile.confirmedAtMs) < CACHED_LICENCE_MS)
-    return enter(token, profile);
+    return void enter(token, profile);
   try {
     enter(token, await fetchProfile(token));
   } catch (error) {
@@ -61,12 +62,12 @@ export async function restoreSession(): Promise<void> {
 }
 
 /** Throws `ApiError` or `NoAnswerError`. */
-export async function signIn(cpf: string, password: string): Promise<void> {
+export async function signIn(cpf: string, password: string): Promise<Session> {
   const body = { cpf: cpfDigits(cpf), password, deviceKey: await savedSession.readDeviceKey() };
   const { token, deviceKey } = await new Api({ baseUrl: serverUrl }).call(signInEndpoint, { body });
   const profile = await fetchProfile(token);
   await Promise.all([savedSession.writeToken(token), savedSession.writeDeviceKey(deviceKey)]);
-  enter(token, profile);
+  return enter(token, profile);
 }
 
 /** The phone forgets the token even if the server cannot be told. */

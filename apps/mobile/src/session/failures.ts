@@ -5,10 +5,15 @@ import { texts } from "./texts";
 
 const t = translator(texts);
 
+const isKnown = (code: string): code is keyof typeof texts.pt.refusal => code in texts.pt.refusal;
+
 /** Why a call failed, in words for the user. */
 export function describeFailure(error: unknown): string {
   if (!(error instanceof ApiError)) return t("noAnswer");
-  return error.code === "licence_required" ? t("licenceRequired") : error.message;
+  if (isKnown(error.code)) return t(`refusal.${error.code}`);
+  if (error.status >= 500) return t("serverFailed");
+  // The server writes in English, which is still better than no reason.
+  return error.status === 429 ? t("tooFast") : error.message;
 }
 
 /** Tells the user that a change was not saved, and offers to send it again. */

@@ -1,4 +1,5 @@
 import { numberReadings } from "@pregao/core";
+import { currentFormat } from "../i18n";
 
 /** A typed amount above zero, in which "1.500" is thousands. Nothing for an empty field, and NaN for a bad one. */
 export function readAmount(text: string): number | undefined {
@@ -8,4 +9,4 @@ export function readAmount(text: string): number | undefined {
 }
 
 export const spellAmount = (amount: number | undefined): string =>
-  amount === undefined ? "" : String(Number(amount.toFixed(2)));
+  amount === undefined ? "" : currentFormat().typed(amount);

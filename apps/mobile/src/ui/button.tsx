@@ -1,5 +1,6 @@
-import { ActivityIndicator, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { Icon, type IconName } from "./icon";
+import { Spinner } from "./spinner";
 import { Text } from "./text";
 import { type Colour, radii, TOUCH_SIZE, useTheme } from "./theme";
 import { Touchable, type TouchableProps } from "./touchable";
@@ -20,9 +21,20 @@ interface ButtonProps extends Omit<TouchableProps, "children"> {
   detail?: string;
   tone?: ButtonTone;
   busy?: boolean;
+  /** For a crowded row. */
+  small?: boolean;
 }
 
-export function Button({ label, detail, tone = "neutral", busy, disabled, style, ...rest }: ButtonProps) {
+export function Button({
+  label,
+  detail,
+  tone = "neutral",
+  busy,
+  small,
+  disabled,
+  style,
+  ...rest
+}: ButtonProps) {
   const { colours } = useTheme();
   const { ground, ink } = tones[tone];
   return (
@@ -34,9 +46,9 @@ export function Button({ label, detail, tone = "neutral", busy, disabled, style,
       {...rest}
     >
       {busy ? (
-        <ActivityIndicator color={colours[ink]} />
+        <Spinner colour={ink} />
       ) : (
-        <Text weight="semibold" colour={ink} align="center" numberOfLines={2}>
+        <Text size={small ? "table" : "body"} weight="semibold" colour={ink} align="center" numberOfLines={2}>
           {label}
         </Text>
       )}

@@ -9,14 +9,23 @@ interface ChipProps extends Omit<TouchableProps, "children"> {
   selected?: boolean;
   /** Drawn after the label: `down` for a chip that opens a picker. */
   icon?: IconName;
+  /** Drops its padding, for a chip that is stretched to a share of its row. */
+  tight?: boolean;
 }
 
 /** Looks 32 points tall and takes touches over 44. */
-export function Chip({ label, selected, icon, style, ...rest }: ChipProps) {
+export function Chip({ label, selected, icon, tight, style, ...rest }: ChipProps) {
   const styles = useStyles();
+  // A browser calls a chosen button pressed, and a phone calls it selected.
   return (
-    <Touchable aria-label={label} aria-selected={selected} style={[styles.target, style]} {...rest}>
-      <View style={[styles.chip, selected && styles.selected]}>
+    <Touchable
+      aria-label={label}
+      aria-pressed={selected}
+      accessibilityState={{ selected }}
+      style={[styles.target, style]}
+      {...rest}
+    >
+      <View style={[styles.chip, tight && styles.tight, selected && styles.selected]}>
         <Text size="table" weight="semibold" colour={selected === false ? "muted" : "text"} numberOfLines={1}>
           {label}
         </Text>
@@ -38,5 +47,6 @@ const useStyles = makeStyles(({ colours }) => ({
     gap: 4,
     backgroundColor: colours.surface,
   },
+  tight: { paddingHorizontal: 0 },
   selected: { backgroundColor: colours.selected },
 }));

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useTexts } from "../i18n";
 import { useCell } from "../state/cell";
+import { BounceShield } from "./bounce-shield";
 import { Button, type ButtonTone } from "./button";
 import { Sheet } from "./sheet";
 import { Text } from "./text";
@@ -39,6 +40,12 @@ export function confirm(question: Question): Promise<boolean> {
   return new Promise((resolve) => openQuestion.set({ ...question, id: questions++, resolve }));
 }
 
+/** Keeps a double tap from answering the question that it raised, or trading on what lay under the answer. */
+export function ConfirmShield() {
+  const asked = useCell(openQuestion);
+  return questions > 0 && <BounceShield key={asked?.id} />;
+}
+
 export function ConfirmHost() {
   const t = useTexts(texts);
   const asked = useCell(openQuestion);
@@ -47,7 +54,7 @@ export function ConfirmHost() {
   return (
     <Sheet key={id} title={title} onClose={dismissConfirm}>
       {typeof body === "string" ? (
-        <Text colour="muted" style={styles.body}>
+        <Text prose colour="muted">
           {body}
         </Text>
       ) : (
@@ -62,7 +69,6 @@ export function ConfirmHost() {
 }
 
 const styles = StyleSheet.create({
-  body: { lineHeight: 20 },
   buttons: { flexDirection: "row", gap: 8, marginTop: 4 },
   cancel: { flex: 2 },
   confirm: { flex: 3 },

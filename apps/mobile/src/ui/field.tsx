@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from "react";
 import { type StyleProp, View, type ViewStyle } from "react-native";
 import { Input, type InputProps } from "./input";
+import { Labelled } from "./labelled";
 import { Text } from "./text";
 import { makeStyles, radii } from "./theme";
 
@@ -11,21 +12,28 @@ interface FieldProps extends Omit<InputProps, "style"> {
   error?: string;
   /** Shown under the field while there is no error. */
   hint?: string;
+  /** Shown at the end of the label's line. */
+  aside?: string;
   leading?: ReactNode;
   trailing?: ReactNode;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Field({ label, hideLabel, error, hint, leading, trailing, style, ...input }: FieldProps) {
+export function Field({
+  label,
+  hideLabel,
+  error,
+  hint,
+  aside,
+  leading,
+  trailing,
+  style,
+  ...input
+}: FieldProps) {
   const styles = useStyles();
   const [focused, setFocused] = useState(false);
   return (
-    <View style={[styles.field, style]}>
-      {!hideLabel && (
-        <Text size="table" colour="muted">
-          {label}
-        </Text>
-      )}
+    <Labelled label={hideLabel ? undefined : label} aside={aside} style={style}>
       <View style={[styles.box, focused && styles.focused, Boolean(error) && styles.invalid]}>
         {leading}
         <Input
@@ -48,12 +56,11 @@ export function Field({ label, hideLabel, error, hint, leading, trailing, style,
           {error || hint}
         </Text>
       ) : null}
-    </View>
+    </Labelled>
   );
 }
 
 const useStyles = makeStyles(({ colours }) => ({
-  field: { gap: 4 },
   box: {
     flexDirection: "row",
     alignItems: "center",

@@ -38,15 +38,22 @@ const light: Palette = {
 export interface Theme {
   dark: boolean;
   colours: Palette;
+  /** The same, for what lies on a sheet: its grounds are one step up, so that a field or a chip still shows. */
+  lifted?: Theme;
+}
+
+function themeOf(isDark: boolean, colours: Palette): Theme {
+  const lifted = { ...colours, background: colours.surface, surface: colours.raised, line: colours.selected };
+  return { dark: isDark, colours, lifted: { dark: isDark, colours: lifted } };
 }
 
 export const themes = {
   dark: {
-    standard: { dark: true, colours: dark },
-    colourBlind: { dark: true, colours: { ...dark, buy: "#56B4E9", sell: "#FF7A4D" } },
+    standard: themeOf(true, dark),
+    colourBlind: themeOf(true, { ...dark, buy: "#56B4E9", sell: "#FF7A4D" }),
   },
   light: {
-    standard: { dark: false, colours: light },
-    colourBlind: { dark: false, colours: { ...light, buy: "#005E94", sell: "#A83C00" } },
+    standard: themeOf(false, light),
+    colourBlind: themeOf(false, { ...light, buy: "#005E94", sell: "#A83C00" }),
   },
-} satisfies Record<string, Record<string, Theme>>;
+};

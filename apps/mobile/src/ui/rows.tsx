@@ -21,9 +21,11 @@ export function Row({ label, hint, value, colour, trailing, style, ...touch }: R
   const content = (
     <>
       <View style={styles.words}>
-        <Text colour={colour}>{label}</Text>
+        <Text prose colour={colour}>
+          {label}
+        </Text>
         {hint ? (
-          <Text size="table" colour="muted">
+          <Text prose size="table" colour="muted">
             {hint}
           </Text>
         ) : null}
@@ -79,7 +81,7 @@ const useStyles = makeStyles(({ colours }) => ({
     borderBottomWidth: 1,
     borderColor: colours.line,
   },
-  words: { flex: 1, gap: 2, paddingVertical: 4 },
+  words: { flex: 1, paddingVertical: 4 },
   track: { width: 44, padding: 3, borderRadius: 13, backgroundColor: colours.selected },
   trackOn: { alignItems: "flex-end", backgroundColor: colours.accent },
   thumb: { width: 20, height: 20, borderRadius: 10, backgroundColor: colours.muted },

@@ -7,9 +7,10 @@ import { IconButton } from "./button";
 import { Text } from "./text";
 import { texts } from "./texts";
 import { COLUMN_WIDTH, makeStyles, margins } from "./theme";
+import { useIsLandscape } from "./use-is-landscape";
 
-/** What the signed-in layout adds to every screen: the mode switch, its strip and connection banners. */
-export const ScreenChrome = createContext<{ action?: ReactNode; strip?: ReactNode; overlay?: ReactNode }>({});
+/** What the signed-in layout adds to every screen: the mode switch and its strip. */
+export const ScreenChrome = createContext<{ action?: ReactNode; strip?: ReactNode }>({});
 
 /** True above the tab bar, which already keeps clear of the home indicator. */
 export const AboveTabBar = createContext(false);
@@ -18,20 +19,19 @@ interface ScreenProps {
   /** Without one there is no header. */
   title?: ReactNode;
   back?: boolean;
-  /** Uses the whole width, as a phone on its side should. */
-  wide?: boolean;
-  /** Tabs or a search box. Connection banners lie over the content below it and leave it readable. */
-  toolbar?: ReactNode;
+  /** On a phone on its side they share the header's line. */
+  tabs?: ReactNode;
   children: ReactNode;
 }
 
 // A screen opened by its address has nothing behind it.
 const goBack = () => (router.canGoBack() ? router.back() : router.replace("/"));
 
-export function Screen({ title, back, wide, toolbar, children }: ScreenProps) {
+export function Screen({ title, back, tabs, children }: ScreenProps) {
   const t = useTexts(texts);
   const styles = useStyles();
-  const { action, strip, overlay } = use(ScreenChrome);
+  const { action, strip } = use(ScreenChrome);
+  const isLandscape = useIsLandscape();
   const insets = useSafeAreaInsets();
   const safeArea = {
     paddingTop: insets.top,
@@ -41,7 +41,7 @@ export function Screen({ title, back, wide, toolbar, children }: ScreenProps) {
   };
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <View style={[styles.column, wide && styles.wide, safeArea]}>
+      <View style={[styles.column, isLandscape && styles.wide, safeArea]}>
         {title !== undefined && (
           <>
             <View style={[styles.header, back && styles.headerWithBack]}>
@@ -55,16 +55,14 @@ export function Screen({ title, back, wide, toolbar, children }: ScreenProps) {
                   title
                 )}
               </View>
+              {isLandscape && tabs && <View style={styles.tabs}>{tabs}</View>}
               {action}
             </View>
             {strip}
           </>
         )}
-        {toolbar}
-        <View style={styles.content}>
-          {children}
-          <View style={styles.overlay}>{overlay}</View>
-        </View>
+        {!isLandscape && tabs}
+        <View style={styles.content}>{children}</View>
       </View>
     </KeyboardAvoidingView>
   );
@@ -75,7 +73,7 @@ const useStyles = makeStyles(({ colours }) => ({
   column: { flex: 1, width: "100%", maxWidth: COLUMN_WIDTH, alignSelf: "center" },
   wide: { maxWidth: "100%" },
   header: {
-    minHeight: 56,
+    minHeight: 52,
     flexDirection: "row",
     alignItems: "center",
     paddingLeft: margins.list,
@@ -83,6 +81,6 @@ const useStyles = makeStyles(({ colours }) => ({
   },
   headerWithBack: { paddingLeft: 0 },
   title: { flex: 1, marginRight: 8, justifyContent: "center" },
+  tabs: { flex: 2, marginRight: 12 },
   content: { flex: 1 },
-  overlay: { position: "absolute", top: 0, left: 0, right: 0, pointerEvents: "none" },
 }));

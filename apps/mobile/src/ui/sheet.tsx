@@ -10,7 +10,7 @@ import { IconButton } from "./button";
 import { ErrorState } from "./states";
 import { Text } from "./text";
 import { texts } from "./texts";
-import { COLUMN_WIDTH, makeStyles, margins, radii } from "./theme";
+import { COLUMN_WIDTH, makeStyles, margins, radii, ThemeContext, useTheme } from "./theme";
 
 interface SheetProps {
   /** Defaults to true, for a sheet that is mounted only while it is wanted. */
@@ -32,10 +32,13 @@ export function Sheet({ open = true, ...sheet }: SheetProps) {
     // A sheet rises only above its own keyboard, and would open behind the screen's.
     if (open) Keyboard.dismiss();
   }, [open]);
+  const theme = useTheme();
   if (!open) return null;
   return (
     <Portal>
-      <OpenSheet {...sheet} />
+      <ThemeContext value={theme.lifted ?? theme}>
+        <OpenSheet {...sheet} />
+      </ThemeContext>
     </Portal>
   );
 }
@@ -61,6 +64,9 @@ function OpenSheet({ title, onClose, tall, children }: SheetProps) {
           handleComponent={Handle}
           style={styles.sheet}
           enablePanDownToClose
+          // Room for over-dragging lies below the window, where a browser would scroll to it.
+          enableOverDrag={false}
+          overDragResistanceFactor={0}
           enableContentPanningGesture={false}
           enableDynamicSizing={!tall}
           snapPoints={tall ? TALL : undefined}
@@ -72,7 +78,7 @@ function OpenSheet({ title, onClose, tall, children }: SheetProps) {
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">
             <View style={[styles.content, { paddingBottom: insets.bottom + margins.list }]}>
               <View style={styles.header}>
-                <Text role="heading" size="price" weight="bold" style={styles.title}>
+                <Text prose role="heading" size="price" weight="bold" style={styles.title}>
                   {title}
                 </Text>
                 <IconButton icon="close" label={t("close")} onPress={onClose} />
@@ -96,7 +102,7 @@ const useStyles = makeStyles(({ colours }) => ({
   sheet: {
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
-    backgroundColor: colours.surface,
+    backgroundColor: colours.background,
   },
   handle: {
     width: 36,

@@ -1,10 +1,10 @@
-import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useTexts } from "../i18n";
 import { Button } from "./button";
 import { Icon, type IconName } from "./icon";
+import { Spinner } from "./spinner";
 import { Text } from "./text";
 import { texts } from "./texts";
-import { useTheme } from "./theme";
 
 interface EmptyStateProps {
   icon?: IconName;
@@ -17,11 +17,11 @@ export function EmptyState({ icon, title, hint, action }: EmptyStateProps) {
   return (
     <View style={styles.centre}>
       {icon && <Icon name={icon} size={32} />}
-      <Text size="price" weight="semibold" align="center">
+      <Text prose size="price" weight="semibold" align="center">
         {title}
       </Text>
       {hint ? (
-        <Text colour="muted" align="center">
+        <Text prose colour="muted" align="center">
           {hint}
         </Text>
       ) : null}
@@ -42,16 +42,21 @@ export function ErrorState({ message, onRetry }: { message?: string; onRetry(): 
 }
 
 export function Loading() {
-  const t = useTexts(texts);
-  const { colours } = useTheme();
   return (
     <View style={styles.centre}>
-      <ActivityIndicator aria-label={t("loading")} color={colours.muted} />
+      <Spinner />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  centre: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: 8, padding: 32 },
+  centre: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 8,
+    paddingHorizontal: 32,
+    paddingVertical: 12,
+  },
   action: { marginTop: 8, paddingHorizontal: 20 },
 });

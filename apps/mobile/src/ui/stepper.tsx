@@ -4,7 +4,10 @@ import { useTexts } from "../i18n";
 import { IconButton } from "./button";
 import { Input } from "./input";
 import { texts } from "./texts";
-import { fonts, makeStyles, radii } from "./theme";
+import { fonts, MAX_FONT_SCALE, makeStyles, radii } from "./theme";
+
+/** Font size times digits that the narrowest stepper holds. A quantity is shrunk to fit, and never cut short. */
+const FITTING_POINTS = 66;
 
 interface StepperProps {
   label: string;
@@ -15,6 +18,7 @@ interface StepperProps {
   min?: number;
   max?: number;
   disabled?: boolean;
+  onTypingChange?(isTyping: boolean): void;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -24,6 +28,7 @@ export function Stepper(props: StepperProps) {
   const t = useTexts(texts);
   const styles = useStyles();
   const [emptied, setEmptied] = useState(false);
+  const digits = String(value).length;
   const clamp = (next: number) => Math.min(max, Math.max(min, next));
 
   function stepTo(steps: number) {
@@ -32,9 +37,9 @@ export function Stepper(props: StepperProps) {
   }
 
   function type(text: string) {
-    const digits = text.replace(/\D/g, "");
-    setEmptied(digits === "");
-    onChange(digits === "" ? min : Math.min(max, Number(digits)));
+    const typed = text.replace(/\D/g, "");
+    setEmptied(typed === "");
+    onChange(typed === "" ? min : Math.min(max, Number(typed)));
   }
 
   return (
@@ -54,11 +59,14 @@ export function Stepper(props: StepperProps) {
         value={emptied ? "" : String(value)}
         placeholder={String(value)}
         onChangeText={type}
+        onFocus={() => props.onTypingChange?.(true)}
         onBlur={() => {
+          props.onTypingChange?.(false);
           setEmptied(false);
           if (value < min) onChange(min);
         }}
-        style={styles.value}
+        maxFontSizeMultiplier={digits > 3 ? 1 : MAX_FONT_SCALE}
+        style={[styles.value, digits > 4 && { fontSize: Math.floor(FITTING_POINTS / digits) }]}
       />
       <IconButton
         icon="plus"

@@ -10,8 +10,12 @@ interface TextProps extends NativeTextProps {
   size?: keyof typeof fontSizes;
   weight?: keyof typeof fonts;
   colour?: Colour;
+  /** Sentences that may wrap: they follow the phone's text size further than figures in a table can. */
+  prose?: boolean;
   align?: keyof typeof alignments;
 }
+
+const MAX_PROSE_SCALE = 2;
 
 const styleEach = <Name extends string, Value>(
   values: Record<Name, Value>,
@@ -24,9 +28,9 @@ const styleEach = <Name extends string, Value>(
 
 // Every variant is built once, since a ladder draws hundreds of these a second.
 const sizes = StyleSheet.create(styleEach(fontSizes, (fontSize) => ({ fontSize })));
-const weights = StyleSheet.create(
-  styleEach(fonts, (fontFamily) => ({ fontFamily, fontVariant: ["tabular-nums"] })),
-);
+const weights = StyleSheet.create(styleEach(fonts, (fontFamily) => ({ fontFamily })));
+const leadings = StyleSheet.create(styleEach(fontSizes, (size) => ({ lineHeight: Math.round(size * 1.35) })));
+const figures = StyleSheet.create({ tabular: { fontVariant: ["tabular-nums"] } });
 const alignments = StyleSheet.create({
   left: { textAlign: "left" },
   center: { textAlign: "center" },
@@ -39,9 +43,19 @@ export function Text({
   weight = "regular",
   colour = "text",
   align,
+  prose,
   style,
   ...rest
 }: TextProps) {
-  const type = [useInks()[colour], sizes[size], weights[weight], align && alignments[align], style];
-  return <NativeText maxFontSizeMultiplier={MAX_FONT_SCALE} style={type} {...rest} />;
+  const type = [
+    useInks()[colour],
+    sizes[size],
+    weights[weight],
+    prose ? leadings[size] : figures.tabular,
+    align && alignments[align],
+    style,
+  ];
+  return (
+    <NativeText maxFontSizeMultiplier={prose ? MAX_PROSE_SCALE : MAX_FONT_SCALE} style={type} {...rest} />
+  );
 }

@@ -14,31 +14,54 @@ const tones = {
 } satisfies Record<string, { icon: IconName; colour: Colour; visibleMs: number }>;
 
 const ACTION_VISIBLE_MS = 6000;
+const LINGER_MS = 3000;
 
 interface Notice {
   title: string;
   body?: string;
   tone?: keyof typeof tones;
+  /** Stays in view, under any notice that comes before its time is up. For news that must not be missed. */
+  lingers?: boolean;
   action?: { label: string; onPress(): void };
 }
+
+let lingering: { notice: Notice; timer: ReturnType<typeof setTimeout> } | undefined;
 
 /** Shows over the header, far from the trading buttons. Only its action, if it has one, takes a touch. */
 export function toast(notice: Notice): void {
   const visibilityTime = notice.action ? ACTION_VISIBLE_MS : tones[notice.tone ?? "info"].visibleMs;
-  Toast.show({ type: "notice", props: notice, visibilityTime });
+  Toast.show({ type: "notice", props: { notice, earlier: lingering?.notice }, visibilityTime });
+  if (notice.lingers) {
+    clearTimeout(lingering?.timer);
+    const timer = setTimeout(() => {
+      lingering = undefined;
+    }, LINGER_MS);
+    lingering = { notice, timer };
+  }
   AccessibilityInfo.announceForAccessibility([notice.title, notice.body].filter(Boolean).join(". "));
 }
 
-function NoticeCard({ title, body, tone = "info", action }: Notice) {
+function Message({ title, body, tone = "info" }: Notice) {
   const styles = useStyles();
   return (
+    <View style={styles.message}>
+      <Icon name={tones[tone].icon} colour={tones[tone].colour} size={20} />
+      <View style={styles.words}>
+        <Text weight="semibold">{title}</Text>
+        {body ? <Text size="table">{body}</Text> : null}
+      </View>
+    </View>
+  );
+}
+
+function NoticeCard({ notice, earlier }: { notice: Notice; earlier?: Notice }) {
+  const styles = useStyles();
+  const { action } = notice;
+  return (
     <View testID="toast" style={styles.card}>
-      <View role="status" style={styles.message}>
-        <Icon name={tones[tone].icon} colour={tones[tone].colour} size={20} />
-        <View style={styles.words}>
-          <Text weight="semibold">{title}</Text>
-          {body ? <Text size="table">{body}</Text> : null}
-        </View>
+      <View role="status" style={styles.messages}>
+        <Message {...notice} />
+        {earlier && <Message {...earlier} />}
       </View>
       {action && (
         <Touchable
@@ -73,14 +96,13 @@ const useStyles = makeStyles(({ colours }) => ({
     boxShadow: "0 4px 16px #00000055",
     pointerEvents: "box-none",
   },
+  messages: { flex: 1, justifyContent: "center", pointerEvents: "none" },
   message: {
-    flex: 1,
     flexDirection: "row",
     alignItems: "center",
     gap: 10,
     paddingHorizontal: 12,
     paddingVertical: 6,
-    pointerEvents: "none",
   },
   words: { flex: 1, gap: 1 },
   action: { minWidth: TOUCH_SIZE, paddingHorizontal: 16, justifyContent: "center" },

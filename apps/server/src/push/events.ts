@@ -1,11 +1,10 @@
-import { brasilia, DAY_MS, MINUTE_MS } from "@pregao/core";
-import type { CalendarEvent } from "@pregao/protocol";
+import { brasilia, DAY_MS } from "@pregao/core";
+import { type CalendarEvent, EVENT_NOTICE_MS } from "@pregao/protocol";
 import type { EventsOn } from "../content";
 import { repeat } from "../repeat";
 import type { Services } from "../services";
 import { isPushOn, type Push, queuePush, SEND_PAUSE_MS, signedInDevices } from "./queue";
 
-const NOTICE_MS = 10 * MINUTE_MS;
 /** Everyone is told a page at a time, so that neither an order's commit nor a fill's push waits behind them all. */
 const USERS_PER_PAGE = 100;
 
@@ -62,9 +61,9 @@ export function announceEvents(services: Services, eventsOn: EventsOn): void {
 
   repeat(services, SEND_PAUSE_MS, async () => {
     const nowMs = options.clock.nowMs();
-    const near = eventsOn(brasilia.date(nowMs + NOTICE_MS), "pt").filter(
+    const near = eventsOn(brasilia.date(nowMs + EVENT_NOTICE_MS), "pt").filter(
       ({ importance, datetime }) =>
-        importance === "high" && datetime > nowMs && datetime <= nowMs + NOTICE_MS,
+        importance === "high" && datetime > nowMs && datetime <= nowMs + EVENT_NOTICE_MS,
     );
     if (near.length === 0 || (await isCourierBehind(nowMs))) return;
     for (const event of near) await tellNextPage(event, nowMs);

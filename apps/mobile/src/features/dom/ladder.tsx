@@ -1,48 +1,18 @@
-import type { Ticket } from "@pregao/client";
-import { type Price, roundToTick, type Side } from "@pregao/core";
-import { useMemo, useRef, useState } from "react";
+import { type Price, roundToTick } from "@pregao/core";
+import { useMemo, useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useFormat, useTexts } from "../../i18n";
-import { useMode, useTerminal } from "../../session";
+import { useTerminal } from "../../session";
 import { useCell } from "../../state/cell";
 import { Chip } from "../../ui";
 import { useInstrument } from "../instrument/context";
-import { usePosition, useTrader, useTradingState } from "../ticket";
+import { usePosition, useTradingState } from "../ticket";
 import { LadderFigures } from "./ladder-figures";
-import { type LadderKit, LadderRow, type LadderTouches, MARKER_WIDTH } from "./ladder-row";
+import { type LadderKit, LadderRow, MARKER_WIDTH } from "./ladder-row";
 import { OrderMarkers } from "./order-markers";
 import { texts } from "./texts";
 import { useLadderScroll } from "./use-ladder-scroll";
-
-/** Captures the order at touch-down, and sends that one whatever has changed by the time the finger lifts. */
-function useLadderTouches(isSettled: () => boolean): LadderTouches {
-  const trader = useTrader();
-  const mode = useMode();
-  const { traded, qty } = useInstrument();
-  const touched = useRef<Ticket | "unsettled">(undefined);
-  return useMemo(() => {
-    const ticket = (side: Side, price: Price): Ticket => ({
-      mode,
-      symbol: traded.symbol,
-      side,
-      qty,
-      price,
-      type: "limit",
-      validity: "day",
-    });
-    return {
-      down(side, price) {
-        touched.current = isSettled() ? ticket(side, price) : "unsettled";
-      },
-      press(side, price) {
-        // A screen reader presses without touching down.
-        const wanted = touched.current ?? ticket(side, price);
-        touched.current = undefined;
-        if (wanted !== "unsettled") void trader.place(wanted);
-      },
-    };
-  }, [trader, mode, traded, qty, isSettled]);
-}
+import { useLadderTouches } from "./use-ladder-touches";
 
 export function Ladder({ centre, last, height }: { centre: Price; last: Price | null; height: number }) {
   const t = useTexts(texts);
@@ -65,6 +35,7 @@ export function Ladder({ centre, last, height }: { centre: Price; last: Price | 
     <>
       <ScrollView
         testID="ladder"
+        tabIndex={0}
         scrollEnabled={!isDragging}
         showsVerticalScrollIndicator={false}
         scrollsToTop={false}

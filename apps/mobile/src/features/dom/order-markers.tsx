@@ -46,7 +46,8 @@ function Marker({ group, topOf, disabled, onDragChange }: MarkersProps & { group
   const colour = useTheme().colours[terms.side];
   const [ticksMoved, setTicksMoved] = useState(0);
   const drag = useRef({ startY: 0, ticks: 0, isTap: true });
-  const cancel = () => Promise.all(orders.map((order) => trader.cancel(order)));
+  const [first, ...others] = orders;
+  const cancel = () => first && trader.cancel(first, ...others);
 
   function begin({ nativeEvent }: GestureResponderEvent) {
     drag.current = { startY: nativeEvent.pageY, ticks: 0, isTap: true };

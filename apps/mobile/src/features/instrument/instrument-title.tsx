@@ -1,70 +1,37 @@
-import { describeInstrument, type Instrument } from "@pregao/core";
-import { router } from "expo-router";
+import type { Instrument } from "@pregao/core";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useFormat, useTexts } from "../../i18n";
 import { useTerminal } from "../../session";
-import { useSelected } from "../../state/cell";
-import { Field, Icon, Row, Sheet, signColour, Text, Touchable } from "../../ui";
+import { useCell, useSelected } from "../../state/cell";
+import { Icon, signColour, Text, Touchable } from "../../ui";
 import { AlertsButton } from "../price-alerts/alerts-button";
-import { useInstrumentSearch } from "../watchlist/search-results";
-import { useWatchlists } from "../watchlist/use-watchlists";
+import { SymbolSheet } from "./symbol-sheet";
 import { texts } from "./texts";
 
-const MAX_CHOICES = 30;
-
-function SymbolSheet({ onClose }: { onClose(): void }) {
-  const t = useTexts(texts);
-  const [words, setWords] = useState("");
-  const found = useInstrumentSearch(words).data?.map(({ symbol }) => symbol) ?? [];
-  const listed = useWatchlists().query.data?.flatMap(({ symbols }) => symbols) ?? [];
-  const symbols = [...new Set(words ? found : [...listed, ...found])].slice(0, MAX_CHOICES);
-
-  function pick(symbol: string) {
-    onClose();
-    router.setParams({ symbol });
-  }
-
-  return (
-    <Sheet tall title={t("switchSymbol")} onClose={onClose}>
-      <Field
-        hideLabel
-        label={t("search")}
-        placeholder={t("search")}
-        autoCapitalize="characters"
-        value={words}
-        onChangeText={setWords}
-      />
-      <View>
-        {symbols.map((symbol) => (
-          <Row
-            key={symbol}
-            label={symbol}
-            hint={describeInstrument(symbol).name}
-            onPress={() => pick(symbol)}
-          />
-        ))}
-      </View>
-    </Sheet>
-  );
-}
-
 function LastPrice({ instrument }: { instrument: Instrument }) {
-  const t = useTexts(texts);
   const format = useFormat();
   const quote = useTerminal().market.quote(instrument.symbol);
   const last = useSelected(quote, (latest) => latest?.last);
   const changePct = useSelected(quote, (latest) => latest?.changePct ?? 0);
-  const phase = useSelected(quote, (latest) => latest?.phase ?? "open");
+  const colour = useCell(quote.isFresh) ? signColour(changePct) : "muted";
   return (
-    <Text size="table" colour={signColour(changePct)} numberOfLines={1}>
-      <Text testID="last-price" weight="bold" colour={changePct === 0 ? "text" : signColour(changePct)}>
+    <Text size="table" colour={colour} numberOfLines={1} adjustsFontSizeToFit>
+      <Text testID="last-price" weight="bold" colour={colour}>
         {format.price(last, instrument)}
       </Text>
       {last ? ` ${format.percent(changePct)}` : ""}
-      {phase !== "open" && (
-        <Text size="table" weight="semibold" colour="warning">{` ${t(`phase.${phase}`)}`}</Text>
-      )}
+    </Text>
+  );
+}
+
+function Phase({ symbol }: { symbol: string }) {
+  const t = useTexts(texts);
+  const phase = useSelected(useTerminal().market.quote(symbol), (latest) => latest?.phase ?? "open");
+  if (phase === "open") return null;
+  return (
+    <Text size="label" weight="semibold" colour="warning" numberOfLines={1}>
+      {t(`phase.${phase}`)}
     </Text>
   );
 }
@@ -84,6 +51,7 @@ export function InstrumentTitle({ instrument }: { instrument: Instrument }) {
             {instrument.symbol}
           </Text>
           <Icon name="down" size={14} />
+          <Phase symbol={instrument.symbol} />
         </View>
         <LastPrice instrument={instrument} />
       </Touchable>

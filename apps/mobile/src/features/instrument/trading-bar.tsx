@@ -1,64 +1,43 @@
-import type { Ticket } from "@pregao/client";
-import type { Side } from "@pregao/core";
-import { useRef, useState } from "react";
-import { StyleSheet, View } from "react-native";
-import { useFormat, useTexts } from "../../i18n";
-import { useMode, useSettings, useTerminal } from "../../session";
-import { useSelected } from "../../state/cell";
+import { useState } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useTexts } from "../../i18n";
+import { useMode } from "../../session";
 import { Button, IconButton, margins, Stepper, Text } from "../../ui";
-import { describeBracket, termsOf } from "../protection/bracket";
+import { describeBracket, useBracket } from "../protection/bracket";
 import { BracketSheet } from "../protection/bracket-sheet";
-import { useTrader, useTradingState } from "../ticket";
+import { describeHolding, usePosition, useTrader, useTradingState, useWorkingOrders } from "../ticket";
 import { useInstrument } from "./context";
+import { MarketButton } from "./market-button";
 import { texts } from "./texts";
 
-function MarketButton({ side, disabled }: { side: Side; disabled: boolean }) {
-  const t = useTexts(texts);
-  const format = useFormat();
-  const trader = useTrader();
-  const mode = useMode();
-  const { traded, qty } = useInstrument();
-  const price = useSelected(
-    useTerminal().market.quote(traded.symbol),
-    (quote) => quote?.[side === "buy" ? "ask" : "bid"],
-  );
-  const ticket: Ticket = { mode, symbol: traded.symbol, side, qty, type: "market", validity: "day" };
-  const touched = useRef<Ticket>(undefined);
+/** The width, in points of the user's text size, that the labels need at their full size. */
+const FULL_LABELS_WIDTH = 380;
 
-  function send() {
-    // A screen reader presses without touching down.
-    void trader.place(touched.current ?? ticket);
-    touched.current = undefined;
-  }
-
-  return (
-    <Button
-      label={t(side === "buy" ? "buyMarket" : "sellMarket")}
-      detail={format.price(price, traded)}
-      tone={side}
-      disabled={disabled}
-      onPressIn={() => {
-        touched.current = ticket;
-      }}
-      onPress={send}
-      style={styles.entry}
-    />
-  );
+interface TradingBarProps {
+  isOneRow: boolean;
+  /** Gives its room to a form that a keyboard has squeezed, unless the keyboard is its own. */
+  standsAside: boolean;
 }
 
-/** The same buttons in the same place under every tab. */
-export function TradingBar({ isOneRow }: { isOneRow: boolean }) {
+/** The same buttons in the same place under every tab. Their widths never depend on what they say. */
+export function TradingBar({ isOneRow, standsAside }: TradingBarProps) {
   const t = useTexts(texts);
   const trader = useTrader();
   const mode = useMode();
+  const { width, fontScale } = useWindowDimensions();
   const { traded, qty, setQty, openCross } = useInstrument();
   const { symbol } = traded;
   const { canEnter, canExit } = useTradingState(symbol);
+  const holding = describeHolding(usePosition(symbol)?.qty ?? 0);
+  const orderCount = useWorkingOrders(symbol).length;
+  const bracket = useBracket(traded, qty);
   const [isProtecting, setProtecting] = useState(false);
-  const bracket = termsOf(useSettings().activeBrackets[traded.class], traded, qty);
+  const [isTyping, setTyping] = useState(false);
+  const small = width / fontScale / (isOneRow ? 2 : 1) < FULL_LABELS_WIDTH;
   const row = [styles.row, isOneRow && styles.shared];
+
   return (
-    <>
+    <View style={standsAside && !isTyping && styles.aside}>
       {isProtecting && <BracketSheet instrument={traded} qty={qty} onClose={() => setProtecting(false)} />}
       {bracket && (
         <Text
@@ -67,7 +46,6 @@ export function TradingBar({ isOneRow }: { isOneRow: boolean }) {
           weight="semibold"
           colour="accent"
           align="center"
-          numberOfLines={1}
           style={styles.bracket}
         >
           {describeBracket(bracket, traded, qty)}
@@ -75,31 +53,50 @@ export function TradingBar({ isOneRow }: { isOneRow: boolean }) {
       )}
       <View style={[styles.bar, isOneRow && styles.row]}>
         <View style={row}>
-          <MarketButton side="buy" disabled={!canEnter} />
-          <Stepper label={t("qty")} value={qty} step={traded.lot} onChange={setQty} style={styles.qty} />
-          <MarketButton side="sell" disabled={!canEnter} />
+          <MarketButton side="buy" small={small} disabled={!canEnter} />
+          <Stepper
+            label={t("qty")}
+            value={qty}
+            step={traded.lot}
+            onChange={setQty}
+            onTypingChange={setTyping}
+            style={styles.qty}
+          />
+          <MarketButton side="sell" small={small} disabled={!canEnter} />
         </View>
         <View style={row}>
           <Button
+            small={small}
             label={t("flatten")}
+            aria-label={t("flattenPosition")}
+            accessibilityHint={holding}
+            detail={holding}
             disabled={!canExit}
             onPress={() => trader.exit("flatten", mode, symbol)}
-            style={styles.command}
+            style={[styles.command, styles.flatten]}
           />
           <Button
+            small={small}
             label={t("reverse")}
             disabled={!canEnter}
             onPress={() => trader.exit("reverse", mode, symbol)}
-            style={styles.command}
+            style={[styles.command, styles.reverse]}
           />
           <Button
-            label={t("cancelAll")}
+            small={small}
+            label={orderCount > 0 ? t("cancelCount", { orders: orderCount }) : t("cancelAll")}
             aria-label={t("cancelAllIn", { symbol })}
             disabled={!canExit}
             onPress={() => trader.cancelAll(mode, symbol)}
-            style={styles.command}
+            style={[styles.command, styles.cancelAll]}
           />
-          <Button label={t("cross")} disabled={!canEnter} onPress={openCross} style={styles.command} />
+          <Button
+            small={small}
+            label={t("cross")}
+            disabled={!canEnter}
+            onPress={openCross}
+            style={[styles.command, styles.cross]}
+          />
           <IconButton
             icon="shield"
             label={t("protection")}
@@ -108,16 +105,20 @@ export function TradingBar({ isOneRow }: { isOneRow: boolean }) {
           />
         </View>
       </View>
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  aside: { display: "none" },
   bar: { gap: 6, paddingHorizontal: margins.instrument, paddingVertical: 6 },
   row: { flexDirection: "row", gap: 6 },
-  bracket: { paddingTop: 4 },
+  bracket: { paddingTop: 4, paddingHorizontal: margins.instrument },
   shared: { flex: 1 },
-  entry: { flex: 1, paddingHorizontal: 2 },
   qty: { width: 132 },
-  command: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 6 },
+  command: { paddingHorizontal: 0 },
+  flatten: { flex: 57 },
+  reverse: { flex: 66 },
+  cancelAll: { flex: 98 },
+  cross: { flex: 51 },
 });

@@ -33,7 +33,9 @@ function EventRow({ event, isHighlighted }: { event: CalendarEvent; isHighlighte
         </Text>
       </View>
       <View style={styles.what}>
-        <Text weight="semibold">{event.event}</Text>
+        <Text prose weight="semibold">
+          {event.event}
+        </Text>
         <Text size="table" colour="muted">
           {notes.filter(Boolean).join(" · ")}
         </Text>
@@ -109,7 +111,7 @@ export function CalendarSection({ linkedDate, linkedEvent }: { linkedDate?: IsoD
           if (events.length === 0) return <NoEvents date={date} onPick={setPicked} />;
           if (!events.some(passes)) return <EmptyState icon="search" title={t("noMatch")} />;
           return (
-            <ScrollView>
+            <ScrollView tabIndex={0}>
               {events.filter(passes).map((event) => (
                 <EventRow key={event.id} event={event} isHighlighted={event.id === linkedEvent} />
               ))}

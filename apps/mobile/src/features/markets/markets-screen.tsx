@@ -19,7 +19,7 @@ export function MarketsScreen() {
   return (
     <Screen
       title={t("title")}
-      toolbar={<Tabs tabs={tabs} value={section} onChange={(next) => router.setParams({ section: next })} />}
+      tabs={<Tabs tabs={tabs} value={section} onChange={(next) => router.setParams({ section: next })} />}
     >
       {section === "quotes" && <QuotesSection />}
       {section === "news" && <NewsSection />}

@@ -3,7 +3,7 @@ import { useState } from "react";
 import { Linking, ScrollView } from "react-native";
 import { useFormat, useLanguage, useTexts } from "../../i18n";
 import { useApi } from "../../session";
-import { Button, makeStyles, margins, Sheet, Text, Touchable } from "../../ui";
+import { Button, EmptyState, makeStyles, margins, Sheet, Text, Touchable } from "../../ui";
 import { Cached, Caption } from "./cached";
 import { texts } from "./texts";
 
@@ -26,7 +26,8 @@ export function NewsSection() {
     <>
       <Cached name={`news ${lang}`} load={() => api.call(listNews, { query: { lang } })}>
         {(items) => (
-          <ScrollView>
+          <ScrollView contentContainerStyle={styles.list}>
+            {items.length === 0 && <EmptyState icon="globe" title={t("noNews")} />}
             {items.some(({ source }) => source === DEMO_SOURCE) && <Caption isWarning>{t("demo")}</Caption>}
             {items.map((item) => (
               <Touchable
@@ -36,7 +37,7 @@ export function NewsSection() {
                 onPress={() => setOpened(item)}
                 style={styles.item}
               >
-                <Text weight="semibold" style={styles.prose}>
+                <Text prose weight="semibold">
                   {item.headline}
                 </Text>
                 <Byline item={item} />
@@ -48,7 +49,7 @@ export function NewsSection() {
       {opened && (
         <Sheet title={opened.headline} onClose={() => setOpened(undefined)}>
           <Byline item={opened} />
-          <Text selectable style={styles.prose}>
+          <Text prose selectable>
             {opened.summary}
           </Text>
           {url && <Button label={t("readMore")} onPress={() => Linking.openURL(url)} />}
@@ -66,5 +67,5 @@ const useStyles = makeStyles(({ colours }) => ({
     borderBottomWidth: 1,
     borderColor: colours.line,
   },
-  prose: { lineHeight: 20 },
+  list: { flexGrow: 1 },
 }));

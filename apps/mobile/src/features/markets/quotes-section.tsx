@@ -3,7 +3,7 @@ import { useState } from "react";
 import { ScrollView, View } from "react-native";
 import { useFormat, useLanguage, useTexts } from "../../i18n";
 import { useApi } from "../../session";
-import { makeStyles, margins, Row, Segmented, signColour, Text } from "../../ui";
+import { EmptyState, makeStyles, margins, Row, Segmented, signColour, Text } from "../../ui";
 import { Cached, Caption } from "./cached";
 import { texts } from "./texts";
 
@@ -11,11 +11,12 @@ function Tickers({ rows }: { rows: MarketTicker[] }) {
   const t = useTexts(texts);
   const format = useFormat();
   const styles = useStyles();
+  if (rows.length === 0) return <EmptyState icon="globe" title={t("noQuotes")} />;
   const sources = [...new Set(rows.map(({ source }) => source))];
   const isDemo = sources.includes(DEMO_SOURCE);
   const when = format.dateTime(Math.max(...rows.map(({ ts }) => ts)));
   return (
-    <ScrollView>
+    <ScrollView tabIndex={0}>
       <Caption isWarning={isDemo}>
         {isDemo ? t("demo") : t("sourced", { source: sources.join(", "), when })}
       </Caption>

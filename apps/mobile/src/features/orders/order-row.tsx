@@ -3,16 +3,18 @@ import { describeInstrument, isWorking, type Order } from "@pregao/core";
 import { View } from "react-native";
 import { useFormat, useTexts } from "../../i18n";
 import { IconButton, makeStyles, margins, Text, Touchable } from "../../ui";
-import { openInstrument } from "../shell/open-instrument";
 import { describeOrder, describeReason, ticketTexts, useTrader } from "../ticket";
 import { texts } from "./texts";
 
 interface OrderRowProps {
   entry: Order | SentTicket;
   disabled: boolean;
-  isHighlighted: boolean;
+  isHighlighted?: boolean;
+  onOpen?(symbol: string): void;
   onModify(order: Order): void;
 }
+
+export const keyOf = (entry: Order | SentTicket): string => ("id" in entry ? entry.id : entry.clientId);
 
 function statusOf(entry: Order | SentTicket) {
   if (!("id" in entry)) return entry.isUnconfirmed ? "unconfirmed" : "sending";
@@ -20,7 +22,7 @@ function statusOf(entry: Order | SentTicket) {
   return entry.isHeld ? "held" : entry.isTriggered ? "triggered" : entry.status;
 }
 
-export function OrderRow({ entry, disabled, isHighlighted, onModify }: OrderRowProps) {
+export function OrderRow({ entry, disabled, isHighlighted, onOpen, onModify }: OrderRowProps) {
   const t = useTexts(texts);
   const word = useTexts(ticketTexts);
   const format = useFormat();
@@ -38,13 +40,14 @@ export function OrderRow({ entry, disabled, isHighlighted, onModify }: OrderRowP
     order?.role && word(`role.${order.role}`),
     entry.isCross && "Cross",
   ].filter(Boolean);
+  const isModifiable = order !== undefined && isWorking(order) && !order.isCross && !disabled;
   const reason = order && describeReason(order);
 
   return (
     <View testID="order-row" style={[styles.row, isHighlighted && styles.highlighted]}>
       <Touchable
         aria-label={`${description}, ${details.join(", ")}`}
-        onPress={() => openInstrument(entry.symbol)}
+        onPress={() => (onOpen ? onOpen(entry.symbol) : isModifiable && onModify(order))}
         style={styles.summary}
       >
         <View style={[styles.side, styles[entry.side]]}>

@@ -4,8 +4,9 @@ import { useLocalSearchParams } from "expo-router";
 import { useEffect, useState } from "react";
 import { useTexts } from "../../i18n";
 import { EmptyState, Screen, Tabs } from "../../ui";
+import { openInstrument } from "../shell/open-instrument";
 import { AccountGate, ModifySheet, useAccount, useUnansweredTickets } from "../ticket";
-import { OrderRow } from "./order-row";
+import { keyOf, OrderRow } from "./order-row";
 import { texts } from "./texts";
 
 const TABS = ["open", "filled", "cancelled", "rejected"] as const;
@@ -32,7 +33,7 @@ export function OrdersScreen() {
     tab === "open" ? [...unanswered, ...working] : orders.filter((order) => tabOf(order) === tab);
   const tabs = TABS.map((value) => ({ value, label: t(`tab.${value}`) }));
   return (
-    <Screen title={t("title")} toolbar={<Tabs tabs={tabs} value={tab} onChange={setTab} />}>
+    <Screen title={t("title")} tabs={<Tabs tabs={tabs} value={tab} onChange={setTab} />}>
       <AccountGate>
         {entries.length === 0 ? (
           <EmptyState icon="orders" title={t(`empty.${tab}`)} />
@@ -41,7 +42,7 @@ export function OrdersScreen() {
             key={tab}
             data={entries}
             extraData={`${status} ${linkedId}`}
-            keyExtractor={(entry) => ("id" in entry ? entry.id : entry.clientId)}
+            keyExtractor={keyOf}
             estimatedItemSize={63}
             recycleItems={false}
             renderItem={({ item }) => (
@@ -49,6 +50,7 @@ export function OrdersScreen() {
                 entry={item}
                 disabled={status !== "fresh"}
                 isHighlighted={item === linked}
+                onOpen={openInstrument}
                 onModify={setModifying}
               />
             )}

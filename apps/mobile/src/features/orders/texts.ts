@@ -3,6 +3,7 @@ import { defineTexts } from "../../i18n";
 export const texts = defineTexts({
   pt: {
     title: "Ordens",
+    openIn: "Ordens abertas · {{symbol}}",
     tab: { open: "Abertas", filled: "Executadas", cancelled: "Canceladas", rejected: "Rejeitadas" },
     empty: {
       open: "Nenhuma ordem aberta.",
@@ -28,6 +29,7 @@ export const texts = defineTexts({
   },
   en: {
     title: "Orders",
+    openIn: "Open orders · {{symbol}}",
     tab: { open: "Open", filled: "Filled", cancelled: "Cancelled", rejected: "Rejected" },
     empty: {
       open: "No open orders.",

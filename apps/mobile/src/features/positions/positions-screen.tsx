@@ -19,7 +19,7 @@ import {
 } from "../../ui";
 import { ResultsTab } from "../results/results-tab";
 import { openInstrument } from "../shell/open-instrument";
-import { AccountGate, ticketTexts, useAccount, useMarked, useTrader } from "../ticket";
+import { AccountGate, describeHolding, useAccount, useMarked, useTrader } from "../ticket";
 import { texts } from "./texts";
 
 function Gain({ label, money }: { label: string; money: Money }) {
@@ -55,17 +55,13 @@ function Total({ positions }: { positions: PositionView[] }) {
 
 function PositionRow({ position, disabled }: { position: PositionView; disabled: boolean }) {
   const t = useTexts(texts);
-  const word = useTexts(ticketTexts);
   const format = useFormat();
   const styles = useStyles();
   const trader = useTrader();
   const mode = useMode();
   const { symbol, qty } = position;
   const instrument = describeInstrument(symbol);
-  const held =
-    qty === 0
-      ? t("flat")
-      : `${word(qty > 0 ? "letter.buy" : "letter.sell")} ${format.quantity(Math.abs(qty))}`;
+  const held = describeHolding(qty) ?? t("flat");
   return (
     <View testID="position-row" style={[styles.block, styles.position]}>
       <View style={styles.line}>
@@ -124,7 +120,7 @@ export function PositionsScreen() {
   const [tab, setTab] = useState<"today" | "results">("today");
   const tabs = (["today", "results"] as const).map((value) => ({ value, label: t(`tab.${value}`) }));
   return (
-    <Screen title={t("title")} toolbar={<Tabs tabs={tabs} value={tab} onChange={setTab} />}>
+    <Screen title={t("title")} tabs={<Tabs tabs={tabs} value={tab} onChange={setTab} />}>
       {tab === "results" ? (
         <ResultsTab />
       ) : (

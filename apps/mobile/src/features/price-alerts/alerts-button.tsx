@@ -5,7 +5,7 @@ import { useState } from "react";
 import { View } from "react-native";
 import { useTexts } from "../../i18n";
 import { describeFailure, usePractice, useSession } from "../../session";
-import { Button, IconButton, Row, Sheet, Stepper, Text } from "../../ui";
+import { Button, IconButton, Labelled, Row, Sheet, Stepper, Text } from "../../ui";
 import { PriceField, priceIn } from "../ticket";
 import { texts } from "./texts";
 import { ALERTS_QUERY, describeAlert, useAlertActions } from "./use-alerts";
@@ -23,19 +23,15 @@ function Alerts({ instrument }: { instrument: Instrument }) {
   const price = priceIn(text, instrument);
   return (
     <>
-      <PriceField
-        label={t("price")}
-        instrument={instrument}
-        text={text}
-        onChange={setText}
-        near={live.market.quote(symbol).get()?.last}
-      />
+      <PriceField label={t("price")} instrument={instrument} text={text} onChange={setText} />
       <Button
         label={t("atPrice")}
         disabled={price === undefined}
         onPress={() => price && addAtPrice(symbol, price)}
       />
-      <Stepper label={t("size")} value={qty} step={instrument.lot * 10} min={1} onChange={setQty} />
+      <Labelled label={t("size")}>
+        <Stepper label={t("size")} value={qty} step={instrument.lot * 10} min={1} onChange={setQty} />
+      </Labelled>
       <Button label={t("onLargeTrades")} onPress={() => add({ kind: "largeTrade", symbol, qty })} />
       <View>
         {alerts.data?.map(({ id, condition }) => {

@@ -34,7 +34,11 @@ function LimitsSheet({ mode, limits, onClose }: { mode: Mode; limits: Limits; on
     ...Object.fromEntries(CAPPED_CLASSES.map((name) => [name, spellAmount(limits.positionCaps?.[name])])),
   });
 
-  const amountOf = (name: string) => readAmount(typed[name] ?? "");
+  function amountOf(name: string) {
+    const amount = readAmount(typed[name] ?? "");
+    const isCap = name !== "dailyLoss" && name !== "dailyGoal";
+    return isCap && amount && !Number.isInteger(amount) ? Number.NaN : amount;
+  }
   const isTimeValid = /^(([01]\d|2[0-3]):[0-5]\d)?$/.test(time);
   const isPast = isTimeValid && time !== "" && nowMs !== undefined && time <= brasilia.time(nowMs);
 
@@ -46,7 +50,7 @@ function LimitsSheet({ mode, limits, onClose }: { mode: Mode; limits: Limits; on
       ...limits.positionCaps,
       ...Object.fromEntries(CAPPED_CLASSES.map((name) => [name, amountOf(name)])),
     };
-    const given = Object.entries(caps).flatMap(([name, cap]) => (cap ? [[name, Math.ceil(cap)]] : []));
+    const given = Object.entries(caps).flatMap(([name, cap]) => (cap ? [[name, cap]] : []));
     const positionCaps = given.length > 0 ? Object.fromEntries(given) : undefined;
     if (
       await configure({ mode, limits: { dailyLoss, dailyGoal, positionCaps, flattenAt: time || undefined } })
@@ -56,13 +60,15 @@ function LimitsSheet({ mode, limits, onClose }: { mode: Mode; limits: Limits; on
 
   return (
     <Sheet title={t(`limits.title.${mode}`)} onClose={onClose}>
-      <Text colour="muted">{t("limits.hint")}</Text>
+      <Text prose colour="muted">
+        {t("limits.hint")}
+      </Text>
       <View style={styles.fields}>
         {AMOUNTS.map((name) => (
           <Field
             key={name}
             label={t(name === "dailyLoss" || name === "dailyGoal" ? `limits.${name}` : `limits.cap.${name}`)}
-            inputMode="decimal"
+            inputMode={name === "dailyLoss" || name === "dailyGoal" ? "decimal" : "numeric"}
             value={typed[name]}
             onChangeText={(text) => setTyped({ ...typed, [name]: text })}
             error={Number.isNaN(amountOf(name)) ? t("invalid") : undefined}
@@ -80,7 +86,7 @@ function LimitsSheet({ mode, limits, onClose }: { mode: Mode; limits: Limits; on
         />
       </View>
       {isPast && (
-        <Text role="alert" colour="warning">
+        <Text prose role="alert" colour="warning">
           {t("limits.past")}
         </Text>
       )}

@@ -53,8 +53,8 @@ export function BracketSheet({ instrument, qty, onClose }: BracketSheetProps) {
   const others = presets.filter(({ name }) => name !== preset.name);
 
   function finish() {
-    const { [instrument.class]: _replaced, ...otherClasses } = activeBrackets;
-    changeSettings({ activeBrackets: isOn ? { ...otherClasses, [instrument.class]: preset } : otherClasses });
+    const { [instrument.class]: _, ...kept } = activeBrackets;
+    void changeSettings({ activeBrackets: isOn ? { ...kept, [instrument.class]: preset } : kept });
     onClose();
   }
 
@@ -70,7 +70,7 @@ export function BracketSheet({ instrument, qty, onClose }: BracketSheetProps) {
           ticks: format.quantity(ticks),
           money: format.currency(worthOfTicks(instrument, ticks, qty)),
         })
-      : " ";
+      : "\u00a0";
   }
 
   return (

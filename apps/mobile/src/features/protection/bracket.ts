@@ -1,6 +1,7 @@
 import { type BracketTerms, type Instrument, type Money, toMoney, toPrice, worth } from "@pregao/core";
 import type { BracketPreset } from "@pregao/protocol";
 import { currentFormat, translator } from "../../i18n";
+import { useSettings } from "../../session";
 import { texts } from "./texts";
 
 const t = translator(texts);
@@ -21,7 +22,7 @@ export function ticksOf(
   const exact = {
     ticks: distance,
     points: toPrice(distance) / instrument.tick,
-    reais: toMoney(distance) / worthOfTicks(instrument, 1, qty),
+    reais: toMoney(distance) / worthOfTicks(instrument, 1, Math.max(1, qty)),
   };
   return Math.max(1, Math.floor(exact[unit]));
 }
@@ -37,6 +38,10 @@ export function termsOf(
   );
   return { targetTicks, stopTicks, trailTicks, breakevenTicks };
 }
+
+/** The exits that an entry of this size would be sent with. */
+export const useBracket = (instrument: Instrument, qty: number): BracketTerms | undefined =>
+  termsOf(useSettings().activeBrackets[instrument.class], instrument, qty);
 
 /** Alvo +R$ 40,00 · Risco −R$ 20,00 · móvel */
 export function describeBracket(

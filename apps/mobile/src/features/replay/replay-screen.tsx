@@ -30,7 +30,9 @@ export function ReplayScreen() {
   return (
     <Screen back title={t("title")}>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.page}>
-        <Text colour="muted">{t("intro")}</Text>
+        <Text prose colour="muted">
+          {t("intro")}
+        </Text>
         <Field
           hideLabel
           label={t("search")}

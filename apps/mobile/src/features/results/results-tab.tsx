@@ -58,7 +58,13 @@ function Summary({ total, equity }: Results) {
         </Text>
       </View>
       <View role="img" aria-label={t("equity")}>
-        <Sparkline values={equity} colour={signColour(total.net)} width={width} height={CURVE_HEIGHT} />
+        <Sparkline
+          values={equity}
+          baseline={0}
+          colour={signColour(total.net)}
+          width={width}
+          height={CURVE_HEIGHT}
+        />
       </View>
       <View style={styles.line}>
         <Figure label={t("gross")} value={format.signedMoney(total.gross)} />

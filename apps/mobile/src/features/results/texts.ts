@@ -21,7 +21,7 @@ export const texts = defineTexts({
     taxNote: "Estimativa do IR de day trade. Não substitui as notas de corretagem nem seu contador.",
     tax: {
       result: "Resultado",
-      lossCarried: "Prejuízo a comp.",
+      lossCarried: "A compensar",
       tax: "IR 20%",
       withheld: "Retido 1%",
       darf: "DARF 6015 até {{date}}",

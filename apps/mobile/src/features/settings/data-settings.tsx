@@ -2,11 +2,10 @@ import { ApiError } from "@pregao/client";
 import { deleteMyAccount, exportMyData } from "@pregao/protocol";
 import { useMutation } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
-import { ActivityIndicator } from "react-native";
 import { useTexts } from "../../i18n";
 import { removeSavedFile, saveTextFile } from "../../platform/save-file";
 import { describeFailure, showFailedSave, signOut, useApi } from "../../session";
-import { Button, Field, Row, Sheet, Text, toast } from "../../ui";
+import { Button, Field, Row, Sheet, Spinner, Text, toast } from "../../ui";
 import { texts } from "./texts";
 
 const EXPORT_FILE = "pregao.json";
@@ -26,7 +25,7 @@ function Export() {
       label={t("export.label")}
       hint={t("export.hint")}
       disabled={save.isPending}
-      trailing={save.isPending ? <ActivityIndicator /> : undefined}
+      trailing={save.isPending ? <Spinner /> : undefined}
       onPress={() => save.mutate()}
     />
   );
@@ -49,9 +48,13 @@ function DeletionForm() {
 
   return (
     <>
-      <Text>{t("deletion.erased")}</Text>
-      <Text colour="muted">{t("deletion.kept")}</Text>
-      <Text colour="muted">{t("deletion.subscription")}</Text>
+      <Text prose>{t("deletion.erased")}</Text>
+      <Text prose colour="muted">
+        {t("deletion.kept")}
+      </Text>
+      <Text prose colour="muted">
+        {t("deletion.subscription")}
+      </Text>
       <Field
         label={t("deletion.field", { word })}
         value={typed}

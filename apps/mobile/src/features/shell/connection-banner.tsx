@@ -1,56 +1,71 @@
-import { useIsFocused } from "expo-router";
 import { View } from "react-native";
 import { useFormat, useTexts } from "../../i18n";
 import { useConnection } from "../../session";
-import { type Colour, Icon, makeStyles, margins, Text, useTheme } from "../../ui";
-import { describeProblem, useAccount } from "../ticket";
+import { Icon, makeStyles, Text } from "../../ui";
+import { describeProblem, ticketTexts, useAccount, useUnansweredTickets } from "../ticket";
 import { texts } from "./texts";
 
-function Banner({ ground, title, detail }: { ground: Colour; title: string; detail?: string }) {
+interface Trouble {
+  /** Short enough for one line of the smallest phone. */
+  title: string;
+  /** The whole story, for a screen reader. */
+  explanation: string;
+  isGrave?: boolean;
+}
+
+const isNamed = (reason: string): reason is keyof typeof texts.pt.obstacle => reason in texts.pt.obstacle;
+
+/** The gravest reason not to trust or trade on the screen, if there is one. */
+export function useTrouble(): Trouble | undefined {
+  const t = useTexts(texts);
+  const word = useTexts(ticketTexts);
+  const format = useFormat();
+  const { status, lastHeardMs, isFeedStale } = useConnection();
+  const { blockedBy, lockedBy } = useAccount();
+  const isUnconfirmed = useUnansweredTickets().some((ticket) => ticket.isUnconfirmed);
+
+  if (status === "disconnected") {
+    if (lastHeardMs === undefined) return { title: t("disconnected"), explanation: "", isGrave: true };
+    const time = format.time(lastHeardMs);
+    return { title: `${t("disconnected")} · ${time}`, explanation: t("lastUpdate", { time }), isGrave: true };
+  }
+  if (isUnconfirmed)
+    return { title: word("unconfirmed"), explanation: word("unconfirmedHint"), isGrave: true };
+  if (isFeedStale) return { title: t("stale"), explanation: t("staleHint") };
+  const reason = blockedBy ?? (lockedBy && "locked");
+  if (!reason) return undefined;
+  return { title: t(`obstacle.${isNamed(reason) ? reason : "other"}`), explanation: describeProblem(reason) };
+}
+
+export function ConnectionBanner({ title, explanation, isGrave }: Trouble) {
   const styles = useStyles();
-  const { colours } = useTheme();
+  const ink = isGrave ? "onFill" : "warning";
   return (
     <View
+      accessible
       role="alert"
+      aria-label={`${title}. ${explanation}`}
       testID="connection-banner"
-      style={[styles.banner, { backgroundColor: colours[ground] }]}
+      style={[styles.banner, isGrave && styles.grave]}
     >
-      <Icon name="warning" size={14} colour="onFill" />
-      <Text size="table" colour="onFill" style={styles.words}>
-        <Text size="table" weight="bold" colour="onFill">
-          {title}
-        </Text>
-        {detail && ` · ${detail}`}
+      <Icon name="warning" size={13} colour={ink} />
+      <Text size="label" weight="bold" colour={ink} numberOfLines={1} adjustsFontSizeToFit>
+        {title}
       </Text>
     </View>
   );
 }
 
-/** The gravest reason not to trust or trade on the screen, if there is one. */
-export function ConnectionBanner() {
-  const t = useTexts(texts);
-  const format = useFormat();
-  const { status, lastHeardMs, isFeedStale } = useConnection();
-  const { blockedBy, lockedBy } = useAccount();
-  const reason = blockedBy ?? (lockedBy && "locked");
-  if (!useIsFocused()) return null;
-  if (status === "disconnected") {
-    const detail =
-      lastHeardMs === undefined ? undefined : t("lastUpdate", { time: format.time(lastHeardMs) });
-    return <Banner ground="sell" title={t("disconnected")} detail={detail} />;
-  }
-  if (isFeedStale) return <Banner ground="warning" title={t("stale")} detail={t("staleHint")} />;
-  return reason ? <Banner ground="warning" title={describeProblem(reason)} /> : null;
-}
-
-const useStyles = makeStyles(() => ({
+const useStyles = makeStyles(({ colours }) => ({
   banner: {
+    flex: 1,
+    alignSelf: "stretch",
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",
-    gap: 6,
-    paddingHorizontal: margins.instrument,
-    paddingVertical: 4,
+    gap: 4,
+    borderRadius: 4,
+    backgroundColor: colours.background,
   },
-  words: { flexShrink: 1 },
+  grave: { backgroundColor: colours.sell },
 }));

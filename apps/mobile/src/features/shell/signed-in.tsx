@@ -1,22 +1,25 @@
 import { Stack } from "expo-router";
 import { ScreenChrome, useTheme } from "../../ui";
+import { useEventToasts } from "../alerts/use-event-toasts";
 import { usePush } from "../alerts/use-push";
 import { useAlertToasts } from "../price-alerts/use-alerts";
 import { usePurchaseDelivery } from "../subscribe/use-entitlements";
-import { useAccountToasts } from "../ticket";
-import { ConnectionBanner } from "./connection-banner";
+import { useAccountToasts, useUnconfirmedToast } from "../ticket";
 import { CrashedScreen } from "./crash-screen";
-import { ModeStrip, ModeSwitch } from "./mode";
+import { ModeStrip } from "./mode-strip";
+import { ModeSwitch } from "./mode-switch";
 import { useLicenceRouting } from "./use-licence-routing";
 import { useStayAwake } from "./use-stay-awake";
 
-const chrome = { action: <ModeSwitch />, strip: <ModeStrip />, overlay: <ConnectionBanner /> };
+const chrome = { action: <ModeSwitch />, strip: <ModeStrip /> };
 
 /** What runs for as long as someone is signed in, whichever screen shows. */
 function SignedInEffects() {
   useLicenceRouting();
   useAccountToasts();
+  useUnconfirmedToast();
   useAlertToasts();
+  useEventToasts();
   usePush();
   useStayAwake();
   usePurchaseDelivery();

@@ -2,7 +2,8 @@ import { router, usePathname } from "expo-router";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useTexts } from "../../i18n";
-import { COLUMN_WIDTH, Icon, makeStyles, Text, Touchable } from "../../ui";
+import { COLUMN_WIDTH, Icon, makeStyles, Text, TOUCH_SIZE, Touchable, useIsLandscape } from "../../ui";
+import { useAccount } from "../ticket";
 import { texts } from "./texts";
 
 export const TABS = [
@@ -16,6 +17,12 @@ export const TABS = [
 export function TabBar() {
   const t = useTexts(texts);
   const styles = useStyles();
+  const isLandscape = useIsLandscape();
+  const { working, positions } = useAccount();
+  const counts: Record<string, number> = {
+    orders: working.length,
+    positions: positions.filter(({ qty }) => qty !== 0).length,
+  };
   const pathname = usePathname();
   return (
     <View style={[styles.bar, { paddingBottom: useSafeAreaInsets().bottom }]}>
@@ -30,9 +37,25 @@ export function TabBar() {
               aria-label={t(`tab.${route}`)}
               aria-selected={chosen}
               onPress={() => router.navigate(path)}
-              style={styles.tab}
+              accessibilityHint={counts[route] ? t("openCount", { count: counts[route] }) : undefined}
+              style={[styles.tab, isLandscape && styles.flatTab]}
             >
-              <Icon name={icon} colour={colour} />
+              <View>
+                <Icon name={icon} colour={colour} />
+                {Boolean(counts[route]) && (
+                  <Text
+                    testID={`${route}-count`}
+                    size="label"
+                    weight="bold"
+                    colour="onFill"
+                    align="center"
+                    maxFontSizeMultiplier={1}
+                    style={styles.count}
+                  >
+                    {counts[route]}
+                  </Text>
+                )}
+              </View>
               <Text size="label" weight={chosen ? "semibold" : "regular"} colour={colour} numberOfLines={1}>
                 {t(`tab.${route}`)}
               </Text>
@@ -48,4 +71,16 @@ const useStyles = makeStyles(({ colours }) => ({
   bar: { borderTopWidth: 1, borderColor: colours.line, backgroundColor: colours.background },
   column: { flexDirection: "row", width: "100%", maxWidth: COLUMN_WIDTH, alignSelf: "center" },
   tab: { flex: 1, minHeight: 56, alignItems: "center", justifyContent: "center", gap: 2 },
+  flatTab: { minHeight: TOUCH_SIZE, flexDirection: "row", gap: 12 },
+  count: {
+    position: "absolute",
+    top: -4,
+    right: -10,
+    minWidth: 16,
+    paddingHorizontal: 4,
+    lineHeight: 16,
+    borderRadius: 8,
+    overflow: "hidden",
+    backgroundColor: colours.accent,
+  },
 }));

@@ -24,9 +24,15 @@ export function SignInScreen({ wasEnded }: { wasEnded: boolean }) {
   const [password, setPassword] = useState("");
   const [passwordShown, setPasswordShown] = useState(false);
   const [submitted, setSubmitted] = useState(false);
+  const [hasChosenLanguage, setChosenLanguage] = useState(false);
   const [busy, setBusy] = useState(false);
   const [failure, setFailure] = useState<Failure | undefined>(wasEnded ? "sessionEnded" : undefined);
   const cpfIsWrong = !isValidCpf(cpf) && (submitted || cpfDigits(cpf).length === CPF_LENGTH);
+
+  function switchLanguage() {
+    setLanguage(language === "pt" ? "en" : "pt");
+    setChosenLanguage(true);
+  }
 
   async function submit() {
     setSubmitted(true);
@@ -34,7 +40,8 @@ export function SignInScreen({ wasEnded }: { wasEnded: boolean }) {
     setFailure(undefined);
     setBusy(true);
     try {
-      await signIn(cpf, password);
+      const session = await signIn(cpf, password);
+      if (hasChosenLanguage) void session.changeSettings({ language });
     } catch (error) {
       setFailure(failureOf(error));
       setBusy(false);
@@ -44,11 +51,7 @@ export function SignInScreen({ wasEnded }: { wasEnded: boolean }) {
   return (
     <Screen>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.page}>
-        <Chip
-          label={t("otherLanguage")}
-          onPress={() => setLanguage(language === "pt" ? "en" : "pt")}
-          style={styles.language}
-        />
+        <Chip label={t("otherLanguage")} onPress={switchLanguage} style={styles.language} />
         <View style={styles.form}>
           <View style={styles.brand}>
             <Logo />
@@ -90,7 +93,7 @@ export function SignInScreen({ wasEnded }: { wasEnded: boolean }) {
             }
           />
           {failure && (
-            <Text role="alert" colour="sell">
+            <Text prose role="alert" colour="sell">
               {t(failure)}
             </Text>
           )}

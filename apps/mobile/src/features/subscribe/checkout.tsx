@@ -1,10 +1,10 @@
 import { ApiError, NoAnswerError } from "@pregao/client";
 import { useMutation, useQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
-import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useLanguage, useTexts } from "../../i18n";
 import { useUser } from "../../session";
-import { Button, Text, toast } from "../../ui";
+import { Button, Spinner, Text, toast } from "../../ui";
 import type { Entitlements } from "./entitlements";
 import { Note } from "./note";
 import { texts } from "./texts";
@@ -57,7 +57,7 @@ export function Checkout({ entitlements, productId }: { entitlements: Entitlemen
         </Note>
       )}
       <View style={styles.price}>
-        {price.isPending && <ActivityIndicator />}
+        {price.isPending && <Spinner />}
         {price.data ? (
           <Text colour="muted">
             <Text size="title" weight="bold">

@@ -11,12 +11,14 @@ export function Note({ icon, colour, children, role }: NoteProps) {
   return (
     <View role={role} style={styles.note}>
       <Icon name={icon} size={20} colour={colour} />
-      <Text style={styles.words}>{children}</Text>
+      <Text prose style={styles.words}>
+        {children}
+      </Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   note: { flexDirection: "row", gap: 8 },
-  words: { flex: 1, lineHeight: 20 },
+  words: { flex: 1 },
 });

@@ -42,21 +42,17 @@ export function CrossSheet({ mode, instrument, qty, via, onClose }: CrossSheetPr
     <Sheet title={t("cross.title", { symbol })} onClose={onClose}>
       {mode === "real" ? (
         <>
-          <Text role="alert" colour="warning">
+          <Text prose role="alert" colour="warning">
             {t("problem.self_trade")}
           </Text>
           {via && <Button label={t("cross.via", { symbol: via.symbol })} tone="primary" onPress={tradeVia} />}
         </>
       ) : (
         <>
-          <Text colour="muted">{t("cross.body", { qty: format.quantity(qty) })}</Text>
-          <PriceField
-            label={t("field.price")}
-            instrument={instrument}
-            text={text}
-            onChange={setText}
-            near={last}
-          />
+          <Text prose colour="muted">
+            {t("cross.body", { qty: format.quantity(qty) })}
+          </Text>
+          <PriceField label={t("field.price")} instrument={instrument} text={text} onChange={setText} />
           <Button label={t("cross.confirm")} tone="primary" disabled={price === undefined} onPress={send} />
         </>
       )}

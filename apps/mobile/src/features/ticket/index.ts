@@ -1,10 +1,12 @@
 export { AccountGate } from "./account-gate";
 export { CrossSheet } from "./cross-sheet";
 export { ModifySheet } from "./modify-sheet";
-export { movedTo, restingPrice } from "./order-price";
+export { limitOfStop, movedTo, restingPrice } from "./order-price";
 export { PriceField, priceIn } from "./price-field";
+export { QuoteChips } from "./quote-chips";
 export { texts as ticketTexts } from "./texts";
 export { useTrader } from "./trader";
 export * from "./use-account";
 export { useAccountToasts } from "./use-account-toasts";
-export { describeOrder, describeProblem, describeReason, describeRefusal } from "./words";
+export { useUnconfirmedToast } from "./use-unconfirmed-toast";
+export { describeHolding, describeOrder, describeProblem, describeReason, describeRefusal } from "./words";

@@ -1,5 +1,6 @@
-import { type Instrument, type Price, readPrice, roundToTick } from "@pregao/core";
+import { type Instrument, type Price, readPrice } from "@pregao/core";
 import { useFormat, useTexts } from "../../i18n";
+import { useTerminal } from "../../session";
 import { Field, IconButton } from "../../ui";
 import { texts } from "./texts";
 import { describeProblem } from "./words";
@@ -11,7 +12,7 @@ interface PriceFieldProps {
   onChange(text: string): void;
   /** A broken rule other than the price's own spelling and tick. */
   error?: string;
-  /** Where stepping starts from while the field is empty. */
+  /** Where stepping starts from while the field is empty, if not from the last price. */
   near?: Price | null;
 }
 
@@ -25,15 +26,18 @@ export function priceIn(text: string, instrument: Instrument): Price | undefined
 export function PriceField({ label, instrument, text, onChange, error, near }: PriceFieldProps) {
   const t = useTexts(texts);
   const format = useFormat();
+  const { market } = useTerminal();
   const read = readPrice(text, instrument);
   const price = priceIn(text, instrument);
   const problem = typeof read === "string" ? read : "tick_size";
   const isMistyped = text !== "" && price === undefined;
 
   function step(ticks: number) {
-    const from = typeof read === "number" ? read : near;
+    const from = typeof read === "number" ? read : (near ?? market.quote(instrument.symbol).get()?.last);
     if (!from) return;
-    const next = Math.max(instrument.tick, roundToTick(from, instrument.tick) + ticks * instrument.tick);
+    // From between two ticks, a step goes to the nearest one in its direction.
+    const start = (ticks > 0 ? Math.floor : Math.ceil)(from / instrument.tick);
+    const next = Math.max(1, start + ticks) * instrument.tick;
     onChange(format.price(next, instrument));
   }
 
@@ -46,7 +50,7 @@ export function PriceField({ label, instrument, text, onChange, error, near }: P
       maxLength={14}
       value={text}
       onChangeText={onChange}
-      hint={price === undefined ? undefined : t("readAs", { price: format.price(price, instrument) })}
+      aside={price === undefined ? undefined : t("readAs", { price: format.price(price, instrument) })}
       error={isMistyped ? describeProblem(problem, instrument.symbol) : error}
       trailing={
         <>

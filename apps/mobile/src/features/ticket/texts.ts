@@ -16,6 +16,8 @@ export const texts = defineTexts({
       stopPrice: "Disparo",
       validity: "Validade",
     },
+    quote: { bid: "Cpa.", last: "Últ.", ask: "Vda." },
+    cancelStop: "Cancelar o stop",
     value: "Valor estimado",
     role: { target: "Alvo", stop: "Stop", close: "Zeragem" },
     at: "{{order}} a {{price}}",
@@ -42,6 +44,7 @@ export const texts = defineTexts({
       confirm: "Alterar",
       totalQty: "Quantidade total",
       filled: "{{qty}} já executados",
+      was: "Antes: {{order}}.",
     },
     cancelAll: {
       title: "Cancelar todas de {{symbol}}",
@@ -144,6 +147,8 @@ export const texts = defineTexts({
       stopPrice: "Trigger",
       validity: "Validity",
     },
+    quote: { bid: "Bid", last: "Last", ask: "Ask" },
+    cancelStop: "Cancel the stop",
     value: "Estimated value",
     role: { target: "Target", stop: "Stop", close: "Close" },
     at: "{{order}} at {{price}}",
@@ -170,6 +175,7 @@ export const texts = defineTexts({
       confirm: "Modify",
       totalQty: "Total quantity",
       filled: "{{qty}} already filled",
+      was: "Was: {{order}}.",
     },
     cancelAll: {
       title: "Cancel all in {{symbol}}",

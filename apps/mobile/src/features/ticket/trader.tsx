@@ -19,7 +19,7 @@ import { useSession } from "../../session";
 import { confirm, toast } from "../../ui";
 import { termsOf } from "../protection/bracket";
 import { OrderSummary } from "./order-summary";
-import { describeOrder, describeProblem, describeRefusal, t } from "./words";
+import { describeHolding, describeOrder, describeProblem, describeRefusal, t } from "./words";
 
 function complain(title: string, body: string): false {
   haptics.error();
@@ -66,8 +66,12 @@ class Trader {
     return this.report(ticket, await this.session.terminal.desk.place(ticket, approve));
   }
 
-  /** Answers false when the order keeps its old terms. */
-  async modify(order: Order, change: OrderChange): Promise<boolean> {
+  /** Answers false when the order keeps its old terms. A change that would trade at once always asks. */
+  async modify(
+    order: Order,
+    change: OrderChange,
+    ask: "never" | "bySetting" = "bySetting",
+  ): Promise<boolean> {
     const amended = { ...order, ...change };
     const quote = this.quote(order.symbol);
     const refused = t("notice.modify_refused");
@@ -78,26 +82,42 @@ class Trader {
     if (order.type !== "market" && !this.obeysRules(terms, null, refused)) return false;
 
     const [warning] = change.price === undefined ? [] : executionWarnings(terms, quote);
-    const question = { title: describeOrder(amended), body: warning, confirmLabel: t("modify.confirm") };
-    if ((warning && !(await confirm(question))) || !this.maySend(order.mode)) return false;
+    const question = {
+      title: describeOrder(amended),
+      body: warning ?? t("modify.was", { order: describeOrder(order) }),
+      confirmLabel: t("modify.confirm"),
+    };
+    const mustAsk = warning || (ask === "bySetting" && !this.isOneTap(order.mode));
+    if ((mustAsk && !(await confirm(question))) || !this.maySend(order.mode)) return false;
     return this.attempt(refused, order.symbol, this.session.terminal.desk.modify(order, change));
   }
 
-  cancel(order: Order): Promise<boolean> {
+  /** Cancels orders of one symbol, asking first only if that takes the last stop from its position. */
+  async cancel(...orders: [Order, ...Order[]]): Promise<void> {
+    const [{ mode, symbol }] = orders;
+    const question = {
+      title: describeOrder(orders[0]),
+      body: t("cancelAll.unprotected"),
+      confirmLabel: t("cancelStop"),
+    };
+    if (this.takesLastStop(mode, symbol, orders) && !(await confirm(question))) return;
     haptics.tick();
-    return this.attempt(t("notice.cancel_refused"), order.symbol, this.session.terminal.desk.cancel(order));
+    const { desk } = this.session.terminal;
+    await this.attempt(
+      t("notice.cancel_refused"),
+      symbol,
+      Promise.all(orders.map((order) => desk.cancel(order))),
+    );
   }
 
   async cancelAll(mode: Mode, symbol: string): Promise<void> {
-    const { orders, heldQty } = this.holding(mode, symbol);
-    const isProtective = ({ type, side }: Order) => type === "stop_limit" && sideSign(side) * heldQty < 0;
-    const warning = orders.some(isProtective) ? t("cancelAll.unprotected") : "";
+    const { orders } = this.holding(mode, symbol);
     const question = {
       title: t("cancelAll.title", { symbol }),
-      body: `${t("cancelAll.body", { count: orders.length })} ${warning}`,
+      body: `${t("cancelAll.body", { count: orders.length })} ${t("cancelAll.unprotected")}`,
       confirmLabel: t("cancelAll.confirm"),
     };
-    if (warning && !(await confirm(question))) return;
+    if (this.takesLastStop(mode, symbol, orders) && !(await confirm(question))) return;
     // Sent even when none is known here, as one may be on its way.
     if (
       await this.attempt(
@@ -119,7 +139,7 @@ class Trader {
     const { heldQty } = this.holding(mode, symbol);
     const question = {
       title: t(`${kind}.title`, { symbol }),
-      body: t(`${kind}.body`),
+      body: `${t(`mode.${mode}`)} · ${describeHolding(heldQty)}\n${t(`${kind}.body`)}`,
       confirmLabel: t(`${kind}.confirm`),
     };
     if (heldQty === 0) toast({ title: t("noPosition", { symbol }) });
@@ -144,8 +164,10 @@ class Trader {
     const isReducing =
       -this.holding(ticket.mode, ticket.symbol).heldQty * sideSign(ticket.side) >= ticket.qty;
     if (ticket.isCross || isReducing) return ticket;
-    const preset = this.session.settings.get().activeBrackets[instrument.class];
-    return { ...ticket, bracket: termsOf(preset, instrument, ticket.qty) };
+    return {
+      ...ticket,
+      bracket: termsOf(this.session.settings.get().activeBrackets[instrument.class], instrument, ticket.qty),
+    };
   }
 
   private quote(symbol: string): Quote | undefined {
@@ -162,8 +184,14 @@ class Trader {
     };
   }
 
+  private takesLastStop(mode: Mode, symbol: string, leaving: readonly Order[]): boolean {
+    const { orders, heldQty } = this.holding(mode, symbol);
+    const stops = orders.filter(({ type, side }) => type === "stop_limit" && sideSign(side) * heldQty < 0);
+    return stops.length > 0 && stops.every((stop) => leaving.some(({ id }) => id === stop.id));
+  }
+
   private isOneTap(mode: Mode): boolean {
-    return this.session.settings.get().oneTap[mode === "real" ? "real" : "sim"];
+    return this.session.settings.get().oneTap[mode];
   }
 
   private obeysRules(terms: OrderTerms, last: number | null, title: string): boolean {

@@ -49,7 +49,8 @@ export function useAccountToasts(): void {
       const mode = modeOf(news);
       const isShown = mode === session.mode.get() && terminal === session.terminal;
       haptics[notice.tone]();
-      toast(isShown ? notice : { ...notice, title: `${notice.title} (${t(`mode.${mode}`)})` });
+      const title = isShown ? notice.title : `${notice.title} (${t(`mode.${mode}`)})`;
+      toast({ ...notice, title, lingers: notice.tone !== "success" });
     }
     const stops = [session.live, replay].map((terminal) =>
       terminal?.accounts.onNews((news) => tell(news, terminal)),

@@ -45,3 +45,9 @@ export function describeOrder({
   const prices = { price: format.averagePrice(price, instrument), stop: format.price(stopPrice, instrument) };
   return t(stopPrice === undefined ? "at" : "atStop", { order, ...prices });
 }
+
+/** C 100 or V 2, and nothing for no position. */
+export const describeHolding = (qty: number): string | undefined =>
+  qty === 0
+    ? undefined
+    : `${t(qty > 0 ? "letter.buy" : "letter.sell")} ${currentFormat().quantity(Math.abs(qty))}`;

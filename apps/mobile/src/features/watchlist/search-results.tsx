@@ -8,6 +8,7 @@ import { describeFailure, useApi } from "../../session";
 import { EmptyState, ErrorState, Icon, Loading, makeStyles, margins, Text, Touchable } from "../../ui";
 import { texts } from "./texts";
 
+export const MAX_SEARCH_LENGTH = 60;
 const RESULT_LIMIT = 60;
 const RESULT_HEIGHT = 56;
 const FRESH_FOR_MS = 60_000;
@@ -30,15 +31,29 @@ interface SearchResultsProps {
   onPick(symbol: string): void;
 }
 
+/** Companies go by their own names, and futures by what they are, in the user's language. */
+export function useInstrumentName(): (instrument: Instrument) => string {
+  const t = useTexts(texts);
+  const isFuture = (name: string): name is keyof typeof texts.pt.future => name in texts.pt.future;
+  return (instrument) => (isFuture(instrument.class) ? t(`future.${instrument.class}`) : instrument.name);
+}
+
+export function NoResults({ search }: Pick<SearchResultsProps, "search">) {
+  const t = useTexts(texts);
+  if (search.isError) return <ErrorState message={describeFailure(search.error)} onRetry={search.refetch} />;
+  if (!search.data) return <Loading />;
+  return <EmptyState icon="search" title={t("noMatch")} hint={t("noMatchHint")} />;
+}
+
 export function SearchResults({ search, listed, onPick }: SearchResultsProps) {
   const t = useTexts(texts);
   const styles = useStyles();
-  if (search.isError) return <ErrorState message={describeFailure(search.error)} onRetry={search.refetch} />;
-  if (!search.data) return <Loading />;
-  if (search.data.length === 0)
-    return <EmptyState icon="search" title={t("noMatch")} hint={t("noMatchHint")} />;
+  const nameOf = useInstrumentName();
+  if (!search.data?.length) return <NoResults search={search} />;
 
-  function renderResult({ item: { symbol, name } }: { item: Instrument }) {
+  function renderResult({ item }: { item: Instrument }) {
+    const { symbol } = item;
+    const name = nameOf(item);
     const isListed = listed.includes(symbol);
     return (
       <Touchable

@@ -1,11 +1,10 @@
 import { MAX_WATCHLIST_SYMBOLS } from "@pregao/protocol";
 import { useEffect, useState } from "react";
-import { Keyboard, ScrollView, View } from "react-native";
+import { Keyboard, View } from "react-native";
 import { useTexts } from "../../i18n";
 import { onBackButton } from "../../platform";
 import { describeFailure } from "../../session";
 import {
-  Chip,
   ErrorState,
   Field,
   Icon,
@@ -22,13 +21,12 @@ import {
 import { ReplayEntry } from "../replay/replay-entry";
 import { openInstrument } from "../shell/open-instrument";
 import { place } from "./edits";
+import { FirstSymbol } from "./first-symbol";
 import { ListsSheet } from "./lists-sheet";
 import { QuoteList } from "./quote-list";
-import { SearchResults, useInstrumentSearch } from "./search-results";
+import { MAX_SEARCH_LENGTH, SearchResults, useInstrumentSearch } from "./search-results";
 import { texts } from "./texts";
 import { nameOf, useWatchlists } from "./use-watchlists";
-
-const MAX_SEARCH_LENGTH = 60;
 
 export function WatchlistScreen() {
   const t = useTexts(texts);
@@ -71,34 +69,33 @@ export function WatchlistScreen() {
 
   const searchBox = (
     <View style={styles.toolbar}>
-      <View style={styles.fill}>
-        <Field
-          label={t("search")}
-          hideLabel
-          placeholder={t("search")}
-          autoCapitalize="characters"
-          returnKeyType="search"
-          maxLength={MAX_SEARCH_LENGTH}
-          readOnly={!list}
-          value={words ?? ""}
-          onFocus={() => setWords(words ?? "")}
-          onChangeText={setWords}
-          onSubmitEditing={() => words && !search.isPlaceholderData && pick(search.data?.[0]?.symbol)}
-          trailing={
-            isSearching && (
-              <IconButton icon="close" label={t("closeSearch")} onPress={() => setWords(undefined)} />
-            )
-          }
-          style={styles.search}
-        />
-      </View>
+      <Field
+        label={t("search")}
+        hideLabel
+        placeholder={t("search")}
+        autoCapitalize="characters"
+        returnKeyType="search"
+        maxLength={MAX_SEARCH_LENGTH}
+        readOnly={!list}
+        value={words ?? ""}
+        onFocus={() => setWords(words ?? "")}
+        onChangeText={setWords}
+        onSubmitEditing={() => words && !search.isPlaceholderData && pick(search.data?.[0]?.symbol)}
+        trailing={
+          isSearching && (
+            <IconButton icon="close" label={t("closeSearch")} onPress={() => setWords(undefined)} />
+          )
+        }
+        style={styles.fill}
+      />
       {!isSearching && <ReplayEntry />}
     </View>
   );
 
   if (!list || !query.data) {
     return (
-      <Screen title={t("firstList")} toolbar={searchBox}>
+      <Screen title={t("firstList")}>
+        {searchBox}
         {query.isError ? (
           <ErrorState message={describeFailure(query.error)} onRetry={query.refetch} />
         ) : (
@@ -108,19 +105,22 @@ export function WatchlistScreen() {
     );
   }
   return (
-    <Screen title={title} toolbar={searchBox}>
-      {list.symbols.length > 0 && (
-        // It stays laid out under the results, so that it keeps its place and need not be built again.
-        <View aria-hidden={isSearching} style={styles.fill}>
-          <QuoteList key={list.id} symbols={list.symbols} reveal={added} onEdit={edit} />
-        </View>
-      )}
-      {list.symbols.length === 0 && !isSearching && <FirstSymbol onPick={pick} />}
-      {isSearching && (
-        <View style={styles.results}>
-          <SearchResults search={search} listed={list.symbols} onPick={pick} />
-        </View>
-      )}
+    <Screen title={title}>
+      {searchBox}
+      <View style={styles.fill}>
+        {list.symbols.length > 0 && (
+          // It stays laid out under the results, so that it keeps its place and need not be built again.
+          <View aria-hidden={isSearching} style={styles.fill}>
+            <QuoteList key={list.id} symbols={list.symbols} reveal={added} onEdit={edit} />
+          </View>
+        )}
+        {list.symbols.length === 0 && !isSearching && <FirstSymbol onPick={pick} />}
+        {isSearching && (
+          <View style={styles.results}>
+            <SearchResults search={search} listed={list.symbols} onPick={pick} />
+          </View>
+        )}
+      </View>
       {choosingList && (
         <ListsSheet
           lists={query.data}
@@ -133,53 +133,16 @@ export function WatchlistScreen() {
   );
 }
 
-function FirstSymbol({ onPick }: { onPick(symbol: string): void }) {
-  const t = useTexts(texts);
-  const styles = useStyles();
-  const mostTraded = useInstrumentSearch("").data ?? [];
-  const suggested = [
-    ...mostTraded
-      .filter((instrument) => instrument.class === "miniIndex" || instrument.class === "miniDollar")
-      .slice(0, 2),
-    ...mostTraded.filter(({ kind }) => kind === "stock").slice(0, 4),
-  ];
-  return (
-    <ScrollView contentContainerStyle={styles.empty}>
-      <Icon name="list" size={32} />
-      <Text size="price" weight="semibold" align="center">
-        {t("empty")}
-      </Text>
-      <Text colour="muted" align="center">
-        {t("emptyHint")}
-      </Text>
-      <View style={styles.suggestions}>
-        {suggested.map(({ symbol }) => (
-          <Chip
-            key={symbol}
-            label={symbol}
-            aria-label={t("add", { symbol })}
-            icon="plus"
-            onPress={() => onPick(symbol)}
-          />
-        ))}
-      </View>
-    </ScrollView>
-  );
-}
-
 const useStyles = makeStyles(({ colours }) => ({
   title: { minHeight: TOUCH_SIZE, flexDirection: "row", alignItems: "center", gap: 4 },
   name: { flexShrink: 1 },
-  search: { marginHorizontal: margins.list, marginTop: 10, marginBottom: 4 },
-  toolbar: { flexDirection: "row", alignItems: "center" },
+  toolbar: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 8,
+    paddingHorizontal: margins.list,
+    paddingVertical: 6,
+  },
   fill: { flex: 1 },
   results: { position: "absolute", inset: 0, backgroundColor: colours.background },
-  empty: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: 8, padding: 32 },
-  suggestions: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    justifyContent: "center",
-    columnGap: 8,
-    marginTop: 8,
-  },
 }));

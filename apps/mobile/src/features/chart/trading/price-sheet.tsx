@@ -1,20 +1,17 @@
-import { type Price, SIDES, type Side, sideSign } from "@pregao/core";
+import { SIDES, type Side, sideSign } from "@pregao/core";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useFormat, useTexts } from "../../../i18n";
-import { useSettings, useTerminal } from "../../../session";
+import { useTerminal } from "../../../session";
 import { useSelected } from "../../../state/cell";
 import { Button, Row, Sheet } from "../../../ui";
 import type { InstrumentDesk } from "../../instrument/context";
 import { AlertAtPriceRow } from "../../price-alerts/alerts-button";
-import { describeBracket, termsOf } from "../../protection/bracket";
+import { describeBracket, useBracket } from "../../protection/bracket";
 import { BracketSheet } from "../../protection/bracket-sheet";
-import { PriceField, priceIn, useTrader, useTradingState } from "../../ticket";
+import { limitOfStop, PriceField, priceIn, useTrader, useTradingState } from "../../ticket";
 import { texts } from "../texts";
 import type { PickedPrice } from "./use-chart-trading";
-
-/** How far past its trigger a stop's limit is set, so that a fast market still fills it. */
-const STOP_SLACK_TICKS = 10;
 
 interface PriceSheetProps extends PickedPrice {
   desk: InstrumentDesk;
@@ -50,16 +47,14 @@ function Orders({ mode, price: picked, desk, text, onText, onProtect, onClose }:
   const trader = useTrader();
   const { canEnter } = useTradingState(traded.symbol);
   const last = useSelected(useTerminal().market.quote(traded.symbol), (quote) => quote?.last);
-  const bracket = termsOf(useSettings().activeBrackets[traded.class], traded, qty);
+  const bracket = useBracket(traded, qty);
   const price = priceIn(text, traded);
-  const limitOfStop = (side: Side, trigger: Price) =>
-    Math.max(traded.tick, trigger + sideSign(side) * STOP_SLACK_TICKS * traded.tick);
 
   function place(side: Side, isStop: boolean) {
     if (price === undefined) return;
     onClose();
     const terms = isStop
-      ? ({ type: "stop_limit", stopPrice: price, price: limitOfStop(side, price) } as const)
+      ? ({ type: "stop_limit", stopPrice: price, price: limitOfStop(side, price, traded) } as const)
       : ({ type: "limit", price } as const);
     void trader.place({ mode, symbol: traded.symbol, side, qty, validity: "day", ...terms });
   }
@@ -77,7 +72,7 @@ function Orders({ mode, price: picked, desk, text, onText, onProtect, onClose }:
       <View style={styles.sides}>
         {SIDES.map((side) => {
           const canStop = price !== undefined && (price - (last ?? price)) * sideSign(side) > 0;
-          const stopLimit = canStop ? format.price(limitOfStop(side, price), traded) : undefined;
+          const stopLimit = canStop ? format.price(limitOfStop(side, price, traded), traded) : undefined;
           return (
             <View key={side} style={styles.side}>
               <Button

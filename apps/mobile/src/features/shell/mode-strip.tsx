@@ -1,50 +1,40 @@
 import type { FeedKind } from "@pregao/core";
+import { useIsFocused } from "expo-router";
 import { View } from "react-native";
 import { useTexts } from "../../i18n";
-import { useConnection, useMode, usePractice } from "../../session";
-import { makeStyles, margins, Segmented, Text } from "../../ui";
-import { ReplayControls } from "../replay/replay-controls";
+import { useConnection, useMode } from "../../session";
+import { makeStyles, margins, Text } from "../../ui";
+import { ConnectionBanner, useTrouble } from "./connection-banner";
 import { texts } from "./texts";
-import { useSwitchMode } from "./use-switch-mode";
-
-export function ModeSwitch() {
-  const t = useTexts(texts);
-  const switchMode = useSwitchMode();
-  const mode = useMode();
-  const practice = usePractice();
-  if (practice) return <ReplayControls running={practice} />;
-  return (
-    <Segmented
-      label={t("mode.label")}
-      value={mode}
-      onChange={(next) => void switchMode(next)}
-      options={[
-        { value: "real", label: t("mode.real"), tone: "accent" },
-        { value: "sim", label: t("mode.sim"), tone: "simulator" },
-      ]}
-    />
-  );
-}
 
 const needsLabel = (kind: FeedKind | undefined) => kind === "demo" || kind === "replay" || kind === "delayed";
 
-/** Names the account, and any prices that are not live. It is as tall in both modes, so nothing shifts. */
+/**
+ * Names the account, and any prices that are not live. Trouble is told in the same line, so it neither moves a
+ * price from under the finger nor covers one.
+ */
 export function ModeStrip() {
   const t = useTexts(texts);
   const styles = useStyles();
   const mode = useMode();
   const feed = useConnection().source?.kind;
+  const trouble = useTrouble();
+  const isFocused = useIsFocused();
   return (
     <View testID="mode-strip" style={[styles.strip, styles[mode]]}>
-      <Text
-        size="label"
-        weight="bold"
-        colour={mode === "sim" ? "onSimulator" : "text"}
-        numberOfLines={1}
-        style={styles.words}
-      >
-        {t(`strip.${mode}`)}
-      </Text>
+      {trouble && isFocused ? (
+        <ConnectionBanner {...trouble} />
+      ) : (
+        <Text
+          size="label"
+          weight="bold"
+          colour={mode === "sim" ? "onSimulator" : "text"}
+          numberOfLines={1}
+          style={styles.words}
+        >
+          {t(`strip.${mode}`)}
+        </Text>
+      )}
       {needsLabel(feed) && (
         <Text size="label" weight="bold" style={styles.feed}>
           {t(`data.${feed}`)}
@@ -56,12 +46,13 @@ export function ModeStrip() {
 
 const useStyles = makeStyles(({ colours }) => ({
   strip: {
-    minHeight: 22,
+    height: 24,
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",
-    gap: 8,
+    gap: 6,
     paddingHorizontal: margins.instrument,
+    paddingVertical: 2,
   },
   sim: { backgroundColor: colours.simulator },
   real: { backgroundColor: colours.raised },
