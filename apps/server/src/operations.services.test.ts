@@ -67,6 +67,23 @@ test("a stopping owner answers the order that a follower had passed on", async (
   await restarted;
 });
 
+test("an account that PostgreSQL will not store is refused clearly, holds up no other and gets its fill later", async () => {
+  const server = await startTestServer({ database: await createDatabase(postgres.url), logLevel: "silent" });
+  onTestFinished(() => server.stop());
+  const [unlucky, other] = [await startTrader(server), await startTrader(server)];
+  await other.pin("PETR4", 37.51, 37.52);
+  const [stuck] = [await unlucky.buy(100, "PETR4", 37.4), await other.buy(100, "PETR4", 37.4)];
+  const alterFills = (change: string) => sql.raw(`alter table fills ${change}`).execute(server.services.db);
+  await alterFills(`add constraint fault check ("accountId" not like '${unlucky.id}%')`);
+  expect((await unlucky.buy(100, "PETR4")).code).toBe("storage_failed");
+  await other.print("PETR4", 37.3);
+  expect(await other.positions()).toMatchObject([{ qty: 100 }]);
+  expect(await unlucky.account()).toMatchObject({ orders: [{ status: "open" }], positions: [] });
+
+  await alterFills("drop constraint fault");
+  await expect.poll(() => unlucky.order(stuck)).toMatchObject({ status: "filled", avgFillPrice: 37.4 });
+});
+
 test("no node is ready while the database is out of reach", async () => {
   const { owner, follower } = await startTwoNodes();
   const health = () => Promise.all([owner, follower].map(({ anonymous }) => anonymous.get("/health")));
