@@ -206,6 +206,19 @@ test.describe("on a pinned market", () => {
     await expect.poll(legend).not.toBe(read);
   });
 
+  test("the chart comes back after the browser takes its canvas away", async ({ page, open }) => {
+    await open("/instrument/PETR4");
+    const { box } = await view(page);
+    const bars = () => page.screenshot({ clip: { x: 0, y: box.y, width: 320, height: 300 } }).then(String);
+    const before = await bars();
+    const canvas = await page.locator("canvas").elementHandle();
+    await canvas.evaluate((lost) =>
+      lost.getContext("webgl2").getExtension("WEBGL_lose_context").loseContext(),
+    );
+    await canvas.waitForElementState("hidden");
+    await expect.poll(async () => (await bars()) === before).toBe(true);
+  });
+
   test("neither ticks nor a gesture's frames render React", async ({ page, open, touch, server }) => {
     const commits = await countCommits(page);
     await open("/instrument/PETR4");

@@ -6,6 +6,8 @@ import { expect, test } from "vitest";
 // The web has no UI thread, so only reading the source can show what would crash on a phone's.
 
 const CHART_INDEX = "packages/chart/src/index.ts";
+/** Made by a hook, and checked where it is written. */
+const HOOK_WORKLETS = ["openEasel"];
 const LIBRARY_WORKLETS = ["scheduleOnRN", "Skia"];
 const GLOBALS =
   /^(Array|Boolean|Date|Float64Array|Infinity|Map|Math|Number|Object|String|undefined|(request|cancel)AnimationFrame)$/;
@@ -22,7 +24,7 @@ const isInWorklet = (path) =>
 const read = (file: string) => parse(readFileSync(file, "utf8"), file).program;
 
 function isWorkletImport(file: string, source: string, name: string): boolean {
-  if (source === "@pregao/core") return /^[A-Z_]+$/.test(name);
+  if (source.startsWith("@pregao/") && /^[A-Z_]+$/.test(name)) return true;
   if (source === "@pregao/chart") {
     const from = read(CHART_INDEX).body.find((node) =>
       node.specifiers?.some(({ exported }) => exported.name === name),
@@ -54,7 +56,8 @@ function faultsIn(code: string, file: string): string[] {
         isSafe = isWorkletImport(file, declared.parent.source.value, name);
       // A worklet captures what it uses when it is defined, so nothing is hoisted.
       else if (declared.node.start > path.node.start) isSafe = false;
-      else if (path.key === "callee") isSafe = isInWorklet(declared) || declared.listKey === "params";
+      else if (path.key === "callee")
+        isSafe = isInWorklet(declared) || declared.listKey === "params" || HOOK_WORKLETS.includes(name);
       if (!isSafe) faults.push(name);
     },
     CallExpression(path) {
@@ -77,7 +80,11 @@ function faultsIn(code: string, file: string): string[] {
   return faults;
 }
 
-const files = ["packages/chart/src", "apps/mobile/src/features/chart"].flatMap((folder) =>
+const files = [
+  "packages/chart/src",
+  "apps/mobile/src/features/chart",
+  "apps/mobile/src/platform/chart",
+].flatMap((folder) =>
   readdirSync(folder, { recursive: true })
     .map((file) => join(folder, file))
     .filter((file) => /(?<!\.test)\.tsx?$/.test(file)),

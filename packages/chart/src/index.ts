@@ -1,11 +1,10 @@
+export { Mesh } from "./mesh";
 export { axisSteps } from "./series/axis-steps";
 export { describeProfile } from "./series/profile";
 export { type IndicatorChoice, Series } from "./series/series";
 export { Candles, HeikinAshi, Renko, type Shape } from "./series/shapes";
 export { describeStudies } from "./series/studies";
-export { applyPatch, changeScene, clearBars, createChart, prepareFrame } from "./ui/chart";
+export { applyPatch, changeScene, clearBars, createChart, paintChart } from "./ui/chart";
 export { drag, glide, hold, pinch, press, release, zoomToFootprints } from "./ui/gestures";
-export { paintCursor } from "./ui/paint/cursor";
-export { paintMarks } from "./ui/paint/marks";
-export { paintSeries } from "./ui/paint/series";
 export type * from "./ui/scene";
+export { DASHES } from "./ui/viewport";

@@ -1,5 +1,6 @@
 import { type Bar, brasilia, MINUTE_MS } from "@pregao/core";
 import { axisSteps, type Scene } from "..";
+import { TOOLS } from "../ui/tools";
 
 export const START_MS = brasilia.instant("2027-01-06", "10:00");
 
@@ -59,3 +60,12 @@ export const scene = (change: Partial<Scene> = {}): Scene => ({
   ...{ lines: [], fills: [], last: null, countdown: "" },
   ...change,
 });
+
+/** Drawings of each tool in turn, anchored all over `bars`. */
+export const drawingsOver = (bars: Bar[], count: number, tools = Object.keys(TOOLS)) =>
+  Array.from({ length: count }, (_, at) => {
+    const tool = tools[at % tools.length];
+    const anchors = [7 * at, 11 * at + 5, 13 * at + 2].map((place) => bars[place % bars.length]);
+    const points = anchors.slice(0, TOOLS[tool].anchorCount).map((bar) => ({ t: bar.timeMs, p: bar.close }));
+    return { tool, points, text: "Topo" };
+  });

@@ -2,13 +2,13 @@
 
 import { returnToNow } from "./gestures";
 import { priceLabel } from "./labels";
+import { paintAll } from "./paint/frame";
 import { arrangePanes } from "./panes";
 import type { Bars, Chart, ColumnName, Patch, Pen, Scene } from "./scene";
 import {
   DEFAULT_BAR_WIDTH,
   indexAt,
   indexOfTime,
-  repaintAll,
   showsFootprints,
   showsNow,
   timeOfIndex,
@@ -18,8 +18,6 @@ import {
 const SPARE_BARS = 256;
 const AXIS_PADDING = 14;
 const MIN_AXIS_WIDTH = 50;
-/** These are drawn over the series, which need not be painted again when they change. */
-const MARK_FIELDS = ["drawings", "selected", "tool", "snaps", "fills", "last", "countdown", "qty"];
 
 function noBars(): Bars {
   const none = new Float64Array(0);
@@ -38,23 +36,16 @@ export const createChart = (scene: Scene): Chart => ({
   draft: [],
   touch: null,
   cancelButtons: [],
-  dirty: { series: true, marks: true, cursor: true },
   events: [],
   reported: { view: "", oldestMs: -1 },
 });
 
 export function changeScene(chart: Chart, change: Partial<Scene>): void {
-  const pricesOfLines = () => chart.lines.map((line) => line.price).join();
-  const before = pricesOfLines();
   if (change.tool !== undefined && change.tool !== chart.tool) {
     chart.draft = [];
     chart.crosshair = null;
-    chart.dirty.cursor = true;
   }
   Object.assign(chart, change);
-  const isMarksOnly = Object.keys(change).every((field) => field === "lines" || MARK_FIELDS.includes(field));
-  if (isMarksOnly && before === pricesOfLines()) chart.dirty.marks = true;
-  else repaintAll(chart);
 }
 
 /** Forgets the bars, as for another symbol or timeframe. */
@@ -93,7 +84,6 @@ export function applyPatch(chart: Chart, patch: Patch): void {
   if (lengthBefore === 0) returnToNow(chart);
   else if (isFollowing) view.right += bars.length - lengthBefore;
   else if (patch.from === 0) view.right += indexOfTime(chart, edgeMs) - edge;
-  repaintAll(chart);
 }
 
 /** Asks for older bars a screen ahead of the finger, and describes a view that has come to rest. */
@@ -121,13 +111,17 @@ function report(chart: Chart): void {
   reported.view = summary;
 }
 
-/** Works out the scales. Call it before painting a frame. */
-export function prepareFrame(chart: Chart, pen: Pen): void {
-  if (!chart.dirty.series) return;
+/** Works out the scales, and paints one frame. */
+export function paintChart(chart: Chart, pen: Pen): void {
   const { length, columns } = chart.bars;
   const widest = priceLabel(chart, (columns.close[length - 1] ?? 0) * 100).replace(/\d/g, "0");
   chart.plotWidth =
     chart.width - Math.max(MIN_AXIS_WIDTH, Math.ceil(pen.measure(widest, true)) + AXIS_PADDING);
   arrangePanes(chart);
-  if (length > 0) report(chart);
+  chart.cancelButtons = [];
+  pen.ink(chart.colors.background);
+  pen.rect(0, 0, chart.width, chart.height);
+  if (length === 0) return;
+  report(chart);
+  paintAll(chart, pen);
 }

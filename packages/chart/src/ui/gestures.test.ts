@@ -7,11 +7,8 @@ import {
   drag,
   glide,
   hold,
-  paintCursor,
-  paintMarks,
-  paintSeries,
+  paintChart,
   pinch,
-  prepareFrame,
   press,
   release,
   Series,
@@ -31,10 +28,7 @@ function open(change = {}, bars = walk(2000)) {
     clip: (_, paint) => paint(),
   };
   const pen = new Proxy(special, { get: (known, name) => known[name] ?? (() => {}) });
-  const frame = () => {
-    prepareFrame(chart, pen);
-    for (const paint of [paintSeries, paintMarks, paintCursor]) paint(chart, pen);
-  };
+  const frame = () => paintChart(chart, pen);
   const series = new Series(new Candles(), bars);
   applyPatch(chart, series.patch());
   frame();

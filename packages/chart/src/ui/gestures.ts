@@ -10,7 +10,6 @@ import {
   nowButton,
   pointOf,
   priceAt,
-  repaintAll,
   rightAtNow,
   scrollTo,
   showsNow,
@@ -80,11 +79,9 @@ function scalePrices(chart: Chart, factor: number, shift: number): void {
   const middle = (min + max) / 2 + shift * (max - min);
   const half = clamp(((max - min) / 2) * factor, chart.terms.tick / 100, 1e7);
   chart.view.range = { min: middle - half, max: middle + half };
-  repaintAll(chart);
 }
 
 function finishDraftIfWhole(chart: Chart): void {
-  chart.dirty.marks = true;
   if (!chart.tool || chart.draft.length < TOOLS[chart.tool].anchorCount) return;
   const drawing = { tool: chart.tool, points: chart.draft };
   chart.events.push({ type: "drawn", drawing });
@@ -97,7 +94,6 @@ function finishDraftIfWhole(chart: Chart): void {
 function showCrosshair(chart: Chart, at: Point | null): void {
   const bottom = chart.panes.reduce((sum, pane) => sum + pane.height, 0);
   chart.crosshair = at && { x: clamp(at.x, 0, chart.plotWidth), y: clamp(at.y, 0, bottom - 1) };
-  chart.dirty.cursor = true;
 }
 
 export function press(chart: Chart, at: Point): void {
@@ -127,13 +123,10 @@ export function drag(chart: Chart, to: Point): void {
     const y = clamp(yOfPrice(chart, grab.line.price) + to.y - start.y, 0, chart.panes[0].height);
     if (priceAt(chart, y) !== grab.price) chart.events.push({ type: "stepped" });
     grab.price = priceAt(chart, y);
-    chart.dirty.marks = true;
   } else if (grab.kind === "drawing") {
     grab.after = movedDrawing(chart, grab.before, grab.handle, to.x - start.x, to.y - start.y);
-    chart.dirty.marks = true;
   } else if (grab.kind === "draft" && chart.draft.length > 0) {
     chart.draft[chart.draft.length - 1] = anchorAt(chart, to);
-    chart.dirty.marks = true;
   }
 }
 
@@ -197,7 +190,6 @@ export function release(chart: Chart, velocityX: number, isCancelled: boolean): 
   if (!touch) return;
   const { grab } = touch;
   chart.touch = null;
-  repaintAll(chart);
   if (grab.kind === "pick") chart.crosshair = null;
   if (isCancelled) return;
 

@@ -5,10 +5,11 @@ import type { Chart, Wording } from "./scene";
 
 /** The app's own formatter cannot be called from the UI thread. */
 export function numberLabel({ group, point }: Wording, value: number, decimals: number): string {
-  const fixed = Math.abs(value).toFixed(decimals);
-  const [whole = "", fraction] = fixed.split(".");
-  const sign = value < 0 && Number(fixed) !== 0 ? "−" : "";
-  return sign + whole.replace(/\B(?=(\d{3})+$)/g, group) + (fraction ? point + fraction : "");
+  const digits = String(Math.round(Math.abs(value) * 10 ** decimals)).padStart(decimals + 1, "0");
+  let at = digits.length - decimals;
+  let label = decimals > 0 ? point + digits.slice(at) : "";
+  for (; at > 3; at -= 3) label = group + digits.slice(at - 3, at) + label;
+  return (value < 0 && Number(digits) !== 0 ? "−" : "") + digits.slice(0, at) + label;
 }
 
 export const priceLabel = (chart: Chart, price: Price): string =>

@@ -1,8 +1,6 @@
 import type { EpochMs, Money, Price, PriceVolume, Side } from "@pregao/core";
 import type { Output } from "@pregao/indicators";
 
-export type Layer = "series" | "marks" | "cursor";
-
 export interface Point {
   x: number;
   y: number;
@@ -209,7 +207,6 @@ export interface Chart extends Scene {
   touch: { start: Point; at: Point; grab: Grab; stoppedGlide: boolean; isLong?: boolean } | null;
   /** Where each order's cancel button was last painted. */
   cancelButtons: (Point & { id: string })[];
-  dirty: Record<Layer, boolean>;
   events: ChartEvent[];
   /** What was last reported, so that nothing is reported twice. */
   reported: { view: string; oldestMs: EpochMs };
@@ -222,9 +219,12 @@ export interface Pen {
   rect(x: number, y: number, width: number, height: number): void;
   line(x1: number, y1: number, x2: number, y2: number): void;
   polyline(points: number[]): void;
+  /** Filled, and convex. */
   polygon(points: number[]): void;
+  /** The area between two lines, as an x and both lines' y at each step. */
+  band(uprights: number[]): void;
   dot(x: number, y: number, radius: number): void;
-  pill(box: Box, isOutline?: boolean): void;
+  pill(box: Box): void;
   /** `y` is the middle of the text. */
   text(text: string, x: number, y: number, isBold?: boolean): void;
   measure(text: string, isBold?: boolean): number;

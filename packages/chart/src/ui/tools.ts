@@ -129,7 +129,8 @@ export const TOOLS: Record<Tool, ToolRecord> = {
 export function figureOf(chart: Chart, drawing: Drawing): Figure {
   const place = (wanted: number): Placed => {
     const anchor = drawing.points[Math.min(wanted, drawing.points.length - 1)] as Anchor;
-    return { ...anchor, ...pointOf(chart, anchor) };
+    const { x, y } = pointOf(chart, anchor);
+    return { t: anchor.t, p: anchor.p, x, y };
   };
   return TOOLS[drawing.tool].figure([place(0), place(1), place(2)], chart, drawing);
 }

@@ -4,6 +4,8 @@ import { MAX_PRICE, PRICE_SCALE, type Price } from "@pregao/core";
 import type { Anchor, Box, Chart, Pane, Point } from "./scene";
 
 export const TIME_AXIS_HEIGHT = 22;
+/** The lengths of a dash and of the gap after it. */
+export const DASHES: [number, number] = [4, 3];
 export const DEFAULT_BAR_WIDTH = 7;
 const MIN_BAR_WIDTH = 0.05;
 const MAX_BAR_WIDTH = 130;
@@ -62,16 +64,11 @@ export const showsNow = ({ bars, view }: Chart): boolean => view.right >= bars.l
 export const showsFootprints = (chart: Chart): boolean =>
   chart.style === "candles" && chart.view.barWidth >= MIN_FOOTPRINT_WIDTH;
 
-export function repaintAll(chart: Chart): void {
-  chart.dirty = { series: true, marks: true, cursor: true };
-}
-
 /** Moves the right edge, keeping a few bars in view. */
 export function scrollTo(chart: Chart, right: number): void {
   const { view, bars, plotWidth } = chart;
   const furthest = bars.length - MIN_BARS_IN_VIEW + plotWidth / view.barWidth;
   view.right = clamp(right, Math.min(MIN_BARS_IN_VIEW, bars.length), Math.max(furthest, rightAtNow(chart)));
-  repaintAll(chart);
 }
 
 /** Widens the bars by `factor`, leaving the one at `x` where it is. */

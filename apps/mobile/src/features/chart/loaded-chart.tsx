@@ -46,6 +46,7 @@ function Workspace({
   const instrument = desk.watched;
   const [port, setPort] = useState<ChartPort>();
   const [size, setSize] = useState({ width: 0, height: 0 });
+  const [canvasCount, setCanvasCount] = useState(0);
   const [sheet, setSheet] = useState<SheetName>();
   const [seen] = useState(() => new Cell<Seen | undefined>(undefined));
   const drawings = useDrawings(layout.drawings, (next) => onChange({ drawings: next }));
@@ -82,7 +83,14 @@ function Workspace({
         onLayout={({ nativeEvent: { layout: box } }) => setSize({ width: box.width, height: box.height })}
       >
         {size.height > 0 && (
-          <ChartCanvas fonts={fonts} firstScene={scene} onPort={setPort} onEvent={handle} />
+          <ChartCanvas
+            key={canvasCount}
+            onLost={() => setCanvasCount(canvasCount + 1)}
+            fonts={fonts}
+            firstScene={scene}
+            onPort={setPort}
+            onEvent={handle}
+          />
         )}
         <Description seen={seen} instrument={instrument} />
         <FeedState feed={feed} />

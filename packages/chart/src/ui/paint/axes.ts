@@ -5,6 +5,7 @@ import { dateParts, priceLabel, valueLabel } from "../labels";
 import { DAY_RANK, rankSpanning } from "../ranks";
 import type { Chart, Pane, Pen } from "../scene";
 import { TIME_AXIS_HEIGHT, visibleBars, xOf, yOf } from "../viewport";
+import type { Caption } from "./captions";
 
 const PRICE_LABEL_GAP = 36;
 const STUDY_LABEL_GAP = 24;
@@ -26,7 +27,7 @@ function axisValues(chart: Chart, pane: Pane, gap: number, tick: number): number
   );
 }
 
-export function paintValueAxis(chart: Chart, pane: Pane, pen: Pen): void {
+export function paintValueAxis(chart: Chart, pane: Pane, captions: Caption[], pen: Pen): void {
   const isPrices = pane === chart.panes[0];
   const guides = isPrices ? [] : (pane.studies[0]?.guides ?? []);
   const values =
@@ -46,16 +47,10 @@ export function paintValueAxis(chart: Chart, pane: Pane, pen: Pen): void {
     pen.rect(0, y, chart.plotWidth, 1);
     if (Math.abs(y - previousY) < 2 * LABEL_HALF_HEIGHT) continue;
     previousY = y;
-    pen.ink(chart.colors.muted);
     const label = isPrices ? priceLabel(chart, value * PRICE_SCALE) : valueLabel(chart.wording, value);
-    pen.text(
-      isPrices || Math.abs(value) >= 1 ? label : label.replace(/(?!^)0+$/, ""),
-      chart.plotWidth + AXIS_INSET,
-      y,
-    );
+    const text = isPrices || Math.abs(value) >= 1 ? label : label.replace(/(?!^)0+$/, "");
+    captions.push({ text, color: chart.colors.muted, x: chart.plotWidth + AXIS_INSET, y });
   }
-  pen.ink(chart.colors.selected);
-  pen.rect(0, pane.top + pane.height, chart.width, 1);
 }
 
 /** The bars that get a label: those that open the longest periods come first, and none crowds another. */
@@ -74,19 +69,21 @@ function labelledBars(chart: Chart): number[] {
   return chosen;
 }
 
-export function paintTimeAxis(chart: Chart, pen: Pen): void {
+/** Answers where each day, month or year begins, for the grid. */
+export function labelTimeAxis(chart: Chart, captions: Caption[], pen: Pen): number[] {
   const { rank, wallMs } = chart.bars.columns;
-  const bottom = chart.height - TIME_AXIS_HEIGHT;
+  const y = chart.height - TIME_AXIS_HEIGHT / 2;
+  const dividers: number[] = [];
   for (const index of labelledBars(chart)) {
     const { year, month, day, time } = dateParts(chart.wording, wallMs[index] as number);
     const date = [day, month, year][(rank[index] as number) - DAY_RANK];
-    const label = date ?? time;
+    const text = date ?? time;
+    const isBold = Boolean(date);
     const x = Math.round(xOf(chart, index));
-    const half = pen.measure(label, Boolean(date)) / 2;
+    const half = pen.measure(text, isBold) / 2;
     if (x < half || x > chart.plotWidth) continue;
-    pen.ink(chart.colors.line);
-    if (date) pen.rect(x, 0, 1, bottom);
-    pen.ink(chart.colors.muted);
-    pen.text(label, x - half, bottom + TIME_AXIS_HEIGHT / 2, Boolean(date));
+    if (date) dividers.push(x);
+    captions.push({ text, color: chart.colors.muted, x: x - half, y, isBold });
   }
+  return dividers;
 }

@@ -4,7 +4,8 @@ import { DAY_MS, PRICE_SCALE } from "@pregao/core";
 import { dateParts, faded, priceLabel, valueLabel } from "../labels";
 import type { Chart, Pane, Pen, Point, Study } from "../scene";
 import { barAt, clamp, priceAt, TIME_AXIS_HEIGHT, valueAt, xOf, yOfPrice } from "../viewport";
-import { paintAxisTag, paintBadge } from "./marks";
+import { paintAxisTag, paintBadge } from "./badges";
+import { type Caption, coverCaptions } from "./captions";
 
 const MARGIN = 8;
 const ROW_HEIGHT = 15;
@@ -40,10 +41,11 @@ function studyWords(chart: Chart, study: Study, index: number): Word[] {
 }
 
 /** The values under the crosshair, or the latest ones, in phrases that wrap like text. */
-function paintLegend(chart: Chart, pane: Pane, pen: Pen): void {
+export function paintLegend(chart: Chart, pane: Pane, captions: Caption[], pen: Pen): void {
   const index = chart.crosshair ? barAt(chart, chart.crosshair.x) : chart.bars.length - 1;
   const phrases = pane.studies.map((study) => studyWords(chart, study, index));
   if (chart.crosshair && pane === chart.panes[0]) phrases.unshift(...barWords(chart, index));
+  pen.ink(faded(chart.colors.background, "B3"));
   let x = MARGIN;
   let y = pane.top + 11;
   const makeRoom = (width: number) => {
@@ -56,17 +58,16 @@ function paintLegend(chart: Chart, pane: Pane, pen: Pen): void {
     for (const [text, color] of phrase) {
       const width = pen.measure(text) + WORD_GAP;
       makeRoom(width);
-      pen.ink(faded(chart.colors.background, "B3"));
       pen.rect(x - 2, y - ROW_HEIGHT / 2, width, ROW_HEIGHT);
-      pen.ink(color);
-      pen.text(text, x, y);
+      coverCaptions(captions, { x, y: y - ROW_HEIGHT / 2, width, height: ROW_HEIGHT }, pen);
+      captions.push({ text, color, x, y });
       x += width;
     }
     x += WORD_GAP;
   }
 }
 
-function paintCrosshair(chart: Chart, at: Point, pen: Pen): void {
+export function paintCrosshair(chart: Chart, at: Point, captions: Caption[], pen: Pen): void {
   const { colors, wording, panes } = chart;
   const pane = panes.find(({ top, height }) => at.y < top + height) ?? panes[0];
   const index = barAt(chart, at.x);
@@ -78,7 +79,8 @@ function paintCrosshair(chart: Chart, at: Point, pen: Pen): void {
   pen.line(x, 0, x, bottom);
   pen.line(0, y, chart.plotWidth, y);
   const value = pane === panes[0] ? priceLabel(chart, price) : valueLabel(wording, valueAt(pane, y));
-  paintAxisTag(chart, y, [value], colors.text, colors.background, pen);
+  const look = { color: colors.text, ink: colors.background };
+  paintAxisTag(chart, y, [value], look, captions, pen);
 
   const { day, year, time } = dateParts(wording, chart.bars.columns.wallMs[index] as number);
   const label = `${day} ${chart.intervalMs < DAY_MS ? time : year}`;
@@ -89,13 +91,12 @@ function paintCrosshair(chart: Chart, at: Point, pen: Pen): void {
     width,
     height: TIME_AXIS_HEIGHT - 4,
   };
-  paintBadge(chart, box, colors.text, colors.background, pen);
-  pen.text(label, box.x + MARGIN, bottom + TIME_AXIS_HEIGHT / 2, true);
-}
-
-/** The crosshair and the legends that follow it. */
-export function paintCursor(chart: Chart, pen: Pen): void {
-  if (chart.bars.length === 0) return;
-  if (chart.crosshair) paintCrosshair(chart, chart.crosshair, pen);
-  for (const pane of chart.panes) paintLegend(chart, pane, pen);
+  paintBadge(chart, box, look, captions, pen);
+  captions.push({
+    text: label,
+    color: look.ink,
+    x: box.x + MARGIN,
+    y: bottom + TIME_AXIS_HEIGHT / 2,
+    isBold: true,
+  });
 }

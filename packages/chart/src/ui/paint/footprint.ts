@@ -3,7 +3,8 @@
 import type { Price, PriceVolume } from "@pregao/core";
 import { faded, shortQtyLabel } from "../labels";
 import type { Chart, Pen } from "../scene";
-import { yOf, yOfPrice } from "../viewport";
+import { xOf, yOf, yOfPrice } from "../viewport";
+import type { Caption } from "./captions";
 
 const MIN_ROW_HEIGHT = 14;
 const SPINE_WIDTH = 3;
@@ -29,23 +30,29 @@ export function rowsOf(chart: Chart, levels: PriceVolume[], minHeight: number) {
   return { rows, span, height: ticks * tickHeight, topOf };
 }
 
-function centred(text: string, x: number, y: number, room: number, isBold: boolean, pen: Pen): void {
-  const width = pen.measure(text, isBold);
-  if (width <= room) pen.text(text, x - width / 2, y, isBold);
-}
-
 /** A slim candle, then what sellers and buyers took at each price, and underneath the difference. */
-export function paintFootprint(chart: Chart, index: number, x: number, levels: PriceVolume[], pen: Pen) {
+export function paintFootprint(
+  chart: Chart,
+  index: number,
+  levels: PriceVolume[],
+  captions: Caption[],
+  pen: Pen,
+) {
   const { colors, wording, view, panes } = chart;
   const { open, high, low, close } = chart.bars.columns;
   const [openY = 0, highY = 0, lowY = 0, closeY = 0] = [open, high, low, close].map((column) =>
     yOf(panes[0], column[index] as number),
   );
-  const spineX = Math.round(x - view.barWidth / 2 + GAP);
+  const spineX = Math.round(xOf(chart, index) - view.barWidth / 2 + GAP);
   pen.ink(closeY <= openY ? colors.buy : colors.sell);
   pen.rect(spineX + 1, highY, 1, lowY - highY);
   pen.rect(spineX, Math.min(openY, closeY), SPINE_WIDTH, Math.max(1, Math.abs(openY - closeY)));
 
+  const centre = (text: string, color: string, x: number, y: number, room: number, isBold: boolean) => {
+    const width = pen.measure(text, isBold);
+    const isInside = x - width / 2 > 0 && x + width / 2 < chart.plotWidth && y > 0 && y < panes[0].height;
+    if (width <= room && isInside) captions.push({ text, color, x: x - width / 2, y, isBold });
+  };
   const { rows, height, topOf } = rowsOf(chart, levels, MIN_ROW_HEIGHT);
   const left = spineX + SPINE_WIDTH + GAP;
   const half = Math.floor((view.barWidth - SPINE_WIDTH - 3 * GAP) / 2);
@@ -62,15 +69,21 @@ export function paintFootprint(chart: Chart, index: number, x: number, levels: P
       const shade = SHADES[Math.round((qty / mostTaken) * (SHADES.length - 1))] as string;
       pen.ink(faded(isBuy ? colors.buy : colors.sell, shade));
       pen.rect(cellX, top, half, height - 1);
-      pen.ink(qty > 0 ? colors.text : colors.muted);
-      centred(shortQtyLabel(wording, qty), cellX + half / 2, top + height / 2, half, row === heaviest, pen);
+      const color = qty > 0 ? colors.text : colors.muted;
+      centre(shortQtyLabel(wording, qty), color, cellX + half / 2, top + height / 2, half, row === heaviest);
     }
   }
   pen.ink(colors.warning);
   pen.rect(left, topOf(heaviest.price) - 1, 2 * half, 1);
   pen.rect(left, topOf(heaviest.price) + height - 1, 2 * half, 1);
-  pen.ink(delta >= 0 ? colors.buy : colors.sell);
   const label = (delta > 0 ? "+" : "") + shortQtyLabel(wording, delta);
   const bottom = topOf(rows[0]?.price ?? 0) + height;
-  centred(label, left + half, bottom + MIN_ROW_HEIGHT / 2 + GAP, 2 * half, true, pen);
+  centre(
+    label,
+    delta >= 0 ? colors.buy : colors.sell,
+    left + half,
+    bottom + MIN_ROW_HEIGHT / 2 + GAP,
+    2 * half,
+    true,
+  );
 }

@@ -116,25 +116,20 @@ function paintFill(chart: Chart, pane: Pane, fill: Study["fills"][number], pen: 
   if (!firstValues || !secondValues) return;
   const [first, last] = visibleBars(chart, fill.first.shift);
   const size = barsPerColumn(chart);
-  let edge: number[] = [];
-  let wayBack: number[] = [];
+  let uprights: number[] = [];
   let isBelow = false;
   const close = () => {
     pen.ink(faded(isBelow ? fill.belowColor : fill.color, "1F"));
-    if (edge.length > 2) pen.polygon(edge.concat(wayBack.reverse()));
-    edge = [];
-    wayBack = [];
+    if (uprights.length > 3) pen.band(uprights);
+    uprights = [];
   };
-  const add = (x: number, a: number, b: number) => {
-    edge.push(x, yOf(pane, a));
-    wayBack.push(yOf(pane, b), x);
-  };
+  const add = (x: number, a: number, b: number) => uprights.push(x, yOf(pane, a), yOf(pane, b));
   for (let index = first - (first % size); index <= last; index += size) {
     const a = firstValues[index] as number;
     const b = secondValues[index] as number;
     const x = xOf(chart, index + fill.first.shift);
     if (Number.isNaN(a + b)) {
-      if (edge.length > 0) close();
+      if (uprights.length > 0) close();
       continue;
     }
     add(x, a, b);

@@ -2,19 +2,10 @@
 
 import { faded } from "../labels";
 import type { Chart, Pen, Profile } from "../scene";
-import {
-  barsPerColumn,
-  boxOf,
-  showsFootprints,
-  timeOfIndex,
-  visibleBars,
-  xOf,
-  yOf,
-  yOfPrice,
-} from "../viewport";
-import { paintTimeAxis, paintValueAxis } from "./axes";
+import { barsPerColumn, showsFootprints, timeOfIndex, visibleBars, xOf, yOfPrice } from "../viewport";
+import type { Caption } from "./captions";
 import { paintFootprint, rowsOf } from "./footprint";
-import { paintLine, paintStudy } from "./plots";
+import { paintLine } from "./plots";
 
 const VOLUME_SHARE = 0.13;
 const PROFILE_SHARE = 0.3;
@@ -24,6 +15,7 @@ const MIN_BODY_WIDTH = 2.5;
 
 interface Candle {
   index: number;
+  /** The left edge of its wick. */
   x: number;
   open: number;
   high: number;
@@ -38,6 +30,8 @@ export function visibleCandles(chart: Chart): Candle[] {
   const { open, high, low, close, qty, isPartial } = chart.bars.columns;
   const [first, last] = visibleBars(chart);
   const size = barsPerColumn(chart);
+  const { pixelRatio, view } = chart;
+  const originX = xOf(chart, (size - 1) / 2) - 0.5;
   const candles: Candle[] = [];
   for (let start = first - (first % size); start <= last; start += size) {
     const end = Math.min(start + size, chart.bars.length) - 1;
@@ -51,7 +45,7 @@ export function visibleCandles(chart: Chart): Candle[] {
     }
     candles.push({
       index: start,
-      x: xOf(chart, start + (size - 1) / 2),
+      x: Math.round((originX + start * view.barWidth) * pixelRatio) / pixelRatio,
       open: open[start] as number,
       high: highest,
       low: lowest,
@@ -64,40 +58,42 @@ export function visibleCandles(chart: Chart): Candle[] {
 }
 
 /** Edges fall on the screen's own pixels, which keeps candles sharp. */
-function paintCandles(chart: Chart, pen: Pen): void {
+function paintCandles(chart: Chart, captions: Caption[], pen: Pen): void {
   const { pixelRatio, style } = chart;
   const pane = chart.panes[0];
-  const snap = (value: number) => Math.round(value * pixelRatio) / pixelRatio;
+  const pixelsPerValue = (pane.height / (pane.max - pane.min)) * pixelRatio;
+  const sharpY = (value: number) => Math.round((pane.max - value) * pixelsPerValue) / pixelRatio;
   const pitch = chart.view.barWidth * barsPerColumn(chart);
   const hasBody = pitch >= MIN_BODY_WIDTH;
-  const wing = hasBody ? snap((pitch * (style === "bricks" ? 0.92 : 0.72) - 1) / 2) : 0;
+  const wing = hasBody
+    ? Math.round(((pitch * (style === "bricks" ? 0.92 : 0.72) - 1) / 2) * pixelRatio) / pixelRatio
+    : 0;
   const width = 1 + 2 * wing;
   const candles = visibleCandles(chart);
   const qtyScale = (pane.height * VOLUME_SHARE) / candles.reduce((most, { qty }) => Math.max(most, qty), 1);
+  const isZoomedIn = showsFootprints(chart);
 
   for (const side of ["buy", "sell"] as const) {
     const color = chart.colors[side];
     const ofSide = candles.filter(({ open, close }) => close >= open === (side === "buy"));
     pen.ink(faded(color, "40"));
-    for (const { x, qty } of ofSide)
-      pen.rect(snap(x - 0.5) - wing, pane.height - qty * qtyScale, width, qty * qtyScale);
+    for (const { x, qty } of ofSide) pen.rect(x - wing, pane.height - qty * qtyScale, width, qty * qtyScale);
     if (style === "line") continue;
 
     pen.ink(color);
     for (const candle of ofSide) {
-      const levels = showsFootprints(chart) && chart.footprints[timeOfIndex(chart, candle.index)];
+      const levels = isZoomedIn && chart.footprints[timeOfIndex(chart, candle.index)];
       if (levels && levels.length > 0) {
-        paintFootprint(chart, candle.index, candle.x, levels, pen);
+        paintFootprint(chart, candle.index, levels, captions, pen);
         pen.ink(color);
         continue;
       }
-      const x = snap(candle.x - 0.5);
-      const highY = snap(yOf(pane, candle.high));
-      if (style === "candles" || !hasBody)
-        pen.rect(x, highY, 1, Math.max(1, snap(yOf(pane, candle.low)) - highY));
+      const { x } = candle;
+      const highY = sharpY(candle.high);
+      if (style === "candles" || !hasBody) pen.rect(x, highY, 1, Math.max(1, sharpY(candle.low) - highY));
       if (!hasBody) continue;
-      const top = snap(yOf(pane, Math.max(candle.open, candle.close)));
-      const height = Math.max(1, snap(yOf(pane, Math.min(candle.open, candle.close))) - top);
+      const top = sharpY(Math.max(candle.open, candle.close));
+      const height = Math.max(1, sharpY(Math.min(candle.open, candle.close)) - top);
       pen.rect(x - wing, top, width, height);
       if (!candle.isPartial || height <= 2) continue;
       pen.ink(chart.colors.background);
@@ -107,7 +103,7 @@ function paintCandles(chart: Chart, pen: Pen): void {
   }
 }
 
-function paintProfile(chart: Chart, profile: Profile, pen: Pen): void {
+function paintProfile(chart: Chart, profile: Profile, captions: Caption[], pen: Pen): void {
   const { colors } = chart;
   const { rows, span, height, topOf } = rowsOf(chart, profile.levels, MIN_PROFILE_ROW);
   const scale = (chart.plotWidth * PROFILE_SHARE) / rows.reduce((most, { qty }) => Math.max(most, qty), 1);
@@ -129,27 +125,16 @@ function paintProfile(chart: Chart, profile: Profile, pen: Pen): void {
   const y = yOfPrice(chart, profile.pointOfControl);
   pen.ink(faded(colors.warning, "B3"));
   pen.rect(0, y - 0.5, chart.plotWidth, 1);
-  pen.text(
-    profile.isEstimated ? `POC (${chart.wording.estimated})` : "POC",
-    chart.plotWidth * PROFILE_SHARE + 4,
-    y - 8,
-  );
+  const label = profile.isEstimated ? `POC (${chart.wording.estimated})` : "POC";
+  const isInView = y > 16 && y < chart.panes[0].height;
+  if (isInView)
+    captions.push({ text: label, color: colors.warning, x: chart.plotWidth * PROFILE_SHARE + 4, y: y - 8 });
 }
 
-/** The grid, the axes, the bars and the indicators. */
-export function paintSeries(chart: Chart, pen: Pen): void {
-  if (chart.bars.length === 0) return;
-  paintTimeAxis(chart, pen);
-  for (const pane of chart.panes) {
-    paintValueAxis(chart, pane, pen);
-    pen.clip(boxOf(chart, pane), () => {
-      if (pane === chart.panes[0]) {
-        if (chart.profile) paintProfile(chart, chart.profile, pen);
-        paintCandles(chart, pen);
-        const closes = { style: "line", color: chart.colors.accent, shift: 0 } as const;
-        if (chart.style === "line") paintLine(chart, pane, chart.bars.columns.close, closes, pen);
-      }
-      for (const study of pane.studies) paintStudy(chart, pane, study, pen);
-    });
-  }
+/** Volume by price, volume, and the bars themselves. */
+export function paintBars(chart: Chart, captions: Caption[], pen: Pen): void {
+  if (chart.profile) paintProfile(chart, chart.profile, captions, pen);
+  paintCandles(chart, captions, pen);
+  const closes = { style: "line", color: chart.colors.accent, shift: 0 } as const;
+  if (chart.style === "line") paintLine(chart, chart.panes[0], chart.bars.columns.close, closes, pen);
 }

@@ -7,26 +7,17 @@ import {
   type Scene,
   zoomToFootprints,
 } from "@pregao/chart";
-import { Canvas, Picture, Skia, type SkPicture } from "@shopify/react-native-skia";
+import { Skia } from "@shopify/react-native-skia";
 import { useEffect, useEffectEvent } from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { type SharedValue, useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN, scheduleOnUI } from "react-native-worklets";
+import { useEasel } from "../../../platform/chart/use-easel";
 import type { ChartPort } from "../data/chart-port";
 import type { Fonts } from "./skia-pen";
 import { act, closeStage, openStage, type Stage } from "./stage";
 import { useGestures } from "./use-gestures";
-
-function blankPicture(): SkPicture {
-  const recorder = Skia.PictureRecorder();
-  recorder.beginRecording();
-  const picture = recorder.finishRecordingAsPicture();
-  recorder.dispose();
-  return picture;
-}
-
-const BLANK = blankPicture();
 
 function actOnStage<Value>(
   stage: SharedValue<Stage | null>,
@@ -43,29 +34,26 @@ interface ChartCanvasProps {
   firstScene: Scene;
   onPort(port: ChartPort | undefined): void;
   onEvent(event: ChartEvent): void;
+  /** The system took the canvas away, so this one must be replaced. */
+  onLost(): void;
 }
 
-export function ChartCanvas({ fonts, firstScene, onPort, onEvent }: ChartCanvasProps) {
+export function ChartCanvas({ fonts, firstScene, onPort, onEvent, onLost }: ChartCanvasProps) {
   const stage = useSharedValue<Stage | null>(null);
-  const series = useSharedValue(BLANK);
-  const marks = useSharedValue(BLANK);
-  const cursor = useSharedValue(BLANK);
+  const { view, openEasel } = useEasel(onLost);
   const gestures = useGestures(stage);
   const handle = useEffectEvent(onEvent);
   const sceneNow = useEffectEvent(() => firstScene);
 
   useEffect(() => {
     const scene = sceneNow();
-    const layers = { series, marks, cursor };
     const receive = (events: ChartEvent[]) => {
       for (const event of events) handle(event);
     };
     scheduleOnUI(() => {
       "worklet";
       stage.value = openStage(Skia, fonts, scene, {
-        show: (layer, picture) => {
-          layers[layer].value = picture;
-        },
+        easel: openEasel(),
         tell: (events) => scheduleOnRN(receive, events),
       });
     });
@@ -79,24 +67,17 @@ export function ChartCanvas({ fonts, firstScene, onPort, onEvent }: ChartCanvasP
       onPort(undefined);
       scheduleOnUI(() => {
         "worklet";
-        for (const picture of Object.values(layers)) picture.value = BLANK;
         if (stage.value) closeStage(stage.value);
         stage.value = null;
       });
     };
-  }, [fonts, onPort, stage, series, marks, cursor]);
+  }, [fonts, onPort, stage, openEasel]);
 
   return (
     <GestureDetector gesture={gestures}>
       <View collapsable={false} style={StyleSheet.absoluteFill}>
-        <Canvas colorSpace="srgb" style={styles.canvas}>
-          <Picture picture={series} />
-          <Picture picture={marks} />
-          <Picture picture={cursor} />
-        </Canvas>
+        {view}
       </View>
     </GestureDetector>
   );
 }
-
-const styles = StyleSheet.create({ canvas: { flex: 1, pointerEvents: "none" } });

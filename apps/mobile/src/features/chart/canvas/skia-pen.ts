@@ -1,7 +1,9 @@
 "worklet";
 
-import type { Pen } from "@pregao/chart";
-import type { SkCanvas, SkFont, Skia as SkiaApi, SkPaint } from "@shopify/react-native-skia";
+import { DASHES, type Pen } from "@pregao/chart";
+import type { SkCanvas, SkFont, Skia as SkiaApi } from "@shopify/react-native-skia";
+import { createBrush, type Ink } from "../../../platform/chart/brush";
+import { createTypesetter } from "./typesetter";
 
 export type Skia = typeof SkiaApi;
 
@@ -11,103 +13,83 @@ export interface Fonts {
 }
 
 export interface SkiaPen extends Pen {
-  drawOn(canvas: SkCanvas): void;
+  drawOn(canvas: SkCanvas, pixelRatio: number, paint: () => void): void;
   dispose(): void;
 }
 
 // Skia's own enums cannot be imported before it has loaded.
 const STROKE_STYLE = 1;
-const POLYGON_MODE = 2;
 const INTERSECT = 1;
 const CORNER_RADIUS = 5;
 /** From the middle of a figure to its baseline. */
 const BASELINE = 4;
 
-type Inks = Record<"hard" | "smooth" | "stroke", SkPaint>;
-
 /** Paints are made once for each ink, and kept until `dispose`. */
 export function createPen(skia: Skia, fonts: Fonts): SkiaPen {
-  const dashes = skia.PathEffect.MakeDash([4, 3], 0);
-  const inks = new Map<string, Inks>();
-  const advances = { regular: new Map<string, number>(), bold: new Map<string, number>() };
-  const box = skia.XYWHRect(0, 0, 0, 0);
-  for (const font of [fonts.regular, fonts.bold]) {
-    // Otherwise each letter is moved to a whole point, and words are spaced unevenly.
-    font.setSubpixel(true);
-    font.setLinearMetrics(true);
-  }
+  const brush = createBrush(skia);
+  const regular = createTypesetter(skia, fonts.regular);
+  const bold = createTypesetter(skia, fonts.bold);
+  const dashes = skia.PathEffect.MakeDash(DASHES, 0);
+  const inks = new Map<string, Ink>();
   let canvas: SkCanvas;
-  let ink: Inks;
+  let pixelsPerPoint = 1;
+  let ink: Ink;
 
-  const makeInks = (color: string, width: number, dashed: boolean): Inks => {
-    const made = { hard: skia.Paint(), smooth: skia.Paint(), stroke: skia.Paint() };
-    for (const paint of Object.values(made)) {
-      paint.setColor(skia.Color(color));
-      paint.setAntiAlias(paint !== made.hard);
+  const makeInk = (color: string, width: number, isDashed: boolean): Ink => {
+    const rgba = skia.Color(color);
+    const paints = { hard: skia.Paint(), smooth: skia.Paint(), stroke: skia.Paint() };
+    for (const paint of Object.values(paints)) {
+      paint.setColor(rgba);
+      paint.setAntiAlias(paint !== paints.hard);
     }
-    made.stroke.setStyle(STROKE_STYLE);
-    made.stroke.setStrokeWidth(width);
-    if (dashed) made.stroke.setPathEffect(dashes);
-    return made;
+    paints.stroke.setStyle(STROKE_STYLE);
+    paints.stroke.setStrokeWidth(width);
+    if (isDashed) paints.stroke.setPathEffect(dashes);
+    const argb = [3, 0, 1, 2].reduce((sum, at) => sum * 256 + Math.round((rgba[at] as number) * 255), 0);
+    return { ...paints, argb, width, isDashed };
   };
-
-  const toPoints = (flat: number[]) => {
-    const points = [];
-    for (let at = 0; at < flat.length; at += 2)
-      points.push({ x: flat[at] as number, y: flat[at + 1] as number });
-    return points;
+  const flushed = () => {
+    brush.flush();
+    return canvas;
   };
+  /** On whole pixels, text is sharp and Skia can reuse its layout. */
+  const snap = (value: number) => Math.round(value * pixelsPerPoint) / pixelsPerPoint;
 
   return {
-    drawOn: (next) => {
+    drawOn: (next, pixelRatio, paint) => {
       canvas = next;
+      pixelsPerPoint = pixelRatio;
+      brush.drawOn(next, pixelRatio);
+      paint();
+      brush.flush();
     },
     ink: (color, width = 1, dashed = false) => {
       const key = width === 1 && !dashed ? color : `${color} ${width} ${dashed}`;
-      ink = inks.get(key) ?? makeInks(color, width, dashed);
-      inks.set(key, ink);
+      const known = inks.get(key);
+      ink = known ?? makeInk(color, width, dashed);
+      if (!known) inks.set(key, ink);
     },
-    rect: (x, y, width, height) => {
-      box.setXYWH(x, y, width, height);
-      canvas.drawRect(box, ink.hard);
-    },
-    line: (x1, y1, x2, y2) => canvas.drawLine(x1, y1, x2, y2, ink.stroke),
-    polyline: (points) => canvas.drawPoints(POLYGON_MODE, toPoints(points), ink.stroke),
-    polygon: (points) => {
-      const builder = skia.PathBuilder.Make();
-      const path = builder.addPoly(toPoints(points), true).detach();
-      canvas.drawPath(path, ink.smooth);
-      path.dispose();
-      builder.dispose();
-    },
-    dot: (x, y, radius) => canvas.drawCircle(x, y, radius, ink.smooth),
-    pill: (rect, isOutline) =>
-      canvas.drawRRect({ rect, rx: CORNER_RADIUS, ry: CORNER_RADIUS }, isOutline ? ink.stroke : ink.smooth),
-    text: (text, x, y, isBold) => {
-      if (text) canvas.drawText(text, x, y + BASELINE, ink.smooth, isBold ? fonts.bold : fonts.regular);
-    },
-    measure: (text, isBold) => {
-      const weight = isBold ? "bold" : "regular";
-      let width = 0;
-      for (const character of text) {
-        let advance = advances[weight].get(character);
-        if (advance === undefined) {
-          advance = fonts[weight].getGlyphWidths(fonts[weight].getGlyphIDs(character))[0] ?? 0;
-          advances[weight].set(character, advance);
-        }
-        width += advance;
-      }
-      return width;
-    },
+    rect: (x, y, width, height) => brush.rect(ink, x, y, width, height),
+    line: (x1, y1, x2, y2) => brush.polyline(ink, [x1, y1, x2, y2]),
+    polyline: (points) => brush.polyline(ink, points),
+    polygon: (points) => brush.polygon(ink, points),
+    band: (uprights) => brush.band(ink, uprights),
+    dot: (x, y, radius) =>
+      brush.rounded(ink, { x: x - radius, y: y - radius, width: 2 * radius, height: 2 * radius }, radius),
+    pill: (box) => brush.rounded(ink, box, CORNER_RADIUS),
+    text: (text, x, y, isBold) =>
+      flushed().drawTextBlob((isBold ? bold : regular).blobOf(text), snap(x), snap(y + BASELINE), ink.smooth),
+    measure: (text, isBold) => (isBold ? bold : regular).widthOf(text),
     clip: (rect, paint) => {
-      canvas.save();
+      flushed().save();
       canvas.clipRect(rect, INTERSECT, false);
       paint();
-      canvas.restore();
+      flushed().restore();
     },
     dispose: () => {
-      for (const made of inks.values()) for (const paint of Object.values(made)) paint.dispose();
-      dashes.dispose();
+      for (const { hard, smooth, stroke } of inks.values())
+        for (const paint of [hard, smooth, stroke]) paint.dispose();
+      for (const part of [dashes, brush, regular, bold]) part.dispose();
     },
   };
 }

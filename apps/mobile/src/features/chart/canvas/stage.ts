@@ -1,25 +1,13 @@
 "worklet";
 
-import {
-  type Chart,
-  type ChartEvent,
-  createChart,
-  glide,
-  type Layer,
-  paintCursor,
-  paintMarks,
-  paintSeries,
-  prepareFrame,
-  type Scene,
-} from "@pregao/chart";
-import type { SkPicture, SkPictureRecorder } from "@shopify/react-native-skia";
+import { type Chart, type ChartEvent, createChart, glide, paintChart, type Scene } from "@pregao/chart";
+import type { Easel } from "../../../platform/chart/picture-easel";
 import { createPen, type Fonts, type Skia, type SkiaPen } from "./skia-pen";
 
-const PAINTERS = { series: paintSeries, marks: paintMarks, cursor: paintCursor };
 const FIRST_FRAME_MS = 16;
 
 interface Outputs {
-  show(layer: Layer, picture: SkPicture): void;
+  easel: Easel;
   tell(events: ChartEvent[]): void;
 }
 
@@ -27,8 +15,6 @@ interface Outputs {
 export interface Stage extends Outputs {
   chart: Chart;
   pen: SkiaPen;
-  recorder: SkPictureRecorder;
-  pictures: Partial<Record<Layer, SkPicture>>;
   frameRequest: number | null;
 }
 
@@ -36,26 +22,12 @@ export const openStage = (skia: Skia, fonts: Fonts, scene: Scene, outputs: Outpu
   ...outputs,
   chart: createChart(scene),
   pen: createPen(skia, fonts),
-  recorder: skia.PictureRecorder(),
-  pictures: {},
   frameRequest: null,
 });
 
-/** Records the layers that changed. The garbage collector cannot see a picture's memory, so it is freed here. */
 export function paintFrame(stage: Stage): void {
-  const { chart, pen, recorder, pictures } = stage;
-  prepareFrame(chart, pen);
-  for (const layer of ["series", "marks", "cursor"] as const) {
-    if (!chart.dirty[layer]) continue;
-    chart.dirty[layer] = false;
-    const canvas = recorder.beginRecording({ x: 0, y: 0, width: chart.width, height: chart.height });
-    pen.drawOn(canvas);
-    PAINTERS[layer](chart, pen);
-    const picture = recorder.finishRecordingAsPicture();
-    stage.show(layer, picture);
-    pictures[layer]?.dispose();
-    pictures[layer] = picture;
-  }
+  const { chart, pen, easel } = stage;
+  easel.show(chart, (canvas) => pen.drawOn(canvas, chart.pixelRatio, () => paintChart(chart, pen)));
   if (chart.events.length > 0) stage.tell(chart.events.splice(0));
 }
 
@@ -80,7 +52,6 @@ export function act<Args extends unknown[]>(
 
 export function closeStage(stage: Stage): void {
   if (stage.frameRequest !== null) cancelAnimationFrame(stage.frameRequest);
-  for (const picture of Object.values(stage.pictures)) picture.dispose();
-  stage.recorder.dispose();
+  stage.easel.dispose();
   stage.pen.dispose();
 }
