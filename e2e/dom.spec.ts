@@ -159,3 +159,13 @@ test("a full contract is traded via the mini, at the mini's own prices", async (
     .toMatchObject([{ symbol: "WING27", qty: 1, avgFillPrice: 186_425 }]);
   await expect(page.getByTestId("position-qty")).toHaveText("C 1");
 });
+
+test("the ladder goes on following a price that creeps a tick at a time", async ({ page, server }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  for (let cents = 53; cents <= 64; cents++) {
+    server.bridge.pin("PETR4", Number(`37.${cents - 1}`), Number(`37.${cents}`));
+    await expect(button(page, `Comprar Mkt 37,${cents}`)).toBeVisible();
+    await expect(button(page, `Vender a 37,${cents}`)).toBeInViewport({ timeout: 5000 });
+  }
+  await expect(button(page, "Centralizar")).toHaveCount(0);
+});

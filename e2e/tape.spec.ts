@@ -10,7 +10,6 @@ test("Acceptance check 9: Tape toggle", async ({ page, server, open }) => {
 
   await button(page, "Qtd ≥ 1").tap();
   await sheetButton(page, "500").tap();
-  await sheetButton(page, "Pronto").tap();
   await expect(rows).toHaveCount(1);
   await page.getByRole("radio", { name: "Analítico" }).tap();
   await expect(page.getByText("Nenhum negócio deste tamanho")).toBeVisible();

@@ -32,10 +32,10 @@ export class Practice {
   }
 
   /** If the server cannot be told, it settles this replay when the next one starts. */
-  end(): void {
+  async end(): Promise<void> {
     if (!this.running.get()) return;
     this.switchTo(undefined);
-    this.live.api.call(endReplay).catch(() => {});
+    await this.live.api.call(endReplay).catch(() => {});
   }
 
   private switchTo(next: RunningReplay | undefined): void {

@@ -98,7 +98,7 @@ export class Session {
 
   stop(): void {
     for (const stop of this.stops.splice(0)) stop();
-    this.practice.end();
+    void this.practice.end();
     this.live.stop();
     this.queries.clear();
   }
@@ -119,7 +119,7 @@ export class Session {
   readonly setMode = (mode: Mode): void => {
     // A question asked in one mode must not be answered in the other.
     dismissConfirm();
-    if (mode === "real") this.practice.end();
+    if (mode === "real") void this.practice.end();
     this.mode.set(mode);
     this.publish();
     // The server's copy only says where the next sign-in opens, so a failure is not worth a warning.
@@ -159,7 +159,7 @@ export class Session {
       const cameBack = status === "live" && previous.status !== "live";
       const licenceChanged = isLicensed !== undefined && isLicensed !== previous.isLicensed;
       previous = state.get();
-      if (isLicensed === false) this.practice.end();
+      if (isLicensed === false) void this.practice.end();
       if (licenceChanged) this.setUser({ ...this.user.get(), isLicensed });
       if (cameBack || licenceChanged) void this.catchUp();
     });

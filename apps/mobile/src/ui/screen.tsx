@@ -41,11 +41,11 @@ export function Screen({ title, back, tabs, children }: ScreenProps) {
   };
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <View style={[styles.column, isLandscape && styles.wide, safeArea]}>
+      <View style={[styles.column, isLandscape && title !== undefined && styles.wide, safeArea]}>
         {title !== undefined && (
           <>
             <View style={[styles.header, back && styles.headerWithBack]}>
-              {back && <IconButton icon="back" label={t("back")} onPress={goBack} />}
+              {back && <IconButton icon="back" label={t("back")} onPress={goBack} style={styles.back} />}
               <View style={styles.title}>
                 {typeof title === "string" ? (
                   <Text role="heading" size={back ? "price" : "title"} weight="bold" numberOfLines={1}>
@@ -80,7 +80,8 @@ const useStyles = makeStyles(({ colours }) => ({
     paddingRight: margins.instrument,
   },
   headerWithBack: { paddingLeft: 0 },
-  title: { flex: 1, marginRight: 8, justifyContent: "center" },
+  back: { marginRight: -6 },
+  title: { flex: 1, marginRight: 2, justifyContent: "center" },
   tabs: { flex: 2, marginRight: 12 },
   content: { flex: 1 },
 }));

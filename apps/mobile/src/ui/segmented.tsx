@@ -60,7 +60,7 @@ const useStyles = makeStyles(({ colours }) => ({
   target: { flexGrow: 1, minHeight: TOUCH_SIZE, minWidth: TOUCH_SIZE, paddingVertical: 4 },
   segment: {
     flexGrow: 1,
-    paddingHorizontal: 8,
+    paddingHorizontal: 3,
     borderRadius: radii.control - 3,
     alignItems: "center",
     justifyContent: "center",

@@ -1,6 +1,13 @@
 import { Cell } from "@pregao/client";
 import { createContext, use } from "react";
-import { type ImageStyle, StyleSheet, type TextStyle, useColorScheme, type ViewStyle } from "react-native";
+import {
+  Dimensions,
+  type ImageStyle,
+  StyleSheet,
+  type TextStyle,
+  useColorScheme,
+  type ViewStyle,
+} from "react-native";
 import { useCell } from "../state/cell";
 import { type Colour, type Theme, themes } from "./palettes";
 
@@ -12,8 +19,9 @@ export const radii = { control: 10, sheet: 16 };
 export const margins = { list: 16, instrument: 10 };
 export const TOUCH_SIZE = 44;
 export const COLUMN_WIDTH = 560;
-/** Tables have fixed row heights, which text enlarged beyond this would overflow. */
-export const MAX_FONT_SCALE = 1.3;
+const { width, height } = Dimensions.get("screen");
+/** Tables and buttons follow the phone's text size as far as their columns allow: 1.16 at 360 points, and 1.3 at most. */
+export const MAX_FONT_SCALE = Math.max(1, Math.min(1.3, Math.min(width, height) / 310));
 
 interface Appearance {
   scheme: "dark" | "light" | "system";

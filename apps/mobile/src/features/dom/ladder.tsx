@@ -1,6 +1,6 @@
 import { type Price, roundToTick } from "@pregao/core";
 import { useMemo, useState } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View, type ViewStyle } from "react-native";
 import { useFormat, useTexts } from "../../i18n";
 import { useTerminal } from "../../session";
 import { useCell } from "../../state/cell";
@@ -13,6 +13,9 @@ import { OrderMarkers } from "./order-markers";
 import { texts } from "./texts";
 import { useLadderScroll } from "./use-ladder-scroll";
 import { useLadderTouches } from "./use-ladder-touches";
+
+/** A browser would scroll to keep a row in place as the ladder recentres, which reads as the user scrolling away. */
+const NO_SCROLL_ANCHORING = { overflowAnchor: "none" } as ViewStyle;
 
 export function Ladder({ centre, last, height }: { centre: Price; last: Price | null; height: number }) {
   const t = useTexts(texts);
@@ -35,6 +38,7 @@ export function Ladder({ centre, last, height }: { centre: Price; last: Price | 
     <>
       <ScrollView
         testID="ladder"
+        style={NO_SCROLL_ANCHORING}
         tabIndex={0}
         scrollEnabled={!isDragging}
         showsVerticalScrollIndicator={false}

@@ -53,7 +53,9 @@ export function useLadderScroll(centre: Price, tick: Price, height: number) {
   }, [goHome, homeOffset, recentreCount]);
 
   const rowsFromTop = rowOf(centre) - topRow;
-  const isNearEdge = rowsFromTop < EDGE_ROWS || rowsFromTop >= visibleRows - EDGE_ROWS;
+  // A short ladder would otherwise be all edge, and move at every tick.
+  const edgeRows = Math.min(EDGE_ROWS, Math.floor(visibleRows / 4));
+  const isNearEdge = rowsFromTop < edgeRows || rowsFromTop >= visibleRows - Math.max(1, edgeRows);
   if (isFollowing && !isHeld && isNearEdge && centre !== anchor) recentre();
 
   useEffect(() => () => clearTimeout(motion.current.release), []);

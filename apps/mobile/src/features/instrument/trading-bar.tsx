@@ -84,7 +84,8 @@ export function TradingBar({ isOneRow, standsAside }: TradingBarProps) {
           />
           <Button
             small={small}
-            label={orderCount > 0 ? t("cancelCount", { orders: orderCount }) : t("cancelAll")}
+            label={t(orderCount > 0 ? "cancel" : "cancelAll")}
+            detail={orderCount > 0 ? t("orders", { count: orderCount }) : undefined}
             aria-label={t("cancelAllIn", { symbol })}
             disabled={!canExit}
             onPress={() => trader.cancelAll(mode, symbol)}

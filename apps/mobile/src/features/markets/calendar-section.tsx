@@ -11,6 +11,7 @@ import { texts } from "./texts";
 import { WeekPicker } from "./week-picker";
 
 const COUNTRIES = ["BR", "US"] as const;
+const isKnown = (code: string): code is (typeof COUNTRIES)[number] => code in texts.pt.country;
 const IMPORTANCE_COLOURS = { low: "muted", medium: "accent", high: "warning" } as const;
 const rankOf = (importance: CalendarEvent["importance"]) => IMPORTANCES.indexOf(importance);
 
@@ -20,7 +21,7 @@ function EventRow({ event, isHighlighted }: { event: CalendarEvent; isHighlighte
   const styles = useStyles();
   const { importance, timing, source } = event;
   const notes = [
-    event.country,
+    isKnown(event.country) ? t(`country.${event.country}`) : event.country,
     source === "bundled" ? t("bundled") : source,
     timing === "expected" && t("expected"),
   ];

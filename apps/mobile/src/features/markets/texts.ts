@@ -24,7 +24,7 @@ export const texts = defineTexts({
     actual: "Atual",
     allDay: "Dia todo",
     expected: "data prevista",
-    bundled: "agenda embutida",
+    bundled: "agenda do app",
     noEvents: "Nenhum evento neste dia.",
     noMatch: "Nenhum evento com estes filtros.",
     goToNext: "Ir para {{date}}",

@@ -1,7 +1,6 @@
 import { describeInstrument, type Money } from "@pregao/core";
 import type { PositionView } from "@pregao/protocol";
-import { useIsFocused } from "expo-router";
-import { useState } from "react";
+import { router, useIsFocused, useLocalSearchParams } from "expo-router";
 import { ScrollView, View } from "react-native";
 import { useFormat, useTexts } from "../../i18n";
 import { useMode } from "../../session";
@@ -117,10 +116,20 @@ function Positions() {
 
 export function PositionsScreen() {
   const t = useTexts(texts);
-  const [tab, setTab] = useState<"today" | "results">("today");
+  // The tab is in the address, so that leaving a replay can open its results.
+  const tab = useLocalSearchParams<{ tab?: string }>().tab === "results" ? "results" : "today";
   const tabs = (["today", "results"] as const).map((value) => ({ value, label: t(`tab.${value}`) }));
   return (
-    <Screen title={t("title")} tabs={<Tabs tabs={tabs} value={tab} onChange={setTab} />}>
+    <Screen
+      title={t("title")}
+      tabs={
+        <Tabs
+          tabs={tabs}
+          value={tab}
+          onChange={(next) => router.setParams({ tab: next, account: undefined })}
+        />
+      }
+    >
       {tab === "results" ? (
         <ResultsTab />
       ) : (

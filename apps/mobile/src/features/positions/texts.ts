@@ -10,7 +10,7 @@ export const texts = defineTexts({
     realized: "Realizado",
     fees: "Taxas (est.)",
     net: "Líquido",
-    average: "Preço médio",
+    average: "Médio",
     last: "Último",
     flat: "Zerada",
     flatten: "Zerar",

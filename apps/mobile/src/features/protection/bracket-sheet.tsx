@@ -141,7 +141,7 @@ export function BracketSheet({ instrument, qty, onClose }: BracketSheetProps) {
 }
 
 const styles = StyleSheet.create({
-  wrap: { flexDirection: "row", flexWrap: "wrap", columnGap: 8, rowGap: 4 },
+  wrap: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
   half: { width: "45%", flexGrow: 1 },
   save: { marginRight: 6 },
 });

@@ -36,6 +36,11 @@ export function ReplayControls({ running }: { running: RunningReplay }) {
   const attempt = (call: Promise<void>) =>
     call.catch((error) => toast({ tone: "error", title: t("failed"), body: describeFailure(error) }));
 
+  function playAt(next: number) {
+    setOpen(false);
+    void attempt(practice.control({ speed: next, isPaused: false }));
+  }
+
   function seek(at: EpochMs) {
     setOpen(false);
     void attempt(practice.start({ symbol, date, speed, isPaused, at: Math.max(firstAt, at) }));
@@ -43,7 +48,9 @@ export function ReplayControls({ running }: { running: RunningReplay }) {
 
   function leave() {
     setOpen(false);
-    practice.end();
+    const hasTraded = running.terminal.accounts.of("sim").view.get().fills.length > 0;
+    // Results are read only once the server has closed what was left open.
+    void practice.end().then(() => hasTraded && router.navigate("/positions?tab=results&account=replay"));
     router.dismissTo("/");
   }
 
@@ -62,7 +69,7 @@ export function ReplayControls({ running }: { running: RunningReplay }) {
       <Chip
         testID="replay-clock"
         aria-label={t("controls")}
-        label={`${format.time(nowMs)} · ${speed}×`}
+        label={`${format.time(nowMs)} · ${nowMs >= lastAt ? t("over") : `${speed}×`}`}
         icon="down"
         onPress={() => setOpen(true)}
       />
@@ -74,10 +81,10 @@ export function ReplayControls({ running }: { running: RunningReplay }) {
         <Segmented
           label={t("speed")}
           value={speed}
-          onChange={(next) => attempt(practice.control({ speed: next }))}
+          onChange={playAt}
           options={SPEEDS.map((value) => ({ value, label: `${value}×` }))}
         />
-        <Text size="table" colour="muted">
+        <Text prose size="table" colour="muted">
           {t("seekHint")}
         </Text>
         <View style={[styles.line, styles.wrap]}>

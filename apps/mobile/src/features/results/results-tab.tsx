@@ -1,5 +1,6 @@
 import { exportResults, getResults } from "@pregao/protocol";
 import { keepPreviousData, useMutation, useQuery } from "@tanstack/react-query";
+import { router, useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useFormat, useTexts } from "../../i18n";
@@ -21,7 +22,6 @@ import {
   margins,
   Segmented,
   Sparkline,
-  SwitchRow,
   signColour,
   Text,
 } from "../../ui";
@@ -75,8 +75,9 @@ function Summary({ total, equity }: Results) {
       <View style={styles.line}>
         <Figure label={t("winRate")} value={share(format, total.winRate)} />
         <Figure label={t("payoff")} value={times(total.payoff)} />
-        <Figure label={t("profitFactor")} value={times(total.profitFactor)} />
-        <View style={styles.fill} />
+        <View style={styles.double}>
+          <Figure label={t("profitFactor")} value={times(total.profitFactor)} />
+        </View>
       </View>
     </View>
   );
@@ -90,7 +91,7 @@ export function ResultsTab() {
   const { tradingDay: today = "" } = useConnection();
   const [period, setPeriod] = useState<(typeof PERIODS)[number]>("month");
   const [view, setView] = useState<(typeof RESULT_VIEWS)[number]>("trips");
-  const [wantsReplay, setWantsReplay] = useState(false);
+  const wantsReplay = useLocalSearchParams<{ account?: string }>().account === "replay";
 
   const mode = isPractising || (wantsReplay && shownMode === "sim") ? ("replay" as const) : shownMode;
   const starts = {
@@ -117,15 +118,23 @@ export function ResultsTab() {
     onError: (error): void => showFailedSave(t("exportFailed"), error, () => exporting.mutate()),
   });
 
+  function choose(next: (typeof PERIODS)[number] | "replay") {
+    if (next !== "replay") setPeriod(next);
+    router.setParams({ account: next === "replay" ? next : undefined });
+  }
+
   const { data } = results;
   return (
     <ScrollView contentContainerStyle={[styles.page, styles.stack]}>
-      {mode !== "replay" && (
+      {!isPractising && (
         <Segmented
           label={t("period.label")}
-          value={period}
-          onChange={setPeriod}
-          options={PERIODS.map((value) => ({ value, label: t(`period.${value}`) }))}
+          value={mode === "replay" ? mode : period}
+          onChange={choose}
+          options={(shownMode === "sim" ? ([...PERIODS, "replay"] as const) : PERIODS).map((value) => ({
+            value,
+            label: t(`period.${value}`),
+          }))}
         />
       )}
       {results.isPending && <Loading />}
@@ -146,9 +155,6 @@ export function ResultsTab() {
           <Button label={t("export")} busy={exporting.isPending} onPress={() => exporting.mutate()} />
         </>
       )}
-      {shownMode === "sim" && !isPractising && (
-        <SwitchRow label={t("replayAccount")} value={wantsReplay} onChange={setWantsReplay} />
-      )}
     </ScrollView>
   );
 }
@@ -157,5 +163,5 @@ const styles = StyleSheet.create({
   page: { flexGrow: 1, padding: margins.list },
   stack: { gap: 12 },
   line: { flexDirection: "row", columnGap: 4 },
-  fill: { flex: 1 },
+  double: { flex: 2, flexDirection: "row", paddingRight: 4 },
 });

@@ -2,8 +2,7 @@ import { defineTexts } from "../../i18n";
 
 export const texts = defineTexts({
   pt: {
-    period: { label: "Período", day: "Hoje", month: "Mês", year: "Ano", all: "Tudo" },
-    replayAccount: "Conta do replay",
+    period: { label: "Período", day: "Hoje", month: "Mês", year: "Ano", all: "Tudo", replay: "Replay" },
     viewLabel: "Agrupar por",
     net: "Resultado líquido",
     gross: "Bruto",
@@ -21,7 +20,7 @@ export const texts = defineTexts({
     taxNote: "Estimativa do IR de day trade. Não substitui as notas de corretagem nem seu contador.",
     tax: {
       result: "Resultado",
-      lossCarried: "A compensar",
+      lossCarried: "Prej. acum.",
       tax: "IR 20%",
       withheld: "Retido 1%",
       darf: "DARF 6015 até {{date}}",
@@ -31,8 +30,7 @@ export const texts = defineTexts({
     empty: "Nenhuma operação encerrada no período.",
   },
   en: {
-    period: { label: "Period", day: "Today", month: "Month", year: "Year", all: "All" },
-    replayAccount: "Replay account",
+    period: { label: "Period", day: "Today", month: "Month", year: "Year", all: "All", replay: "Replay" },
     viewLabel: "Group by",
     net: "Net result",
     gross: "Gross",
@@ -50,9 +48,9 @@ export const texts = defineTexts({
     taxNote: "An estimate of day-trade tax. It does not replace your contract notes or your accountant.",
     tax: {
       result: "Result",
-      lossCarried: "Loss carried",
+      lossCarried: "Carried",
       tax: "Tax 20%",
-      withheld: "Withheld 1%",
+      withheld: "Withheld",
       darf: "DARF 6015 by {{date}}",
     },
     export: "Export CSV",

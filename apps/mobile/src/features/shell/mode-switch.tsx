@@ -1,3 +1,4 @@
+import { StyleSheet } from "react-native";
 import { useTexts } from "../../i18n";
 import { useMode, usePractice } from "../../session";
 import { Segmented } from "../../ui";
@@ -15,6 +16,7 @@ export function ModeSwitch() {
     <Segmented
       label={t("mode.label")}
       value={mode}
+      style={styles.switch}
       onChange={(next) => void switchMode(next)}
       options={[
         { value: "real", label: t("mode.real"), tone: "accent" },
@@ -23,3 +25,5 @@ export function ModeSwitch() {
     />
   );
 }
+
+const styles = StyleSheet.create({ switch: { minWidth: 132 } });

@@ -56,7 +56,7 @@ export function BrokerBalances() {
     label: t(`span.${value}`, { minutes: RECENT_FLOW_MINUTES }),
   }));
   return (
-    <ScrollView contentContainerStyle={styles.table}>
+    <ScrollView tabIndex={0} contentContainerStyle={styles.table}>
       <Segmented label={t("view.brokers")} value={span} onChange={setSpan} options={options} />
       <View style={styles.row}>
         {COLUMNS.map((column, at) => (

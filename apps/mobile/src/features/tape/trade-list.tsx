@@ -46,6 +46,7 @@ export function TradeList({ view, minQty }: { view: TapeView; minQty: number }) 
       <TapeHeadings />
       <LegendList
         ref={list}
+        tabIndex={0}
         data={places}
         extraData={kit}
         keyExtractor={String}

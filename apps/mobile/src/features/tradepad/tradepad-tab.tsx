@@ -60,7 +60,7 @@ export function TradePadTab() {
       onLayout={({ nativeEvent }) => setRoomy(nativeEvent.layout.height >= ROOMY_HEIGHT)}
     >
       {isRoomy && <PositionStrip />}
-      <ScrollView keyboardShouldPersistTaps="handled">
+      <ScrollView keyboardShouldPersistTaps="handled" style={styles.scroller}>
         <View style={styles.form}>
           <Segmented
             label={t("side")}
@@ -120,9 +120,11 @@ export function TradePadTab() {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  // The button follows the form, and so stays as far from Buy and Sell Mkt as there is room for.
+  scroller: { flexGrow: 0 },
   form: { gap: 6, paddingHorizontal: margins.instrument, paddingTop: 6 },
   pair: { gap: 6 },
   line: { flexDirection: "row", gap: 6 },
   qty: { width: "44%" },
-  footer: { gap: 6, paddingHorizontal: margins.instrument, paddingTop: 6 },
+  footer: { gap: 6, paddingHorizontal: margins.instrument, paddingVertical: 8 },
 });

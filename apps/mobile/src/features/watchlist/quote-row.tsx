@@ -45,11 +45,11 @@ export function QuoteRow({ symbol, onReplace, ...row }: QuoteRowProps) {
   const { isVisible: _, ...actions } = row;
   return (
     <View testID={`watchlist-${symbol}`} style={styles.row}>
-      <View accessible style={styles.left} {...actions}>
+      <View accessible style={styles.expired} {...actions}>
         <Text size="price" weight="bold" colour="muted">
           {symbol}
         </Text>
-        <Text size="label" colour="warning" numberOfLines={1}>
+        <Text size="label" colour="warning" numberOfLines={2}>
           {t("expired", { date: format.day(contract.lastTradingDay) })}
         </Text>
       </View>
@@ -108,7 +108,9 @@ function LiveRow({ instrument, standsFor, isVisible, ...actions }: LiveRowProps)
           {format.price(quote?.bid, instrument)} / {format.price(quote?.ask, instrument)}
         </Text>
       </View>
-      <Sparkline values={closes.data} colour={colour} />
+      <View style={styles.trend}>
+        <Sparkline values={closes.data} colour={colour} />
+      </View>
       <View style={styles.right}>
         <Text size="price" weight="bold" colour={isFresh ? "text" : "muted"}>
           {last}
@@ -137,8 +139,11 @@ const useStyles = makeStyles(({ colours }) => ({
     height: 1,
     backgroundColor: colours.line,
   },
-  left: { flex: 1, gap: 3 },
-  right: { minWidth: 80, alignItems: "flex-end", gap: 3 },
+  left: { flexGrow: 1, gap: 3 },
+  // With large text, the line's oldest part gives way before any figure does.
+  trend: { flexShrink: 1, marginLeft: 4, alignItems: "flex-end", overflow: "hidden" },
+  expired: { flex: 1 },
+  right: { minWidth: 76, paddingLeft: 6, alignItems: "flex-end", gap: 3 },
   change: {
     minWidth: 70,
     marginLeft: 10,
