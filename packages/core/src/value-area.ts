@@ -1,15 +1,22 @@
 /** Grows from the busiest row, each time to the busier neighbour, until it holds `share` of the quantity. */
 export function valueArea(rows: readonly number[], share: number) {
-  const control = rows.reduce((busiest, qty, row) => (qty > (rows[busiest] ?? 0) ? row : busiest), 0);
-  let missing = share * rows.reduce((a, b) => a + b) - (rows[control] ?? 0);
+  const last = rows.length - 1;
+  let control = 0;
+  let busiest = 0;
+  let total = 0;
+  for (let row = 0; row <= last; row++) {
+    const qty = rows[row] as number;
+    total += qty;
+    if (qty <= busiest) continue;
+    busiest = qty;
+    control = row;
+  }
+  let missing = share * total - busiest;
   let top = control;
   let bottom = control;
-  while (missing > 1e-6 && top - bottom + 1 < rows.length) {
-    const above = rows[top + 1] ?? -1;
-    const below = rows[bottom - 1] ?? -1;
-    if (above >= below) top++;
-    else bottom--;
-    missing -= Math.max(above, below);
+  while (missing > 1e-6 && top - bottom < last) {
+    const goesUp = bottom === 0 || (top < last && (rows[top + 1] as number) >= (rows[bottom - 1] as number));
+    missing -= rows[goesUp ? ++top : --bottom] as number;
   }
   return { control, top, bottom };
 }

@@ -3,7 +3,7 @@ import { fromPrice } from "@pregao/core";
 import { Presets, SingleBar } from "cli-progress";
 import type { Command } from "commander";
 import { Archive } from "../history/archive";
-import { importFile } from "../history/import/import-file";
+import { daysOfImport, importFile } from "../history/import/import-file";
 import type { ReadOptions } from "../history/import/table";
 import { type DayRow, historyStore } from "../history/tables";
 import { openStore } from "../storage/store";
@@ -21,9 +21,12 @@ type Flags = StorageFlags & ReadOptions & { json: boolean };
 
 const MAX_DAYS_LISTED = 20;
 
+const TOTALS = ["symbol", "date", "tradeCount", "qty", "open", "high", "low", "close"] as const;
+type DayTotals = Pick<DayRow, (typeof TOTALS)[number]>;
+
 const decimal = (price: number) => Number(fromPrice(price).toFixed(6));
 
-const totalsOf = (day: DayRow) => ({
+const totalsOf = (day: DayTotals) => ({
   symbol: day.symbol,
   date: day.date,
   trades: day.tradeCount || null,
@@ -35,9 +38,9 @@ const totalsOf = (day: DayRow) => ({
 });
 
 /** One line for each symbol and day. Where files overlap, it is the most complete one, as charts choose. */
-function distinctDays(days: DayRow[]): DayRow[] {
+function distinctDays(days: DayTotals[]): DayTotals[] {
   const byText = (a: string, b: string) => (a === b ? 0 : a < b ? -1 : 1);
-  const byDay = (a: DayRow, b: DayRow) => byText(a.symbol, b.symbol) || byText(a.date, b.date);
+  const byDay = (a: DayTotals, b: DayTotals) => byText(a.symbol, b.symbol) || byText(a.date, b.date);
   return days
     .toSorted((a, b) => byDay(a, b) || a.qty - b.qty)
     .filter((day, at, sorted) => {
@@ -46,7 +49,7 @@ function distinctDays(days: DayRow[]): DayRow[] {
     });
 }
 
-function summarise(days: DayRow[]): void {
+function summarise(days: DayTotals[]): void {
   if (days.length <= MAX_DAYS_LISTED) console.table(days.map(totalsOf));
   const sum = (part: "tradeCount" | "qty") => days.reduce((total, day) => total + day[part], 0);
   const counts = {
@@ -61,7 +64,7 @@ function summarise(days: DayRow[]): void {
 
 async function importFiles(paths: string[], flags: Flags) {
   const archive = new Archive(await openStore(historyStore, locationOf(flags)));
-  const imported: DayRow[][] = [];
+  const imported: DayTotals[][] = [];
   try {
     for (const path of paths) {
       const bar = new SingleBar(
@@ -69,11 +72,11 @@ async function importFiles(paths: string[], flags: Flags) {
         Presets.shades_classic,
       );
       bar.start(1, 0, { name: basename(path) });
-      const { days, leftOut } = await importFile(archive, path, flags, (share) => bar.update(share)).finally(
+      const { id, leftOut } = await importFile(archive, path, flags, (share) => bar.update(share)).finally(
         () => bar.stop(),
       );
       if (leftOut) console.error(`${path}: some symbols were left out, as ${leftOut}.`);
-      imported.push(days);
+      imported.push(await daysOfImport(archive, id).select(TOTALS).execute());
     }
   } finally {
     await archive.db.destroy();

@@ -1,6 +1,5 @@
 import type { Graph, Series } from "../graph";
 import { formula } from "./formulas";
-import { extremes } from "./ranges";
 
 /** Wilder's running total, as TA-Lib starts it: a plain sum of `period - 1` values, which then decays. */
 export const wilderSum = (source: Series, period: number): Series =>
@@ -57,14 +56,28 @@ export function adx(graph: Graph, period: number, totals?: Record<"up" | "down",
   return strength;
 }
 
-/** How recent the window's extremes are, from 0 to 100. Of equal extremes, the latest counts. */
-export function aroon(graph: Graph, period: number): Record<"up" | "down", Series> {
-  const { highest, lowest } = extremes(graph.bars, period + 1);
-  const recency = (prices: Series, extreme: Series) =>
-    formula(graph, period, (i) => {
-      let age = 0;
-      while (age < period && prices.at(i - age) !== extreme.at(i)) age++;
-      return (100 * (period - age)) / period;
-    });
-  return { up: recency(graph.bars.high, highest), down: recency(graph.bars.low, lowest) };
+/** How recent the window's highest value is, or with a `sign` of -1 its lowest, from 0 to 100. Of equals, the latest counts. */
+function recency(prices: Series, period: number, sign: 1 | -1): Series {
+  // From `first` on, the window's closed bars that no later one has matched. The forming bar only reads them.
+  const unbeaten: number[] = [];
+  let first = 0;
+  let end = 0;
+  let unseen = 0;
+  return formula(prices.graph, period, (i) => {
+    const x = prices.values;
+    for (; unseen < i; unseen++) {
+      const price = sign * (x[unseen] as number);
+      while (end > first && price >= sign * (x[unbeaten[end - 1] as number] as number)) end--;
+      unbeaten[end++] = unseen;
+    }
+    while ((unbeaten[first] as number) < i - period) first++;
+    const bestAt = unbeaten[first] as number;
+    const age = sign * (x[i] as number) >= sign * (x[bestAt] as number) ? 0 : i - bestAt;
+    return (100 * (period - age)) / period;
+  });
 }
+
+export const aroon = ({ bars }: Graph, period: number): Record<"up" | "down", Series> => ({
+  up: recency(bars.high, period, 1),
+  down: recency(bars.low, period, -1),
+});

@@ -18,6 +18,8 @@ function spanning(profile: Profile, low: Price, high: Price, maxRows: number) {
   const rowCount = () => Math.floor(high / rowSize) - Math.floor(low / rowSize) + 1;
   while (rowCount() > maxRows) rowSize *= 2;
   const firstRow = Math.floor(low / rowSize);
+  if (rowSize === profile.rowSize && firstRow === profile.firstRow && rowCount() === profile.rows.length)
+    return { rowSize, firstRow, rows: profile.rows.slice() };
   const rows = new Array<number>(rowCount()).fill(0);
   profile.rows.forEach((qty, r) => {
     const row = Math.floor(((profile.firstRow + r) * profile.rowSize) / rowSize) - firstRow;

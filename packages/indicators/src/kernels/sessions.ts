@@ -19,8 +19,9 @@ export function startOf(period: keyof typeof PERIOD_OF_DAY, { bars, inputs }: Gr
   const periodOf = PERIOD_OF_DAY[period];
   return (i) => {
     if (i === 0) return !inputs.hasOlderBars;
-    const today = bars.day.at(i);
-    const before = bars.day.at(i - 1);
+    const days = bars.day.values;
+    const today = days[i] as number;
+    const before = days[i - 1] as number;
     return today !== before && periodOf(today) !== periodOf(before);
   };
 }

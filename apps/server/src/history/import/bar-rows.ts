@@ -32,10 +32,16 @@ export class BarSeries {
     bars.set(bar.timeMs, bar);
   }
 
-  /** Each symbol's bars, oldest first. */
-  *entries(): Generator<{ symbol: string; bars: Bar[] }> {
-    for (const [symbol, bars] of this.bySymbol)
+  get symbolCount(): number {
+    return this.bySymbol.size;
+  }
+
+  /** Gives up each symbol's bars, oldest first, so that those already stored take no memory. */
+  *drain(): Generator<{ symbol: string; bars: Bar[] }> {
+    for (const [symbol, bars] of this.bySymbol) {
+      this.bySymbol.delete(symbol);
       yield { symbol, bars: [...bars.values()].sort((a, b) => a.timeMs - b.timeMs) };
+    }
   }
 }
 

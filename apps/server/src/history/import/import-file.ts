@@ -96,19 +96,15 @@ async function store(
   onProgress: OnProgress,
 ) {
   const writer = new ImportWriter(archive);
-  const jobs = [
-    ...[...spool.days.values()]
-      .filter(({ symbol }) => !spool.tooFine.has(symbol))
-      .map((day) => () => storeTicks(writer, importId, day)),
-    ...[...series.entries()].map(
-      ({ symbol, bars }) =>
-        () =>
-          storeBars(writer, importId, symbol, bars, isDaily),
-    ),
-  ];
-  for (const [at, job] of jobs.entries()) {
-    await job();
-    onProgress((at + 1) / jobs.length);
+  const count = spool.days.size + series.symbolCount;
+  let doneCount = 0;
+  for (const day of spool.days.values()) {
+    if (!spool.tooFine.has(day.symbol)) await storeTicks(writer, importId, day);
+    onProgress(++doneCount / count);
+  }
+  for (const { symbol, bars } of series.drain()) {
+    await storeBars(writer, importId, symbol, bars, isDaily);
+    onProgress(++doneCount / count);
   }
   await writer.flush();
   // These had only quotes or cancelled trades.
@@ -119,12 +115,13 @@ async function store(
     .execute();
 }
 
-const daysOf = ({ db }: Archive, importId: string) =>
-  db.selectFrom("days").selectAll().where("importId", "=", importId).execute();
+/** A query, since a year of COTAHIST has millions and each caller needs little of them. */
+export const daysOfImport = ({ db }: Archive, importId: string) =>
+  db.selectFrom("days").where("importId", "=", importId);
 
 /** A day at a time, so that a server on the same file never waits long. */
 async function discard(archive: Archive, importId: string): Promise<void> {
-  for (const { id } of await daysOf(archive, importId))
+  for (const { id } of await daysOfImport(archive, importId).select("id").execute())
     await archive.db.deleteFrom("days").where("id", "=", id).execute();
   await archive.db.deleteFrom("imports").where("id", "=", importId).execute();
 }
@@ -133,7 +130,7 @@ async function importOnce(archive: Archive, path: string, options: ReadOptions, 
   const { db } = archive;
   const digest = await digestOf(path, options);
   const done = await db.selectFrom("imports").select("id").where("digest", "=", digest).executeTakeFirst();
-  if (done) return { id: done.id, days: await daysOf(archive, done.id) };
+  if (done) return { id: done.id };
 
   const killed = db
     .selectFrom("imports")
@@ -147,15 +144,15 @@ async function importOnce(archive: Archive, path: string, options: ReadOptions, 
   try {
     await db.insertInto("imports").values({ id, startedAtMs: Date.now(), digest: null }).execute();
     await store(archive, id, contents, (share) => onProgress(READING_SHARE + share * (1 - READING_SHARE)));
-    const days = await daysOf(archive, id);
+    const anyDay = await daysOfImport(archive, id).select("id").limit(1).executeTakeFirst();
     const { tooFine } = contents.spool;
     const leftOut =
       tooFine.size > 0
         ? `prices with over two decimals are not supported: ${[...tooFine].join(", ")}`
         : undefined;
-    if (days.length === 0) throw new FileError(leftOut ?? "it has no trades or bars");
+    if (!anyDay) throw new FileError(leftOut ?? "it has no trades or bars");
     await db.updateTable("imports").set({ digest }).where("id", "=", id).execute();
-    return { id, days, leftOut };
+    return { id, leftOut };
   } catch (error) {
     await discard(archive, id);
     throw error;

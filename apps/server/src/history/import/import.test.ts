@@ -10,7 +10,7 @@ import { hasRealData, realDataFile } from "../../testing/shared-data";
 import { Archive } from "../archive";
 import { historyStore } from "../tables";
 import { BAR_TOTALS, barSamples, cotahistSample, TRADE_TOTALS, tradeSamples } from "../testing/samples";
-import { importFile } from "./import-file";
+import { daysOfImport, importFile } from "./import-file";
 
 let folder: string;
 let archive: Archive;
@@ -36,8 +36,10 @@ const totalsOf = (day) => ({
   ...Object.fromEntries(["open", "high", "low", "close"].map((part) => [part, day[part] / 100])),
 });
 
+const daysOf = ({ id }) => daysOfImport(archive, id).selectAll().execute();
+
 const imported = async (name: string, content: string | Buffer, options = {}) =>
-  (await importFile(archive, await saved(name, content), options)).days;
+  daysOf(await importFile(archive, await saved(name, content), options));
 
 async function tradesOf(days) {
   const trades = [];
@@ -158,7 +160,7 @@ test("the command prints totals as JSON, and importing twice changes nothing", a
 });
 
 describe.skipIf(!hasRealData)("real files", () => {
-  const real = async (path: string) => (await importFile(archive, realDataFile(path))).days;
+  const real = async (path: string) => daysOf(await importFile(archive, realDataFile(path)));
   const sum = (days, part: string) => days.reduce((total, day) => total + day[part], 0);
   const countOf = (trades, aggressor: string) =>
     trades.filter((trade) => trade.aggressor === aggressor).length;
@@ -228,7 +230,7 @@ test("a symbol with three-decimal prices is left out by name, never rounded", as
   const rate = "DI1F28;05/01/2027;10:00:00;3;13,255;5;72;Comprador\n";
   const share = "PETR4;05/01/2027;10:00:00;3;37,510;100;72;Comprador\n";
   const mixed = await importFile(archive, await saved("mixed.csv", header + rate + share));
-  expect(mixed.days.map(totalsOf)).toMatchObject([{ symbol: "PETR4", close: 37.51 }]);
+  expect((await daysOf(mixed)).map(totalsOf)).toMatchObject([{ symbol: "PETR4", close: 37.51 }]);
   expect(mixed.leftOut).toMatch(/DI1F28/);
   await expect(imported("rate.csv", header + rate)).rejects.toThrow(/over two decimals.*DI1F28/);
 });

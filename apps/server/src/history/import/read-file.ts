@@ -125,7 +125,7 @@ export async function readBarFile(
   try {
     const { spool, series } = await readMarketFile(path, options);
     spool.close();
-    const all = [...series.entries()];
+    const all = [...series.drain()];
     const chosen =
       all.length > 1 ? all.find(({ symbol }) => symbol === options.symbol?.toUpperCase()) : all[0];
     if (chosen) return chosen;

@@ -1,7 +1,7 @@
 import type { Logger } from "pino";
 import { readSourceSettings } from "../../content/sources/fetch-source";
 import type { Archive } from "../../history/archive";
-import { importFile } from "../../history/import/import-file";
+import { daysOfImport, importFile } from "../../history/import/import-file";
 import type { ServerOptions } from "../../options";
 import type { Feed } from "../feed";
 import { BridgeFeed } from "./bridge";
@@ -22,9 +22,9 @@ function addressOf(feed: string): { host: string; port: number } {
 }
 
 async function openReplay(file: string, { speed, clock }: ServerOptions, archive: Archive, log: Logger) {
-  const { id, days, leftOut } = await importFile(archive, file);
+  const { id, leftOut } = await importFile(archive, file);
   if (leftOut) log.warn(`Some symbols were left out of the replay, as ${leftOut}.`);
-  const traded = days.filter(({ hasTrades }) => hasTrades);
+  const traded = await daysOfImport(archive, id).selectAll().where("hasTrades", "=", 1).execute();
   if (traded.length === 0) throw new Error(`${file} holds bars, and a replay needs trades.`);
   return new ReplayFeed(`replay-${id}`, await storedRecording(archive, traded), speed, clock, log);
 }
