@@ -1,4 +1,5 @@
 import { randomUUID, webcrypto } from "node:crypto";
+import { brasilia } from "@pregao/core";
 import Sqlite from "better-sqlite3";
 import { SqliteDriver, SqliteQueryCompiler } from "kysely";
 import { expect, onTestFinished, test, vi } from "vitest";
@@ -63,4 +64,25 @@ test("requests that arrive together share one session query, and a session ended
   const queries = vi.spyOn(sessions, "callers");
   expect(await callers()).toEqual(tokens.map((_, at) => (at % 2 ? other.id : undefined)));
   expect(queries).toHaveBeenCalledOnce();
+});
+
+test("a limit costs nothing while its account is flat, and its time to flatten still locks it", async () => {
+  const { server, trader, desk } = await start();
+  const asked = vi.spyOn(desk.venues.sim, "blockedBy");
+  const trialsInATick = () => {
+    asked.mockClear();
+    server.services.market.emit("tick");
+    return asked.mock.calls.length;
+  };
+  await trader.patch("/account", { mode: "sim", limits: { dailyLoss: 100, flattenAt: "14:30" } });
+  expect(trialsInATick()).toBe(0);
+  await trader.buy(100, "PETR4");
+  expect(trialsInATick()).toBe(1);
+  await trader.sell(100, "PETR4");
+  expect(trialsInATick()).toBe(0);
+
+  server.bridge.timeMs = brasilia.instant("2027-01-06", "14:30");
+  await trader.pin("PETR4", 37.51, 37.52);
+  await expect.poll(async () => (await trader.account()).lockedBy).toBe("flatten_at");
+  expect(trialsInATick()).toBe(0);
 });

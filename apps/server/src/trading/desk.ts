@@ -1,7 +1,9 @@
 import {
   type Account,
   type AccountInput,
+  type EpochMs,
   emptyAccount,
+  guardedFromMs,
   MODES,
   type Mode,
   type OrderRecord,
@@ -38,8 +40,9 @@ export class Desk {
   private readonly queue: InputQueue;
   private readonly watched: WatchedSymbols;
   private readonly exclusively = pLimit(1);
-  /** Accounts with a bracket or a limit, which a price or the time of day can move. True while one is being told. */
-  private readonly guarded = new Map<string, boolean>();
+  /** The accounts that a price or the time of day can move, and from when. */
+  private readonly guarded = new Map<string, EpochMs>();
+  private readonly beingTold = new Set<string>();
   private sessionState = "";
   private tickCount = 0;
 
@@ -132,17 +135,18 @@ export class Desk {
 
   private keep(id: string, account: Account): void {
     this.accounts.set(id, account);
-    const isGuarded = Object.keys(account.brackets).length + Object.keys(account.limits).length > 0;
-    if (isGuarded) this.guarded.set(id, this.guarded.get(id) ?? false);
+    const fromMs = guardedFromMs(account);
+    if (Number.isFinite(fromMs)) this.guarded.set(id, fromMs);
     else this.guarded.delete(id);
   }
 
   /** The account function is pure, so trying the clock on an account tells whether a commit is needed. */
   private checkGuarded(): void {
     const market = viewOf(this.market);
-    for (const [id, isBeingTold] of this.guarded) {
+    for (const [id, fromMs] of this.guarded) {
+      if (market.nowMs < fromMs || this.beingTold.has(id)) continue;
       const account = this.accounts.get(id);
-      if (!account || isBeingTold) continue;
+      if (!account) continue;
       const trial = {
         market,
         blockedBy: this.venues[account.mode].blockedBy(account.userId),
@@ -152,10 +156,8 @@ export class Desk {
       };
       this.guard(() => {
         if (stepAccount(account, { type: "clock" }, trial).account === account) return;
-        this.guarded.set(id, true);
-        void this.tell(account, { type: "clock" }).then(
-          () => this.guarded.has(id) && this.guarded.set(id, false),
-        );
+        this.beingTold.add(id);
+        void this.tell(account, { type: "clock" }).then(() => this.beingTold.delete(id));
       });
     }
   }

@@ -1,7 +1,7 @@
 import { describeInstrument, INSTRUMENT_CLASSES } from "../exchange";
-import { brasilia, SECOND_MS } from "../time";
+import { brasilia, type EpochMs, SECOND_MS } from "../time";
 import type { Money, Price } from "../units";
-import { type Limits, type LockReason, Refusal } from "./account";
+import { type Account, type Limits, type LockReason, Refusal } from "./account";
 import { cancel } from "./commands";
 import type { Draft } from "./draft";
 import { canFlatten, startExit } from "./exits";
@@ -47,10 +47,28 @@ function dayResult(draft: Draft): Money {
   return total;
 }
 
+const flattenTimeOf = ({ limits, day }: Account): EpochMs =>
+  limits.flattenAt ? brasilia.instant(day, limits.flattenAt) : Number.POSITIVE_INFINITY;
+
+/**
+ * From when a price or the time of day can move an account that gets no other input, until its day ends. With
+ * nothing open its result stands still, so only its time to flatten is left.
+ */
+export function guardedFromMs(account: Account): EpochMs {
+  const { brackets, limits, positions, carried, exits, working, lock } = account;
+  if (Object.keys(brackets).length > 0) return 0;
+  if (Object.keys(limits).length === 0) return Number.POSITIVE_INFINITY;
+  const hasOpen =
+    working.size + Object.keys(exits).length > 0 ||
+    Object.values(positions).some(({ qty }) => qty !== 0) ||
+    Object.values(carried).some(({ previousClose }) => previousClose === undefined);
+  if (hasOpen) return 0;
+  return lock ? Number.POSITIVE_INFINITY : flattenTimeOf(account);
+}
+
 function reachedLimit(draft: Draft): LockReason | undefined {
-  const { limits, day } = draft.account;
-  if (limits.flattenAt && draft.context.market.nowMs >= brasilia.instant(day, limits.flattenAt))
-    return "flatten_at";
+  const { limits } = draft.account;
+  if (draft.context.market.nowMs >= flattenTimeOf(draft.account)) return "flatten_at";
   if (!limits.dailyLoss && !limits.dailyGoal) return undefined;
   const result = dayResult(draft);
   if (limits.dailyLoss && result <= -limits.dailyLoss) return "daily_loss";
