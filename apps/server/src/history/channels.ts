@@ -3,8 +3,9 @@ import {
   barStartMs,
   brasilia,
   type EpochMs,
-  Flow,
+  type Flow,
   type FlowBar,
+  flowOfBars,
   MINUTE_MS,
   pricedAs,
   regroupBars,
@@ -42,7 +43,13 @@ function publishLog(market: Market, history: History, symbol: string, view: LogV
   const currentLog = () => history.recorder.logOf(source, today());
   let preparedFor = "";
   let readyFor = "";
-  let sent = { version: "", at: Number.NEGATIVE_INFINITY, log: undefined as DayLog | undefined, sinceMs: 0 };
+  let sent = {
+    version: "",
+    at: Number.NEGATIVE_INFINITY,
+    log: undefined as DayLog | undefined,
+    edition: 0,
+    sinceMs: 0,
+  };
 
   let completedAtMs = market.nowMs();
 
@@ -80,10 +87,16 @@ function publishLog(market: Market, history: History, symbol: string, view: LogV
       const version = `${log.version} ${barStartMs("1m", market.nowMs())}`;
       if (version === sent.version && log === sent.log) return undefined;
       const message =
-        log === sent.log
+        log === sent.log && log.edition === sent.edition
           ? view.describe(log, sent.sinceMs)
           : { ...view.describe(log, undefined), snapshot: true };
-      sent = { version, log, at: performance.now(), sinceMs: log.minutes.at(-1)?.bar.timeMs ?? 0 };
+      sent = {
+        version,
+        log,
+        edition: log.edition,
+        at: performance.now(),
+        sinceMs: log.minutes.at(-1)?.bar.timeMs ?? 0,
+      };
       return () => [message];
     },
   };
@@ -108,12 +121,6 @@ function barsView(market: Market, history: History, symbol: string, timeframe: T
       return barsMessageSchema.encode({ t: `bars:${timeframe}`, s: symbol, bars });
     },
   };
-}
-
-function flowOf(minutes: FlowBar[]): Flow {
-  const total = new Flow();
-  for (const { flow } of minutes) if (flow) total.addFlow(flow);
-  return total;
 }
 
 function aggressionOf(minutes: FlowBar[]) {
@@ -148,7 +155,7 @@ export function addHistoryChannels(channels: Channels, historyOf: (market: Marke
   add("volumes", (_market, s) => ({
     everyMs: 500,
     describe(log, sinceMs) {
-      const { prices } = sinceMs === undefined ? log.flow : flowOf(log.since(sinceMs));
+      const { prices } = sinceMs === undefined ? log.flow : flowOfBars(log.since(sinceMs));
       const levels = [...prices.keys()].map((price): [number, number] => [
         price,
         log.flow.prices.get(price)?.qty ?? 0,
@@ -173,7 +180,7 @@ export function addHistoryChannels(channels: Channels, historyOf: (market: Marke
         t: "brokers",
         s,
         day: balancesOf(log.flow),
-        recent: balancesOf(flowOf(recent(market, log))),
+        recent: balancesOf(flowOfBars(recent(market, log))),
       }),
   }));
 }

@@ -6,6 +6,7 @@ import {
   extendBar,
   Flow,
   type FlowBar,
+  flowOfBars,
   MINUTE_MS,
   openFlowBar,
   regroupBars,
@@ -16,9 +17,11 @@ import {
 export class DayLog {
   /** Oldest first. */
   readonly minutes: FlowBar[] = [];
-  readonly flow = new Flow();
+  flow = new Flow();
   /** Rises with every change. */
   version = 0;
+  /** Rises when minutes already sent to a screen may have changed. */
+  edition = 0;
   /** Minutes changed since this was last emptied. */
   readonly unsaved = new Set<FlowBar>();
 
@@ -78,6 +81,19 @@ export class DayLog {
       if (minute.flow) this.unsaved.add(minute);
       this.version++;
     }
+  }
+
+  /** Takes minutes counted from every trade in place of those of which fewer trades were heard. */
+  recount(minutes: FlowBar[]): void {
+    for (const counted of minutes) {
+      const known = this.find(counted.bar.timeMs);
+      const heardQty = known?.flow?.levels().reduce((sum, { qty }) => sum + qty, 0) ?? 0;
+      if (counted.bar.qty > heardQty)
+        this.unsaved.add(known ? Object.assign(known, counted) : this.insert(counted));
+    }
+    this.flow = flowOfBars(this.minutes);
+    this.edition++;
+    this.version++;
   }
 
   since(fromMs: EpochMs): FlowBar[] {

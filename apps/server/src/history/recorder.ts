@@ -42,6 +42,11 @@ export class Recorder {
   ) {
     market.on("trade", (state, trade) => this.record(state, trade));
     market.on("bust", (state, trade) => this.record(state, { ...trade, qty: -trade.qty }));
+    market.on("earlierMinutes", (symbol, minutes) => {
+      const { log, ready } = this.entry(symbol, brasilia.date(market.nowMs()));
+      // A failure to read the stored day is logged where it happens.
+      ready.then(() => log.recount(minutes)).catch(() => undefined);
+    });
   }
 
   /** The log at once, though its earlier part may still be loading. */

@@ -40,6 +40,8 @@ export interface FeedSink {
   quote(symbol: string, update: QuoteUpdate): void;
   /** Trades from before the symbol was wanted, oldest first. They fill the tape and move nothing else. */
   earlierTrades(symbol: string, trades: Trade[]): void;
+  /** Whole minutes of today, counted from every trade, of which few or none were delivered. */
+  earlierMinutes(symbol: string, minutes: FlowBar[]): void;
   /** The feed has stopped sending the symbol, so its prices must not be traded on later. */
   forget(symbol: string): void;
   refuse(symbol: string, refusal: SymbolRefusal): void;
@@ -66,6 +68,8 @@ export interface Feed {
   /** Market time. It is valid once `start` has returned. */
   nowMs(): EpochMs;
   isStale(): boolean;
+  /** Whether the symbol's prices are still those of a break in the feed, whose missed trades are being delivered. */
+  isCatchingUp?(symbol: string): boolean;
   /** `resumeFrom` is where this market's clock stood when the server last ran. */
   start(sink: FeedSink, resumeFrom: ClockReading | undefined): Promise<void>;
   stop(): void | Promise<void>;

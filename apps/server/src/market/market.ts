@@ -3,6 +3,7 @@ import {
   type Book,
   type EpochMs,
   type ExchangeRules,
+  type FlowBar,
   type IsoDate,
   type MarketSource,
   type Phase,
@@ -49,6 +50,7 @@ export class Market
     /** Every trade of every symbol, after the symbol's own listeners. */
     trade: [state: SymbolState, trade: Trade];
     bust: [state: SymbolState, trade: Trade];
+    earlierMinutes: [symbol: string, minutes: FlowBar[]];
     /** Time has passed: phases, the day or staleness may have changed. */
     tick: [];
   }>
@@ -175,6 +177,10 @@ export class Market
       state.addToTape(trade);
       for (const listener of listeners) listener.earlierTrade?.(trade);
     }
+  }
+
+  earlierMinutes(symbol: string, minutes: FlowBar[]): void {
+    this.emit("earlierMinutes", symbol, minutes);
   }
 
   forget(symbol: string): void {

@@ -103,6 +103,12 @@ export interface FlowBar {
   flow?: Flow;
 }
 
+export function flowOfBars(bars: FlowBar[]): Flow {
+  const total = new Flow();
+  for (const { flow } of bars) if (flow) total.addFlow(flow);
+  return total;
+}
+
 export function openFlowBar(timeMs: EpochMs, price: Price): Required<FlowBar> {
   const prices = { open: price, high: price, low: price, close: price };
   return {

@@ -32,6 +32,10 @@ function forbid({ subscriptions, candles, listings, newsroom }: Parts, command: 
   else if (command === "NEM") newsroom.isForbidden = true;
 }
 
+/** A refusal of `GQT` that no subscription is waiting for is about past trades, and must not cost the live ones. */
+const isAboutPastTrades = ({ subscriptions }: Parts, [command]: string[]): boolean =>
+  command === "GQT" && !subscriptions.awaits("GQT") && subscriptions.backfill.abandon();
+
 /** Acts on `E:code[:detail…]`. Answers whether the code is a known one. */
 export function handleError(parts: Parts, [, code, ...detail]: string[]): boolean {
   const { link, subscriptions, candles, listings, newsroom, log } = parts;
@@ -51,7 +55,7 @@ export function handleError(parts: Parts, [, code, ...detail]: string[]): boolea
       if (detail.length === 0 || detail[0] === "GCH") candles.backOff();
       return true;
     case "2":
-      refuseSymbol(parts, detail, "unknown_symbol");
+      if (!isAboutPastTrades(parts, detail)) refuseSymbol(parts, detail, "unknown_symbol");
       return true;
     case "16":
       newsroom.addText(detail[0]);
@@ -59,7 +63,8 @@ export function handleError(parts: Parts, [, code, ...detail]: string[]): boolea
     case "3":
     case "17":
       log.warn(about, "The Cedro contract does not permit this");
-      if (code === "3" && detail[1]) refuseSymbol(parts, detail, "not_permitted");
+      if (isAboutPastTrades(parts, detail)) subscriptions.backfill.isForbidden = true;
+      else if (code === "3" && detail[1]) refuseSymbol(parts, detail, "not_permitted");
       else forbid(parts, detail[0]);
       return true;
     case "19":
@@ -85,7 +90,7 @@ export function handleError(parts: Parts, [, code, ...detail]: string[]): boolea
     case "15":
       // A failed look-up is no reason to drop live prices. With none under way, a subscription must have failed.
       if (listings.abandon() || candles.isWaiting) candles.backOff();
-      else link.backOff("database error");
+      else if (!subscriptions.backfill.abandon()) link.backOff("database error");
       return true;
     case "12":
       link.moveTo(detail[0] ?? "");

@@ -65,6 +65,10 @@ export class CedroFeed implements Feed {
     return this.parts?.link.isStale() ?? true;
   }
 
+  isCatchingUp(symbol: string): boolean {
+    return this.parts?.subscriptions.of(symbol)?.isCatchingUp ?? false;
+  }
+
   async start(sink: FeedSink, resumeFrom: ClockReading | undefined): Promise<void> {
     const { settings, clock, realClock, log } = this;
     clock.resume(resumeFrom);
@@ -78,6 +82,7 @@ export class CedroFeed implements Feed {
       dropped() {
         parts.candles.abandon();
         parts.listings.interrupt();
+        parts.subscriptions.backfill.interrupt();
       },
     });
     const parts: Parts = {
@@ -93,7 +98,10 @@ export class CedroFeed implements Feed {
     this.timer = setInterval(() => {
       link.tick();
       parts.subscriptions.tick();
-      if (link.isLoggedIn) parts.listings.refreshDaily(this.today());
+      if (!link.isLoggedIn) return;
+      parts.listings.refreshDaily(this.today());
+      // A minute read from the list would count again the trades that a resumed tape has yet to bring.
+      if (!parts.subscriptions.awaits("GQT")) parts.subscriptions.backfill.tick();
     }, TICK_MS);
   }
 

@@ -56,6 +56,11 @@ export class Subscription {
     return !this.services.has("SQT") || (!this.awaits("SQT") && !this.awaits("SAB"));
   }
 
+  /** Until the quote and the missed trades have come, the last price is an old one. */
+  get isCatchingUp(): boolean {
+    return this.awaits("SQT") || (this.tape.isBehind && this.awaits("GQT"));
+  }
+
   awaits(service: Service): boolean {
     return this.unanswered.has(service);
   }

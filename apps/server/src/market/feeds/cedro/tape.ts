@@ -1,5 +1,4 @@
 import {
-  type Aggressor,
   brasilia,
   type EpochMs,
   isTradingDay,
@@ -8,7 +7,8 @@ import {
   type Trade,
 } from "@pregao/core";
 import type { FeedSink } from "../../feed";
-import { MAX_STORED_COUNT, midnightBefore, readCount, readMsOfDay, readPrice } from "./fields";
+import { midnightBefore, readCount } from "./fields";
+import { type Numbered, readTrade } from "./trade-line";
 
 /** How many trades fill the tape when a symbol is first subscribed to. */
 const OPENING_TRADES = 200;
@@ -16,38 +16,6 @@ const OPENING_TRADES = 200;
 const EVERY_TRADE = 100_000_000;
 /** At least this many of the latest trades can be found again, for a bust or a repeat. */
 const REMEMBERED_TRADES = 10_000;
-const FIELDS_AFTER_TIME = 8;
-
-interface Numbered {
-  id: number;
-  trade: Trade;
-}
-
-function aggressorOf(condition: string | undefined, side: string | undefined): Aggressor {
-  if (condition === "1") return "direct";
-  if (condition === "2") return "rlp";
-  if (condition === "5" || condition === "6") return "auction";
-  return side === "A" ? "buy" : side === "V" ? "sell" : "unknown";
-}
-
-/** The time may hold colons, so the other fields are counted from the right. */
-function readTrade(fields: string[], midnightMs: EpochMs): Numbered | undefined {
-  const at = fields.length - FIELDS_AFTER_TIME;
-  const msOfDay = readMsOfDay(at === 4 ? fields[3] : fields.slice(3, at).join(":"));
-  const price = readPrice(fields[at]);
-  const qty = readCount(fields[at + 3], MAX_STORED_COUNT);
-  const id = readCount(fields[at + 4]);
-  if (msOfDay === undefined || !price || !qty || id === undefined) return undefined;
-  const trade = {
-    timeMs: midnightMs + msOfDay,
-    price,
-    qty,
-    buyBroker: readCount(fields[at + 1], MAX_STORED_COUNT) ?? 0,
-    sellBroker: readCount(fields[at + 2], MAX_STORED_COUNT) ?? 0,
-    aggressor: aggressorOf(fields[at + 5], fields[at + 6]),
-  };
-  return { id, trade };
-}
 
 /** Lines carry no date, and until a session opens its backlog is the previous one's. */
 function redate(trade: Trade, nowMs: EpochMs): void {
@@ -75,6 +43,10 @@ export class Tape {
 
   get latestMs(): EpochMs {
     return this.latest?.trade.timeMs ?? 0;
+  }
+
+  get isOpening(): boolean {
+    return this.stage === "opening";
   }
 
   /** Whether trades missed during a drop are still to come. */

@@ -48,7 +48,7 @@ export class ReplayFeed implements Feed {
   private playedMs: EpochMs;
   /** The start of the minute that playing began in. Earlier minutes come from the recording's bars. */
   private startedMs: EpochMs = 0;
-  private isCatchingUp = true;
+  private isRebuilding = true;
   private batches: AsyncIterator<SymbolTick[]> | undefined;
   private batch: SymbolTick[] = [];
   private next = 0;
@@ -77,7 +77,7 @@ export class ReplayFeed implements Feed {
 
   /** Trades played only to rebuild the current minute must fill nothing. */
   isStale(): boolean {
-    return this.isCatchingUp;
+    return this.isRebuilding;
   }
 
   symbols(): string[] {
@@ -111,7 +111,7 @@ export class ReplayFeed implements Feed {
     await this.restoreQuotes(sink);
     this.batches = this.recording.ticks(this.startedMs)[Symbol.asyncIterator]();
     while (!(await this.playUpTo(fromMs, sink)));
-    this.isCatchingUp = false;
+    this.isRebuilding = false;
     this.playing = this.play(sink).catch((error) => {
       this.log.error(error, "The replay could not be read");
       this.isFinished = true;
@@ -174,7 +174,7 @@ export class ReplayFeed implements Feed {
       if (tick.timeMs > targetMs) {
         // Nights are skipped.
         const isTomorrow = brasilia.date(tick.timeMs) !== brasilia.date(this.playedMs);
-        this.playedMs = Math.max(this.playedMs, isTomorrow && !this.isCatchingUp ? tick.timeMs : targetMs);
+        this.playedMs = Math.max(this.playedMs, isTomorrow && !this.isRebuilding ? tick.timeMs : targetMs);
         return true;
       }
       this.next++;

@@ -74,6 +74,11 @@ export async function startCedro(clock = { nowMs: Date.now }) {
     return ["D:3", ...levels, "E"].map((rest) => `Z:${symbol}:${rest}`);
   }
 
+  function pastTrades(symbol: string, [, count, offset, id]: string[]): string[] {
+    const page = cedro.symbols.get(symbol).trades.slice(+offset, +offset + +count);
+    return [...page.map((line) => line.split(":").toSpliced(-3, 0, id).join(":")), `V:${symbol}:E:${id}`];
+  }
+
   function answer(command: string): string[] {
     const [name, symbol, ...rest] = command.split(" ");
     const reply = Object.entries(cedro.replies).find(([prefix]) => command.startsWith(prefix))?.[1];
@@ -85,6 +90,7 @@ export async function startCedro(clock = { nowMs: Date.now }) {
     if (stopped) cedro.subscribed.delete(`${stopped} ${symbol}`);
     if (!["SQT", "SAB", "GQT"].includes(name)) return [];
     if (!cedro.symbols.has(symbol)) return [`E:2:${name}:${symbol}`];
+    if (name === "GQT" && rest[0] === "N") return pastTrades(symbol, rest);
     cedro.subscribed.add(`${name} ${symbol}`);
     return snapshot(name, symbol, rest);
   }
