@@ -36,6 +36,9 @@ test("a bracket in R$ shows its risk, is saved, outlasts a restart of the app, a
   await expect
     .poll(() => ordersOf(user))
     .toContainEqual(expect.objectContaining({ role: "stop", stopPrice: 199_985 }));
+  await button(page, "Inverter").tap();
+  await expect(button(page, /^Cancelar: Compra 1 WING27 stop 200.015/)).toBeVisible();
+  await expect(button(page, "Cancelar: Compra 1 WING27 a 199.970")).toBeVisible();
   await button(page, "Zerar").tap();
   await expect(page.getByTestId("order-marker")).toHaveCount(0);
 });

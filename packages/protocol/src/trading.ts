@@ -196,8 +196,10 @@ export const flattenPosition = endpoint({
 export const reversePosition = endpoint({
   ...flattenPosition,
   path: "/positions/:symbol/reverse",
-  summary: "Cancels the symbol's orders and turns its position to the other side",
+  summary:
+    "Cancels the symbol's orders and turns its position to the other side, with exits if a bracket is given",
   access: "licensed",
+  body: commandSchema.extend({ bracket: bracketSchema.optional() }),
 });
 
 export const protectPosition = endpoint({

@@ -157,11 +157,12 @@ export function addTradingRoutes({ route, db, options }: Services, shared: Desk,
     (await as(call)).submit(mode, { type: "exit", kind: "flatten", symbol, clientId }),
   );
 
-  route(reversePosition, async ({ params: { symbol }, body: { mode, clientId }, ...call }) =>
+  route(reversePosition, async ({ params: { symbol }, body: { mode, clientId, bracket }, ...call }) =>
     (await as(call)).submit(mode, {
       type: "exit",
       kind: "reverse",
       symbol,
+      bracket,
       clientId,
       restriction: restrictionOn(call.user),
     }),

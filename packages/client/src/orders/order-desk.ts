@@ -1,4 +1,4 @@
-import type { Mode, Order } from "@pregao/core";
+import type { BracketTerms, Mode, Order } from "@pregao/core";
 import {
   cancelAllOrders,
   cancelOrder,
@@ -104,11 +104,18 @@ export class OrderDesk {
   }
 
   /** Answers nothing for a bounced tap, which would otherwise reverse a position twice. */
-  async exit(kind: "flatten" | "reverse", mode: Mode, symbol: string): Promise<Order[] | undefined> {
+  async exit(
+    kind: "flatten" | "reverse",
+    mode: Mode,
+    symbol: string,
+    bracket?: BracketTerms,
+  ): Promise<Order[] | undefined> {
     if (this.isBounce({ kind, mode, symbol })) return undefined;
     const input = { params: { symbol }, body: { mode, clientId: this.randomId() } };
     return this.take(
-      kind === "flatten" ? this.api.call(flattenPosition, input) : this.api.call(reversePosition, input),
+      kind === "flatten"
+        ? this.api.call(flattenPosition, input)
+        : this.api.call(reversePosition, { ...input, body: { ...input.body, bracket } }),
     );
   }
 

@@ -58,6 +58,8 @@ export interface Exit {
   clientId: string;
   kind: "flatten" | "reverse";
   isClosing: boolean;
+  /** The exits that a reversal gives its new position, if it gets to `side`. */
+  protection?: { terms: BracketTerms; side: OrderTerms["side"] };
 }
 
 /** The exits of one entry, whose id it shares. `side` is the entry's. */
@@ -171,7 +173,14 @@ export type AccountInput =
   | { type: "modify"; orderId: string; change: Partial<Amendment>; restriction?: Restriction }
   | { type: "cancel"; orderId: string }
   | { type: "cancelAll"; symbol?: string }
-  | { type: "exit"; clientId: string; kind: Exit["kind"]; symbol: string; restriction?: Restriction }
+  | {
+      type: "exit";
+      clientId: string;
+      kind: Exit["kind"];
+      symbol: string;
+      bracket?: BracketTerms;
+      restriction?: Restriction;
+    }
   | { type: "protect"; symbol: string; terms: BracketTerms }
   | { type: "configure"; limits?: Limits; hasRealisticFills?: boolean }
   | { type: "settle"; symbol: string; price?: Price }

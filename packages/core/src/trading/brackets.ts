@@ -4,7 +4,7 @@ import { type Price, roundToTick } from "../units";
 import { type Amendment, type Bracket, type OrderRecord, Refusal } from "./account";
 import { cancel, type InputOfType, newOrder, send, sendAmendment } from "./commands";
 import { type Draft, positionSymbolOf } from "./draft";
-import { type OrderTerms, oppositeSide, sideSign } from "./order";
+import { type BracketTerms, type OrderTerms, oppositeSide, sideSign } from "./order";
 import { openBracket, splitIntoLots } from "./protection";
 import { breachRefusal } from "./reasons";
 import { venueReason } from "./risk";
@@ -241,28 +241,30 @@ export function noteRefusal(draft: Draft, { bracketId = "" }: OrderRecord): void
   if (bracket) draft.setBracket(bracketId, backOff(draft, bracket));
 }
 
+/** Exits for the whole of an open position, counted from its average price. */
+export function bracketsForPosition(draft: Draft, symbol: string, terms: BracketTerms): Bracket[] {
+  const { qty: heldQty, cost } = draft.position(symbol);
+  const side = heldQty > 0 ? "buy" : "sell";
+  return splitIntoLots(symbol, Math.abs(heldQty)).map((lots) =>
+    withPrices(draft, {
+      ...openBracket(draft.context.newId(), { ...lots, side, validity: "day" }, terms),
+      enteredQty: lots.qty,
+      enteredValue: (cost / heldQty) * lots.qty,
+    }),
+  );
+}
+
 /** Gives an open position exits, counted from its average price, in place of any that it had. */
 export function protect(draft: Draft, { symbol: named, terms }: InputOfType<"protect">): void {
   const symbol = positionSymbolOf(named);
-  const { qty: heldQty, cost } = draft.position(symbol);
-  if (heldQty === 0 || draft.account.exits[symbol])
+  if (draft.position(symbol).qty === 0 || draft.account.exits[symbol])
     throw new Refusal("conflict", "no_position", "There is no open position to protect.");
 
   for (const old of Object.values(draft.account.brackets)) {
     if (positionSymbolOf(old.symbol) === symbol)
       draft.setBracket(old.id, { ...old, exitedQty: old.enteredQty });
   }
-  for (const lots of splitIntoLots(symbol, Math.abs(heldQty))) {
-    const opened = openBracket(
-      draft.context.newId(),
-      { ...lots, side: heldQty > 0 ? "buy" : "sell", validity: "day" },
-      terms,
-    );
-    const bracket = withPrices(draft, {
-      ...opened,
-      enteredQty: lots.qty,
-      enteredValue: (cost / heldQty) * lots.qty,
-    });
+  for (const bracket of bracketsForPosition(draft, symbol, terms)) {
     if (isStopJumped(draft, bracket, undefined))
       throw breachRefusal({ field: "stopPrice", code: "stop_side" }, describeInstrument(symbol));
     draft.setBracket(bracket.id, bracket);

@@ -1,8 +1,9 @@
 import { describeInstrument } from "../exchange";
 import type { Exit, OrderRecord } from "./account";
+import { bracketsForPosition } from "./brackets";
 import { cancel, type InputOfType, newOrder, send } from "./commands";
 import { type Draft, positionSymbolOf } from "./draft";
-import type { OrderReason, OrderTerms } from "./order";
+import { type OrderReason, type OrderTerms, sideSign } from "./order";
 import { splitIntoLots } from "./protection";
 import { assertUnrestricted } from "./reasons";
 import { ownOrdersInTheWay, riskReason, venueReason } from "./risk";
@@ -49,12 +50,21 @@ export function startExit(draft: Draft, input: InputOfType<"exit">): string {
     for (const order of closingOrders(draft, symbol, input)) draft.finish(order, "rejected", reason);
     return clientId;
   }
-  const exit = joined ?? { clientId, kind, isClosing: false };
+  const side = draft.position(symbol).qty > 0 ? "sell" : "buy";
+  const protection = input.bracket && ({ terms: input.bracket, side } as const);
+  const exit = joined ?? { clientId, kind, isClosing: false, ...(protection && { protection }) };
   draft.setExit(symbol, exit);
   for (const order of draft.workingOrders(symbol)) {
     if (order.clientId !== exit.clientId) cancel(draft, order, "flattened");
   }
   return exit.clientId;
+}
+
+function endExit(draft: Draft, symbol: string, { protection }: Exit): void {
+  draft.setExit(symbol, undefined);
+  if (!protection || draft.position(symbol).qty * sideSign(protection.side) <= 0) return;
+  for (const bracket of bracketsForPosition(draft, symbol, protection.terms))
+    draft.setBracket(bracket.id, bracket);
 }
 
 const isWaiting = (order: OrderRecord): boolean => !order.isSent && !order.isHeld;
@@ -72,7 +82,7 @@ export function advanceExits(draft: Draft): void {
       if (reason) draft.finish(order, "rejected", reason);
       else send(draft, order);
     }
-    if (draft.workingOrders(symbol).length === 0) draft.setExit(symbol, undefined);
+    if (draft.workingOrders(symbol).length === 0) endExit(draft, symbol, exit);
   }
   for (const order of draft.account.working.values()) {
     if (!isWaiting(order)) continue;

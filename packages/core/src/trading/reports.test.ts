@@ -137,6 +137,30 @@ describe("getting out through a broker", () => {
     expect(ledger.account.exits).toEqual({});
   });
 
+  it("gives a reversal's new position its exits, and none to a position that failed to turn", () => {
+    const reverse = () => {
+      const { ledger, target } = longThreeWithTarget();
+      ledger.take({
+        type: "exit",
+        kind: "reverse",
+        clientId: "turn",
+        symbol: ledger.account.working.get(target).symbol,
+        bracket: { stopTicks: 10 },
+      });
+      ledger.report(target, { type: "cancelled" });
+      return { ledger, sale: marketSales(ledger)[0].order };
+    };
+    const turned = reverse();
+    turned.ledger.fill(turned.sale.id, 6, turned.ledger.prices.bid);
+    expect([...turned.ledger.account.working.values()]).toMatchObject([
+      { role: "stop", side: "buy", qty: 3, stopPrice: turned.ledger.prices.bid + 50_00 },
+    ]);
+
+    const refused = reverse();
+    refused.ledger.report(refused.sale.id, { type: "rejected", text: "No margin" });
+    expect(refused.ledger.account.brackets).toEqual({});
+  });
+
   it("lets Zero position override a reversal that is still waiting", () => {
     const { ledger, target } = longThreeWithTarget();
     ledger.exit("reverse");

@@ -137,6 +137,8 @@ class Trader {
     ask = !this.isOneTap(mode),
   ): Promise<void> {
     const { heldQty } = this.holding(mode, symbol);
+    // A reversal is an entry too, and the bar shows the same risk above its button.
+    const bracket = kind === "reverse" ? this.bracketFor(symbol, Math.abs(heldQty)) : undefined;
     const question = {
       title: t(`${kind}.title`, { symbol }),
       body: `${t(`mode.${mode}`)} · ${describeHolding(heldQty)}\n${t(`${kind}.body`)}`,
@@ -145,7 +147,11 @@ class Trader {
     if (heldQty === 0) toast({ title: t("noPosition", { symbol }) });
     if (heldQty === 0 && kind === "reverse") return;
     if ((ask && heldQty !== 0 && !(await confirm(question))) || !this.maySend(mode)) return;
-    await this.attempt(t("notice.exit_refused"), symbol, this.session.terminal.desk.exit(kind, mode, symbol));
+    await this.attempt(
+      t("notice.exit_refused"),
+      symbol,
+      this.session.terminal.desk.exit(kind, mode, symbol, bracket),
+    );
   }
 
   async protect(mode: Mode, symbol: string, bracket: BracketTerms): Promise<boolean> {
@@ -160,14 +166,16 @@ class Trader {
 
   /** An order that only shrinks the position gets none: the exits already there shrink with it. */
   private withBracket(ticket: Ticket): Ticket {
-    const instrument = describeInstrument(ticket.symbol);
     const isReducing =
       -this.holding(ticket.mode, ticket.symbol).heldQty * sideSign(ticket.side) >= ticket.qty;
-    if (ticket.isCross || isReducing) return ticket;
-    return {
-      ...ticket,
-      bracket: termsOf(this.session.settings.get().activeBrackets[instrument.class], instrument, ticket.qty),
-    };
+    return ticket.isCross || isReducing
+      ? ticket
+      : { ...ticket, bracket: this.bracketFor(ticket.symbol, ticket.qty) };
+  }
+
+  private bracketFor(symbol: string, qty: number): BracketTerms | undefined {
+    const instrument = describeInstrument(symbol);
+    return termsOf(this.session.settings.get().activeBrackets[instrument.class], instrument, qty);
   }
 
   private quote(symbol: string): Quote | undefined {
