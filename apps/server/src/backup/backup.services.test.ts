@@ -1,13 +1,21 @@
 import { join } from "node:path";
-import { expect, onTestFinished, test } from "vitest";
+import { sql } from "kysely";
+import { afterAll, beforeAll, expect, onTestFinished, test } from "vitest";
 import { runCli } from "../testing/cli";
-import { startPostgres } from "../testing/outside-services";
+import { createDatabase, startPostgres } from "../testing/outside-services";
 import { startTestServer } from "../testing/server";
 import { startTrader } from "../trading/testing/trader";
+import { expectBackupUnderLoadToRestore } from "./testing/under-load";
+
+let postgres;
+beforeAll(async () => {
+  postgres = await startPostgres();
+});
+afterAll(() => postgres.remove());
 
 test("a SQLite installation moves into PostgreSQL, and back, with its accounts, tokens and history", async () => {
-  const [postgres, server] = [await startPostgres(), await startTestServer({ database: undefined })];
-  onTestFinished(() => server.stop().finally(() => postgres.remove()));
+  const server = await startTestServer({ database: undefined });
+  onTestFinished(() => server.stop());
   const { dataDir } = server.options;
   const trader = await startTrader(server);
   await trader.pin("PETR4", 37.51, 37.52);
@@ -40,4 +48,19 @@ test("a SQLite installation moves into PostgreSQL, and back, with its accounts, 
   await server.restart({ database: undefined, dataDir: join(dataDir, "back") });
   expect(await everything()).toEqual(before);
   server.options.dataDir = dataDir;
+});
+
+test("a backup of PostgreSQL under load restores to the same accounts", async () => {
+  const server = await startTestServer({ database: await createDatabase(postgres.url) });
+  onTestFinished(() => server.stop());
+  await expectBackupUnderLoadToRestore(server);
+});
+
+test("a node refuses a PostgreSQL database that a newer version has written", async () => {
+  const database = await createDatabase(postgres.url);
+  const server = await startTestServer({ database });
+  onTestFinished(() => server.stop());
+  await sql`insert into "accountsMigrations" values ('9999-future', '2099')`.execute(server.services.db);
+  const flags = ["--port", "0", "--data", server.options.dataDir, "--database", database];
+  expect((await runCli(["serve", ...flags])).stderr).toMatch(/newer Pregão/);
 });

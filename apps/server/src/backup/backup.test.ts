@@ -1,9 +1,12 @@
 import { readFile, rm, writeFile } from "node:fs/promises";
 import { join } from "node:path";
+import Sqlite from "better-sqlite3";
 import { expect, onTestFinished, test } from "vitest";
 import { runCli } from "../testing/cli";
 import { startTestServer, tempFolder } from "../testing/server";
+import { stepAside } from "../testing/storage";
 import { startTrader } from "../trading/testing/trader";
+import { expectBackupUnderLoadToRestore } from "./testing/under-load";
 
 async function started() {
   const [server, folder] = [await startTestServer(), await tempFolder()];
@@ -13,31 +16,36 @@ async function started() {
   return { server, trader, folder, file: join(folder, "pregao.backup"), data: server.options.dataDir };
 }
 
-test("a backup taken under load restores to accounts that agree with themselves, and with the original", async () => {
-  const { server, trader, folder, file, data } = await started();
+test("a backup taken under load restores to the same accounts, and to the history", async () => {
+  const { server, trader } = await started();
   await trader.print("BOVA11", 180);
   await server.restart();
-  await trader.pin("BOVA11", 179.99, 180);
-  const resting = await trader.buy(1, "BOVA11", 170);
-  let isLoading = true;
-  const load = (async () => {
-    for (let count = 0; isLoading && count < 900; count++) await trader.buy(1, "BOVA11");
-  })();
-  expect((await runCli(["backup", file, "--data", data])).code).toBe(0);
-  isLoading = false;
-  await load;
-  const original = await trader.account();
-
-  const dataDir = join(folder, "restored");
-  expect((await runCli(["restore", file, "--data", dataDir])).code).toBe(0);
-  await server.restart({ dataDir });
-  const { orders, fills, positions } = await trader.account();
-  expect(fills.length).toBeGreaterThan(0);
-  expect([positions[0].qty, orders.length]).toEqual([fills.length, fills.length + 1]);
-  expect(fills).toEqual(original.fills.slice(0, fills.length));
-  expect(await trader.order(resting)).toEqual(resting);
+  await expectBackupUnderLoadToRestore(server);
   expect((await trader.get("/candles?symbol=BOVA11&timeframe=D")).body).toMatchObject([{ v: 100 }]);
-  await rm(data, { recursive: true });
+});
+
+test("neither a newer version's backup nor its data folder is opened, and nothing is changed", async () => {
+  const { server, trader, folder, file, data } = await started();
+  await trader.buy(7, "BOVA11");
+  await runCli(["backup", file, "--data", data]);
+  const other = join(folder, "other");
+  await runCli(["restore", file, "--data", other]);
+  const makeNewer = (path: string) =>
+    new Sqlite(path).exec("insert into accountsMigrations values ('9999-future', '2099')").close();
+
+  makeNewer(file);
+  await trader.buy(1, "BOVA11");
+  const stepBack = await stepAside(server);
+  const refusal = { code: 1, stderr: expect.stringMatching(/newer Pregão/) };
+  expect(await runCli(["restore", file, "--data", data])).toMatchObject(refusal);
+  await stepBack();
+  expect(await trader.positions()).toMatchObject([{ qty: 8 }]);
+
+  const accounts = join(other, "accounts.sqlite");
+  makeNewer(accounts);
+  const before = await readFile(accounts);
+  expect(await runCli(["serve", "--port", "0", "--data", other])).toMatchObject(refusal);
+  expect(before.equals(await readFile(accounts))).toBe(true);
 });
 
 test("restore refuses a running server and a file that is no backup, and keeps what it replaces", async () => {

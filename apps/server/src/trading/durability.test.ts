@@ -56,7 +56,7 @@ it("keeps every acknowledged order through kill -9, and works them again with no
   expect(await trader.positions()).toMatchObject([{ qty: filled.length * 100 }]);
 });
 
-it("refuses clearly and changes nothing when the disk is full, then carries on", async () => {
+it("refuses clearly and changes nothing when the database cannot grow, then carries on", async () => {
   const { trader, run } = await start();
   await run("pragma max_page_count = 1");
   let filled = 0;
