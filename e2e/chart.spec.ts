@@ -160,6 +160,31 @@ test.describe("on a pinned market", () => {
     await expect.poll(() => takenIn(page)).toEqual({ bought: bought + 700, sold: 300_000 });
   });
 
+  test("a broker's balance comes from the server's trades, for the broker chosen", async ({
+    page,
+    open,
+    server,
+    user,
+  }) => {
+    server.bridge.trade("PETR4", 37.5, 900, { bb: "85", sb: "3" });
+    await server.feedRead();
+    await user.put("/chart-layouts/PETR4", {
+      ...NO_LAYOUT,
+      indicators: [{ code: "brokerbalance", params: {} }],
+    });
+    await open("/instrument/PETR4");
+    await button(page, "Indicadores").tap();
+    await button(page, "Editar Saldo Corretora").tap();
+    const answer = page.waitForResponse(/broker-flow.*broker=85/);
+    await sheetButton(page, "BTG").tap();
+    expect((await (await answer).json()).at(-1)).toMatchObject({
+      buyQty: 900,
+      sellQty: 0,
+      buyTurnover: 33_750,
+    });
+    await expect.poll(() => layoutOf(user)).toMatchObject({ indicators: [{ broker: 85 }] });
+  });
+
   test("a long press offers the orders that suit its price", async ({ page, open, touch, user }) => {
     await open("/instrument/PETR4");
     await readyToTrade(page);
@@ -319,6 +344,13 @@ test.describe("on a pinned market", () => {
     await button(page, /^Adicionar/)
       .first()
       .tap();
+    await page
+      .getByRole("switch", { name: /^Favorito/ })
+      .first()
+      .tap();
+    await expect
+      .poll(async () => (await user.get("/settings")).body.favouriteIndicators)
+      .not.toContain("rsi");
     await button(page, "Editar IFR 14").tap();
     await page.getByRole("dialog").getByRole("textbox").first().fill("9");
     await sheetButton(page, "Concluir").tap();

@@ -39,7 +39,9 @@ test("each of the 111 indicators gives finite values on demo bars, or says what 
   for (const { code } of INDICATORS) {
     const saved = { code, params: {}, anchor: feed.bars[5].timeMs };
     plotter.setIndicators({
-      choices: chooseIndicators([saved], describeInstrument("PETR4"), priorCloses(days, undefined)),
+      choices: chooseIndicators([saved], describeInstrument("PETR4"), {
+        priorSettlement: priorCloses(days, undefined),
+      }),
       describe: (running) =>
         describeStudies(running, chart.colors, ({ noData }) => ({ title: code, note: noData })),
     });

@@ -38,6 +38,8 @@ const indicatorSchema = z.object({
   placement: z.enum(["price", "pane"]).optional(),
   /** Where an anchored indicator starts. */
   anchor: instantField.optional(),
+  /** Whose trades a broker's indicator counts. */
+  broker: z.int().min(1).max(99_999).optional(),
 });
 export type ChartIndicator = z.output<typeof indicatorSchema>;
 

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { endpoint } from "./endpoint";
-import { instantField, secondsField } from "./fields";
+import { instantField, priceField, secondsField } from "./fields";
 
 export const LANGUAGES = ["pt", "en"] as const;
 export type Language = (typeof LANGUAGES)[number];
@@ -56,6 +56,15 @@ export const getFx = endpoint({
   summary: "Units of each currency per US dollar",
   access: "licensed",
   response: fxSchema,
+});
+
+export const getPtax = endpoint({
+  method: "GET",
+  path: "/markets/ptax",
+  summary:
+    "The closing PTAX of recent days in reais per US$ 1,000, oldest first. Empty unless the server is online",
+  access: "licensed",
+  response: z.array(z.object({ date: z.iso.date(), price: priceField })),
 });
 
 const tickerSchema = z.object({

@@ -108,6 +108,26 @@ export const getFootprint = endpoint({
   response: z.array(z.object({ t: secondsField, levels: levelsField })),
 });
 
+export const getBrokerFlow = endpoint({
+  method: "GET",
+  path: "/broker-flow",
+  summary: "What one broker bought and sold in each bar whose trades name brokers, over at most 10 sessions",
+  access: "licensed",
+  query: stretchSchema.extend({
+    timeframe: z.enum(TIMEFRAMES),
+    broker: z.coerce.number<number>().int().min(1),
+  }),
+  response: z.array(
+    z.object({
+      t: secondsField,
+      buyQty: z.number(),
+      sellQty: z.number(),
+      buyTurnover: averagePriceField,
+      sellTurnover: averagePriceField,
+    }),
+  ),
+});
+
 /** On `volumes`: today's volume at each price in a snapshot, and afterwards only at prices that traded. */
 export const volumesMessageSchema = z.object({
   t: z.literal("volumes"),

@@ -70,6 +70,8 @@ export type BracketPreset = z.output<typeof bracketPresetSchema>;
 
 export const MAX_BRACKET_PRESETS = 12;
 
+const MAX_FAVOURITE_INDICATORS = 200;
+
 const settingsSchema = z.object({
   defaultQty: z.record(z.enum(INSTRUMENT_CLASSES), defaultQtyField),
   /** Whether a tap sends an order without asking first, with real money and with simulated money. */
@@ -80,6 +82,7 @@ const settingsSchema = z.object({
   colourBlind: z.boolean(),
   pushAlerts: z.boolean(),
   bracketPresets: z.array(bracketPresetSchema).max(MAX_BRACKET_PRESETS),
+  favouriteIndicators: z.array(textField(40)).max(MAX_FAVOURITE_INDICATORS),
   /** The bracket that the app sends entries with, by class: 200 points suit WIN and would be absurd for a share. */
   activeBrackets: z.partialRecord(
     z.enum(INSTRUMENT_CLASSES),
@@ -106,6 +109,7 @@ export const defaultSettings: Settings = {
   colourBlind: false,
   pushAlerts: false,
   bracketPresets: [],
+  favouriteIndicators: ["ema", "sma", "vwap", "bbands", "rsi", "macd"],
   activeBrackets: {},
 };
 

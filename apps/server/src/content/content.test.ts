@@ -49,6 +49,11 @@ describe("online", () => {
       .toMatchObject([{ event: "IPCA", importance: "high", datetime: "2027-01-12T12:00:00.000Z" }]);
   });
 
+  test("the closing PTAX is a past day's last bulletin, quoted as dollar futures are", async () => {
+    const { get } = await started();
+    expect(await get("/markets/ptax")).toEqual([{ date: "2027-01-05", price: 5000 }]);
+  });
+
   test("news is plain text in its own charset, and a link that is not http is dropped", async () => {
     const { get } = await started();
     const at = "2027-01-06T16:00:00.000Z";

@@ -4,6 +4,7 @@ import {
   getFx,
   getMarketQuote,
   getNextEventDay,
+  getPtax,
   type Language,
   listEvents,
   listNews,
@@ -53,6 +54,8 @@ export async function startContent(services: Services): Promise<EventsOn> {
   };
 
   route(getFx, fx);
+
+  route(getPtax, async () => (content.closingPtax ? ((await content.closingPtax()) ?? unavailable()) : []));
 
   route(getMarketQuote, async ({ query: { symbol } }) => {
     const [quote] = await content.quotes([symbol]);

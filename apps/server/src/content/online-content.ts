@@ -3,7 +3,7 @@ import type { ContentProvider } from "./content-provider";
 import { SourceCache } from "./source-cache";
 import { finnhubEventsSource, ibgeSource } from "./sources/events";
 import { readSourceSettings } from "./sources/fetch-source";
-import { openExchangeRatesSource, ptaxSource } from "./sources/fx";
+import { closingPtaxSource, openExchangeRatesSource, ptaxSource } from "./sources/fx";
 import { finnhubNewsSource, rssSource } from "./sources/news";
 import { quoteSources } from "./sources/quotes";
 
@@ -31,6 +31,7 @@ export async function onlineContent(services: Services): Promise<ContentProvider
     quotes: (symbols) => cache.readAll(symbols.map(quoteSource)),
     fx: async () =>
       (await cache.readAll(fx)).flatMap((rates) => rates ?? []).sort((a, b) => b.timestamp - a.timestamp)[0],
+    closingPtax: async () => (await cache.readAll([closingPtaxSource(settings, clock)]))[0],
     news: async () => (await cache.readAll(news)).flatMap((items) => items ?? []),
     events: () => events.flatMap((source) => cache.peek(source) ?? []),
   };

@@ -1,5 +1,12 @@
 import { barStartMs, Flow, SECOND_MS } from "@pregao/core";
-import { getCandles, getFootprint, getProfile, getSparkline } from "@pregao/protocol";
+import {
+  getBrokerFlow,
+  getCandles,
+  getFootprint,
+  getProfile,
+  getSparkline,
+  type ResponseOf,
+} from "@pregao/protocol";
 import type { ReplayOf } from "../practice";
 import type { Services } from "../services";
 import type { HistoryOf } from ".";
@@ -34,6 +41,25 @@ export function addHistoryRoutes(
   route(getProfile, async (call) =>
     (await shown(call)).profile(call.query.symbol, call.query.from * SECOND_MS, call.query.to * SECOND_MS),
   );
+
+  route(getBrokerFlow, async (call) => {
+    const { symbol, timeframe, broker, from, to } = call.query;
+    const minutes = await (await shown(call)).flowBars(symbol, from * SECOND_MS, to * SECOND_MS);
+    const totals = new Map<number, ResponseOf<typeof getBrokerFlow>[number]>();
+    for (const { bar, flow } of minutes) {
+      if (!flow?.brokers.size) continue;
+      const t = barStartMs(timeframe, bar.timeMs);
+      const total = totals.get(t) ?? { t, buyQty: 0, sellQty: 0, buyTurnover: 0, sellTurnover: 0 };
+      totals.set(t, total);
+      const traded = flow.brokers.get(broker);
+      if (!traded) continue;
+      total.buyQty += traded.boughtQty;
+      total.sellQty += traded.soldQty;
+      total.buyTurnover += traded.boughtValue;
+      total.sellTurnover += traded.soldValue;
+    }
+    return [...totals.values()];
+  });
 
   route(getFootprint, async (call) => {
     const { symbol, timeframe, from, to } = call.query;

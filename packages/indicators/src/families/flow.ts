@@ -17,8 +17,13 @@ function whereKnown(source: Series): Series {
   );
 }
 
-const brokerTotal = (graph: Graph, field: keyof BrokerFlow): Series =>
-  sessionTotal(graph, (i) => graph.inputs.brokerFlow?.get(graph.bars.timeMs.at(i))?.[field] ?? 0);
+/** Blank until the session's first bar with brokers on record, since a zero would say that the broker was flat. */
+function brokerTotal(graph: Graph, field: keyof BrokerFlow): Series {
+  const flowAt = (i: number) => graph.inputs.brokerFlow?.get(graph.bars.timeMs.at(i));
+  const total = sessionTotal(graph, (i) => flowAt(i)?.[field] ?? 0);
+  const knownBars = sessionTotal(graph, (i) => (flowAt(i) ? 1 : 0));
+  return zip(total, knownBars, (value, count) => (count > 0 ? value : Number.NaN));
+}
 
 const meanPrice = (turnover: Series, qty: Series): Series =>
   zip(turnover, qty, (total, count) => divide(total / PRICE_SCALE, count, Number.NaN));

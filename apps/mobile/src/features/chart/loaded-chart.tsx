@@ -4,7 +4,7 @@ import type { ChartContent } from "@pregao/protocol";
 import { useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { haptics } from "../../platform";
-import { ErrorState, Loading } from "../../ui";
+import { ErrorState, Loading, useIsLandscape } from "../../ui";
 import { useInstrument } from "../instrument/context";
 import { ChartCanvas } from "./canvas/chart-canvas";
 import type { Fonts } from "./canvas/skia-pen";
@@ -47,6 +47,7 @@ function Workspace({
   const [port, setPort] = useState<ChartPort>();
   const [size, setSize] = useState({ width: 0, height: 0 });
   const [canvasCount, setCanvasCount] = useState(0);
+  const isLandscape = useIsLandscape();
   const [sheet, setSheet] = useState<SheetName>();
   const [seen] = useState(() => new Cell<Seen | undefined>(undefined));
   const drawings = useDrawings(layout.drawings, (next) => onChange({ drawings: next }));
@@ -75,8 +76,8 @@ function Workspace({
   const onClose = () => setSheet(undefined);
   const editing = { instrument, layout, onChange, onClose };
   return (
-    <View style={styles.fill}>
-      <Toolbar layout={layout} drawings={drawings} onOpen={setSheet} />
+    <View style={[styles.fill, isLandscape && styles.sideways]}>
+      <Toolbar isRail={isLandscape} layout={layout} drawings={drawings} onOpen={setSheet} />
       <View
         testID="chart"
         style={styles.fill}
@@ -123,4 +124,4 @@ function Workspace({
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({ fill: { flex: 1 }, sideways: { flexDirection: "row" } });

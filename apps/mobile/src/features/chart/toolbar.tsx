@@ -1,4 +1,5 @@
 import type { ChartContent } from "@pregao/protocol";
+import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useTexts } from "../../i18n";
 import { Chip, IconButton, margins, Text, TOUCH_SIZE } from "../../ui";
@@ -9,13 +10,28 @@ import { texts } from "./texts";
 export type SheetName = "timeframe" | "type" | "indicators" | "tools" | "templates";
 
 interface ToolbarProps {
+  isRail: boolean;
   layout: ChartContent;
   drawings: Drawings;
   onOpen(sheet: SheetName): void;
 }
 
-/** One row of one height, whatever it shows, so that the prices below never move. */
-export function Toolbar({ layout, drawings, onOpen }: ToolbarProps) {
+/** A row above the chart or a rail beside it, of one size whatever it shows, so that the prices never move. */
+function Strip({ isRail, children }: { isRail: boolean; children: ReactNode }) {
+  return (
+    <View style={isRail ? styles.rail : styles.bar}>
+      <ScrollView
+        horizontal={!isRail}
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={[styles.row, isRail && styles.wrapped]}
+      >
+        {children}
+      </ScrollView>
+    </View>
+  );
+}
+
+export function Toolbar({ isRail, layout, drawings, onOpen }: ToolbarProps) {
   const t = useTexts(texts);
   const { tool, chosen, selected } = drawings;
   const undo = (
@@ -24,8 +40,13 @@ export function Toolbar({ layout, drawings, onOpen }: ToolbarProps) {
 
   if (tool) {
     return (
-      <View style={[styles.bar, styles.row]}>
-        <Text size="table" colour="accent" numberOfLines={2} style={styles.words}>
+      <Strip isRail={isRail}>
+        <Text
+          size="table"
+          colour="accent"
+          numberOfLines={isRail ? undefined : 2}
+          style={isRail ? styles.heading : styles.words}
+        >
           {t(
             tool === "channel"
               ? "drawings.threePoints"
@@ -42,13 +63,18 @@ export function Toolbar({ layout, drawings, onOpen }: ToolbarProps) {
           onPress={() => drawings.setSnaps(!drawings.snaps)}
         />
         <IconButton icon="close" label={t("drawings.stop")} onPress={() => drawings.arm(null)} />
-      </View>
+      </Strip>
     );
   }
   if (chosen) {
     return (
-      <View style={[styles.bar, styles.row]}>
-        <Text size="table" weight="semibold" numberOfLines={1} style={styles.words}>
+      <Strip isRail={isRail}>
+        <Text
+          size="table"
+          weight="semibold"
+          numberOfLines={isRail ? undefined : 2}
+          style={isRail ? styles.heading : styles.words}
+        >
           {t(`tools.${chosen.tool}`)}
         </Text>
         {undo}
@@ -66,41 +92,43 @@ export function Toolbar({ layout, drawings, onOpen }: ToolbarProps) {
           onPress={drawings.remove}
         />
         <IconButton icon="check" colour="accent" label={t("done")} onPress={() => drawings.select(-1)} />
-      </View>
+      </Strip>
     );
   }
   const type = t(`types.${layout.chartType}`);
   return (
-    <View style={styles.bar}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={[styles.row, styles.chips]}
-      >
-        <Chip
-          icon="down"
-          label={layout.timeframe}
-          aria-label={`${t("timeframe")}, ${layout.timeframe}`}
-          onPress={() => onOpen("timeframe")}
-        />
-        <Chip
-          icon="down"
-          label={type}
-          aria-label={`${t("chartType")}, ${type}`}
-          onPress={() => onOpen("type")}
-        />
-        <Chip label={t("indicators.title")} onPress={() => onOpen("indicators")} />
-        <Chip label={t("drawings.title")} onPress={() => onOpen("tools")} />
-        <GlyphButton name="templates" label={t("templates.title")} onPress={() => onOpen("templates")} />
-        {drawings.canUndo && undo}
-      </ScrollView>
-    </View>
+    <Strip isRail={isRail}>
+      <Chip
+        icon="down"
+        label={layout.timeframe}
+        aria-label={`${t("timeframe")}, ${layout.timeframe}`}
+        onPress={() => onOpen("timeframe")}
+      />
+      <Chip
+        icon="down"
+        label={type}
+        aria-label={`${t("chartType")}, ${type}`}
+        onPress={() => onOpen("type")}
+      />
+      <Chip label={t("indicators.title")} onPress={() => onOpen("indicators")} />
+      <Chip label={t("drawings.title")} onPress={() => onOpen("tools")} />
+      <GlyphButton name="templates" label={t("templates.title")} onPress={() => onOpen("templates")} />
+      {drawings.canUndo && undo}
+    </Strip>
   );
 }
 
 const styles = StyleSheet.create({
   bar: { height: TOUCH_SIZE },
-  row: { flexDirection: "row", alignItems: "center", paddingLeft: margins.instrument },
-  chips: { gap: 4 },
-  words: { flex: 1 },
+  rail: { width: 160 },
+  row: {
+    flexGrow: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    columnGap: 4,
+    paddingLeft: margins.instrument,
+  },
+  wrapped: { flexWrap: "wrap", alignContent: "flex-start" },
+  words: { flex: 1, width: 0 },
+  heading: { width: "100%", paddingTop: 8 },
 });

@@ -6,15 +6,20 @@ import { useTexts } from "../../i18n";
 import { useApi } from "../../session";
 import { texts } from "./texts";
 
-/** Codes change owner, so one that the server does not know is shown as its number. */
-export function useBrokerNames(): (code: BrokerCode) => string {
-  const t = useTexts(texts);
+export function useBrokers(): Record<string, string> {
   const api = useApi();
   const { data: names = defaultRules.brokers } = useQuery({
     queryKey: ["brokers"],
     queryFn: () => api.call(getBrokers),
     staleTime: Number.POSITIVE_INFINITY,
   });
+  return names;
+}
+
+/** Codes change owner, so one that the server does not know is shown as its number. */
+export function useBrokerNames(): (code: BrokerCode) => string {
+  const t = useTexts(texts);
+  const names = useBrokers();
   return useCallback(
     (code) =>
       code === SEVERAL_BROKERS ? t("several") : code === UNKNOWN_BROKER ? "—" : (names[code] ?? String(code)),

@@ -1,9 +1,11 @@
-import { addDays, brasilia, type Clock, HOUR_MS, type IsoDate, SECOND_MS } from "@pregao/core";
+import { addDays, brasilia, type Clock, HOUR_MS, type IsoDate, SECOND_MS, toPrice } from "@pregao/core";
 import type { Fx } from "@pregao/protocol";
 import { z } from "zod";
+import type { ClosingPtax } from "../content-provider";
 import type { Source } from "../source-cache";
 import { fetchJson, SourceError, type SourceSettings } from "./fetch-source";
 
+const CLOSING_PTAX_DAYS = 90;
 const PTAX_CURRENCIES = ["USD", "EUR", "GBP", "JPY", "CHF", "CAD", "AUD"];
 
 /** Brazil's public services take dates as MM-DD-YYYY. */
@@ -18,13 +20,34 @@ const bulletinsSchema = z.object({
   ),
 });
 
-/** Reais per unit: the latest bulletin, and the last of the day before it. A week is asked for, as holidays have none. */
-async function ptaxOf(url: string, currency: string, today: IsoDate) {
+/** Oldest first. */
+async function bulletinsOf(url: string, currency: string, today: IsoDate, days: number) {
   const call =
     "CotacaoMoedaPeriodo(moeda=@moeda,dataInicial=@dataInicial,dataFinalCotacao=@dataFinalCotacao)";
-  const query = `@moeda='${currency}'&@dataInicial='${monthFirst(addDays(today, -7))}'&@dataFinalCotacao='${monthFirst(today)}'&$format=json`;
+  const query = `@moeda='${currency}'&@dataInicial='${monthFirst(addDays(today, -days))}'&@dataFinalCotacao='${monthFirst(today)}'&$format=json`;
   const bulletins = (await fetchJson(`${url}/${call}?${query}`, bulletinsSchema)).value;
-  bulletins.sort((a, b) => a.dataHoraCotacao.localeCompare(b.dataHoraCotacao));
+  return bulletins.sort((a, b) => a.dataHoraCotacao.localeCompare(b.dataHoraCotacao));
+}
+
+/** A past day's last bulletin is its closing PTAX. Dollar futures are quoted per US$ 1,000. */
+export const closingPtaxSource = (
+  { PREGAO_PTAX_URL: url }: SourceSettings,
+  clock: Clock,
+): Source<ClosingPtax> => ({
+  key: "closingPtax",
+  freshForMs: HOUR_MS,
+  async load() {
+    const today = brasilia.date(clock.nowMs());
+    const bulletins = await bulletinsOf(url, "USD", today, CLOSING_PTAX_DAYS);
+    const rates = new Map(bulletins.map((one) => [one.dataHoraCotacao.slice(0, 10), one.cotacaoVenda]));
+    rates.delete(today);
+    return [...rates].map(([date, rate]) => ({ date, price: toPrice(rate * 1000) }));
+  },
+});
+
+/** Reais per unit: the latest bulletin, and the last of the day before it. A week is asked for, as holidays have none. */
+async function ptaxOf(url: string, currency: string, today: IsoDate) {
+  const bulletins = await bulletinsOf(url, currency, today, 7);
   const latest = bulletins.at(-1);
   if (!latest) throw new SourceError("No bulletin in a week");
   const date = latest.dataHoraCotacao.slice(0, 10);

@@ -28,7 +28,7 @@ function barWords(chart: Chart, index: number): Word[][] {
 
 function studyWords(chart: Chart, study: Study, index: number): Word[] {
   const words: Word[] = [[study.title, study.plots[0]?.color ?? chart.colors.muted]];
-  if (study.note) return [...words, [study.note, chart.colors.muted]];
+  if (study.note) return words.concat(study.note.split(" ").map((word) => [word, chart.colors.muted]));
   for (const { column, shift, color } of study.plots) {
     const value = index - shift < chart.bars.length ? chart.bars.values[column]?.[index - shift] : undefined;
     if (value === undefined || Number.isNaN(value)) continue;

@@ -1,36 +1,19 @@
 import { describeStudies } from "@pregao/chart";
 import type { Instrument } from "@pregao/core";
-import { findIndicator } from "@pregao/indicators";
-import { type ChartContent, getCandles } from "@pregao/protocol";
-import { useQuery } from "@tanstack/react-query";
+import type { ChartContent } from "@pregao/protocol";
 import { useEffect, useMemo } from "react";
 import { useLanguage, useTexts } from "../../../i18n";
-import { useConnection, useTerminal } from "../../../session";
+import { useTerminal } from "../../../session";
 import { useTheme } from "../../../ui";
+import { useBrokerNames } from "../../tape/use-broker-names";
 import { indicatorTitle } from "../indicators/title";
 import { brickOf } from "../layout/use-layout";
 import { texts } from "../texts";
 import { BarFeed } from "./bar-feed";
 import type { ChartPort } from "./chart-port";
-import { chooseIndicators, priorCloses } from "./indicator-choices";
+import { brokerOf, chooseIndicators } from "./indicator-choices";
 import { Plotter, sourceTimeframe } from "./plotter";
-
-const PRIOR_CLOSE_DAYS = 1000;
-
-function usePriorCloses(symbol: string, layout: ChartContent) {
-  const { api } = useTerminal();
-  const { tradingDay } = useConnection();
-  return useQuery({
-    queryKey: ["priorCloses", symbol, tradingDay],
-    enabled: layout.indicators.some(({ code }) => findIndicator(code)?.needs.includes("priorSettlement")),
-    staleTime: Infinity,
-    queryFn: async () =>
-      priorCloses(
-        await api.call(getCandles, { query: { symbol, timeframe: "D", limit: PRIOR_CLOSE_DAYS } }),
-        tradingDay,
-      ),
-  }).data;
-}
+import { isDollar, useIndicatorInputs } from "./use-indicator-inputs";
 
 /** Keeps the chart's bars and indicators in step with the layout and the market. */
 export function usePlotter(
@@ -45,7 +28,8 @@ export function usePlotter(
   const { symbol } = instrument;
   const { chartType, timeframe, indicators } = layout;
   const brick = brickOf(layout, instrument);
-  const closes = usePriorCloses(symbol, layout);
+  const inputs = useIndicatorInputs(instrument, layout);
+  const brokerName = useBrokerNames();
 
   const { feed, plotter } = useMemo(() => {
     const form = { chartType, timeframe, brick };
@@ -56,22 +40,26 @@ export function usePlotter(
   useEffect(() => plotter?.start(), [plotter]);
 
   useEffect(() => {
-    const choices = chooseIndicators(indicators, instrument, closes);
+    const choices = chooseIndicators(indicators, instrument, inputs);
     plotter?.setIndicators({
       choices,
       describe: (running) =>
         describeStudies(running, colours, ({ definition, params, noData }, place) => {
-          const title = indicatorTitle(definition, params, language);
+          const saved = choices[place]?.saved;
+          const broker = saved && brokerOf(saved);
+          const title =
+            indicatorTitle(definition, params, language) + (broker ? ` ${brokerName(broker)}` : "");
+          const lack = noData === "ptax" && !isDollar(instrument) ? "dollar" : noData;
           return {
-            ...choices[place]?.saved,
+            ...saved,
             title: definition.needs.includes("priorSettlement")
               ? t("indicators.fromClose", { title })
               : title,
-            note: noData && t("indicators.noData", { need: t(`needs.${noData}`) }),
+            note: lack && t(`lacks.${lack}`),
           };
         }),
     });
-  }, [plotter, indicators, instrument, closes, colours, language, t]);
+  }, [plotter, indicators, instrument, inputs, brokerName, colours, language, t]);
 
   return feed;
 }

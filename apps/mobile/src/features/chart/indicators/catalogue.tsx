@@ -5,28 +5,22 @@ import {
   type IndicatorDefinition,
   searchIndicators,
 } from "@pregao/indicators";
-import { useEffect, useState } from "react";
+import { useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useLanguage, useTexts } from "../../../i18n";
-import { cache } from "../../../platform";
+import { useSession, useSettings } from "../../../session";
 import { Chip, Field, Icon, Row, Text } from "../../../ui";
 import { GlyphButton } from "../glyph";
 import { texts } from "../texts";
 
-const FAVOURITES_KEY = "favouriteIndicators";
-const FIRST_FAVOURITES = ["ema", "sma", "vwap", "bbands", "rsi", "macd"];
-
 function useFavourites() {
-  const [favourites, setFavourites] = useState(FIRST_FAVOURITES);
-  useEffect(() => {
-    void cache.read<string[]>(FAVOURITES_KEY).then((saved) => saved && setFavourites(saved));
-  }, []);
+  const { favouriteIndicators: favourites } = useSettings();
+  const { changeSettings } = useSession();
   function toggle(code: string) {
     const next = favourites.includes(code)
       ? favourites.filter((other) => other !== code)
       : [...favourites, code];
-    setFavourites(next);
-    void cache.write(FAVOURITES_KEY, next);
+    void changeSettings({ favouriteIndicators: next });
   }
   return { favourites, toggle };
 }

@@ -5,8 +5,10 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useFormat, useLanguage, useTexts } from "../../../i18n";
 import { Chip, Field, Row, Segmented, Text } from "../../../ui";
+import { brokerOf } from "../data/indicator-choices";
 import { Swatches } from "../swatches";
 import { texts } from "../texts";
+import { BrokerPicker } from "./broker-picker";
 import { readNumber, writeNumber } from "./title";
 
 interface IndicatorEditorProps {
@@ -22,6 +24,7 @@ export function IndicatorEditor({ definition, indicator, firstInViewMs, onChange
   const language = useLanguage();
   const change = (fields: Partial<ChartIndicator>) => onChange({ ...indicator, ...fields });
   const { anchor } = indicator;
+  const broker = brokerOf(indicator);
   return (
     <>
       <View style={styles.wrap}>
@@ -34,6 +37,7 @@ export function IndicatorEditor({ definition, indicator, firstInViewMs, onChange
           />
         ))}
       </View>
+      {broker && <BrokerPicker value={broker} onChange={(chosen) => change({ broker: chosen })} />}
       {definition.needs.includes("anchor") && (
         <Row
           label={t("indicators.anchor")}
