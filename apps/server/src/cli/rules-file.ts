@@ -3,13 +3,24 @@ import { defaultRules, type ExchangeRules, INSTRUMENT_CLASSES, type TimetableNam
 import { z } from "zod";
 
 const time = z.iso.time({ precision: -1 });
-const timetable = z.strictObject({
-  preOpen: time,
-  open: time,
-  closingCall: time,
-  close: time,
-  afterMarket: z.strictObject({ open: time, close: time }).optional(),
-});
+const timetable = z
+  .strictObject({
+    preOpen: time,
+    open: time,
+    closingCall: time,
+    close: time,
+    afterMarket: z.strictObject({ open: time, close: time }).optional(),
+  })
+  .refine(({ preOpen, open, closingCall, close, afterMarket }) => {
+    const times = [
+      preOpen,
+      open,
+      closingCall,
+      close,
+      ...(afterMarket ? [afterMarket.open, afterMarket.close] : []),
+    ];
+    return times.join() === times.toSorted().join();
+  }, "The times must run in order: preOpen, open, closingCall, close, afterMarket");
 const fee = z
   .strictObject({ reaisPerContract: z.number().min(0), percentOfValue: z.number().min(0) })
   .partial();

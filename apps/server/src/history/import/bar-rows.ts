@@ -75,21 +75,22 @@ function turnoverOf(bar: Bar, reais: number, centavosPerPoint: Instrument["centa
 }
 
 export function barRowReader(table: Table, series: BarSeries): () => void {
-  const qtyColumn = table.has("qty") ? "qty" : "volume";
-  const hasMoney = table.has("qty") && table.has("volume");
+  const at = table.layout.columns;
+  const qtyAt = at.qty ?? at.volume;
+  const hasMoney = at.qty !== undefined && at.volume !== undefined;
   return () => {
     const { symbol, centavosPerPoint } = table.instrument();
     const { timeMs } = table.when(false);
     const [open, high, low, close] = [
-      table.price("open"),
-      table.price("high"),
-      table.price("low"),
-      table.price("close"),
+      table.price(at.open),
+      table.price(at.high),
+      table.price(at.low),
+      table.price(at.close),
     ];
     if (low <= 0 || low > Math.min(open, close) || high < Math.max(open, close)) {
       throw new FileError("the open and the close must lie between the low and the high, above zero");
     }
-    const qty = table.has(qtyColumn) ? readWhole(table.text(qtyColumn), "quantity") : 0;
+    const qty = qtyAt === undefined ? 0 : readWhole(table.text(qtyAt), "quantity");
     const bar: Bar = {
       timeMs,
       open,
@@ -103,7 +104,7 @@ export function barRowReader(table: Table, series: BarSeries): () => void {
       turnover: 0,
     };
     if (hasMoney)
-      bar.turnover = turnoverOf(bar, readAmount(table.text("volume"), "volume"), centavosPerPoint);
+      bar.turnover = turnoverOf(bar, readAmount(table.text(at.volume), "volume"), centavosPerPoint);
     series.add(symbol, bar);
   };
 }

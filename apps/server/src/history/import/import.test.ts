@@ -69,6 +69,12 @@ describe.each([
   });
 });
 
+test("a series' bare root is found anywhere in a file's name", async () => {
+  expect(await imported("dados_wdo_5min.csv", barSamples["WDOZ26_M5.csv"])).toMatchObject([
+    { symbol: "WDO" },
+  ]);
+});
+
 test("COTAHIST gives daily bars, without the forward market", async () => {
   expect((await imported("COTAHIST_D17112026.TXT", cotahistSample)).map(totalsOf)).toEqual([TRADE_TOTALS]);
 });
@@ -88,6 +94,9 @@ const b3 = tradeSamples["b3-2020.csv"];
 
 test.each([
   [b3.replace("37,400", "abc"), /line 4: the price "abc" is not a number/],
+  [b3.replace(";1200;", ";1,2E+03;"), /line 2: the quantity "1,2E\+03" has an exponent/],
+  [b3.replace("PETR4", "\u001b[2J"), /line 2: "\?\[2J" is not a symbol/],
+  [b3.replace(/TckrSymb;|PETR4;/g, ""), /line 2: the symbol is missing. Add --symbol/],
   [b3.replace("100105000", "256105000"), /line 4: "256105000" is not a Brasília time/],
   [b3.replaceAll("2026-11-17", "03/11/2026"), /line 2: the date "03\/11\/2026" is ambiguous.*--date-order/],
   [b3.replaceAll(";", ","), /line 2: the row has 10 cells where 9/],

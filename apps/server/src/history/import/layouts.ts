@@ -27,7 +27,7 @@ const COLUMN_NAMES = {
   crossFlag: [],
 } satisfies Record<string, string[]>;
 
-export type Column = keyof typeof COLUMN_NAMES;
+type Column = keyof typeof COLUMN_NAMES;
 
 export interface Layout {
   /** `oldTrades` is B3's older file, and `ticks` is MetaTrader's. */

@@ -6,9 +6,11 @@ const CODE_OF_ZERO = "0".charCodeAt(0);
 
 function readings(text: string, what: string): number[] {
   const found = numberReadings(text.replace(/^R\$/, ""));
-  if (found.length === 0)
-    throw new FileError(text === "" ? `the ${what} is missing` : `the ${what} "${text}" is not a number`);
-  return found;
+  if (found.length > 0) return found;
+  const fault = /^[\d.,]+e[+-]?\d+$/i.test(text)
+    ? "has an exponent, so a spreadsheet may have dropped digits. Import the file as it was exported"
+    : "is not a number";
+  throw new FileError(text === "" ? `the ${what} is missing` : `the ${what} "${text}" ${fault}`);
 }
 
 /** For quantities and sums of money, "1.156" and "1,156" are thousands. */

@@ -99,7 +99,9 @@ export function describeFault(path: string, error: unknown): Error {
   const cause =
     code === "ENOENT" ? "there is no such file" : code === "EISDIR" ? "this is a folder" : message;
   const line = error instanceof FileError && error.line ? `, line ${error.line}` : "";
-  return new Error(`${path}${line}: ${cause.replace(/([^.?])$/, "$1.")}`, { cause: error });
+  // A cause quotes the file, whose control characters a terminal would obey.
+  const sentence = cause.replace(/\p{Cc}/gu, "?").replace(/([^.?])$/, "$1.");
+  return new Error(`${path}${line}: ${sentence}`, { cause: error });
 }
 
 export async function readMarketFile(

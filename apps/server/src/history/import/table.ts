@@ -8,8 +8,8 @@ import {
   SYMBOL_PATTERN,
 } from "@pregao/core";
 import { type DSV, dsvFormat } from "d3-dsv";
-import { type Column, type Layout, layoutOf } from "./layouts";
-import { readFilePrice } from "./numbers";
+import { type Layout, layoutOf } from "./layouts";
+import { isFuture, readFilePrice } from "./numbers";
 import { remembering } from "./remembering";
 import { FileError } from "./texts";
 import { type DateOrder, dateOrderOf, looksLikeDate, readDate, readTime, splitDateTime } from "./times";
@@ -23,12 +23,18 @@ export interface ReadOptions {
   dateOrder?: DateOrder;
 }
 
-function symbolFromName(name: string): string | undefined {
+/** Where a column stands in a row, if the table has it. Rows are read by place, as names cost a look-up for each cell. */
+export type Place = number | undefined;
+
+/** A list of trades that has lost its symbol column may mix many, so only a name that B3 could list will do for it. */
+function symbolFromName(name: string, { kind }: Layout): string | undefined {
   const words = name
     .toUpperCase()
     .replace(/\.\w+$/, "")
     .split(/[^A-Z0-9]+/);
-  return words.find((word) => describeInstrument(word).kind !== "other") ?? words.find(Boolean);
+  const instruments = words.filter(Boolean).map(describeInstrument);
+  const listed = instruments.find((instrument) => instrument.kind !== "other") ?? instruments.find(isFuture);
+  return (listed ?? (kind === "trades" ? undefined : instruments[0]))?.symbol;
 }
 
 /** A table of a known layout, and the row of it that is being read. */
@@ -73,7 +79,7 @@ export class Table {
           layout,
           format,
           { number: at + 1, cells },
-          options.symbol ?? symbolFromName(fileName) ?? "",
+          options.symbol ?? symbolFromName(fileName, layout) ?? "",
         );
         table.dateOrder = options.dateOrder ?? table.dateOrderIn(start);
         return table;
@@ -109,12 +115,7 @@ export class Table {
     });
   }
 
-  has(column: Column): boolean {
-    return this.layout.columns[column] !== undefined;
-  }
-
-  text(column: Column): string {
-    const at = this.layout.columns[column];
+  text(at: Place): string {
     return at === undefined ? "" : (this.cells[at]?.trim() ?? "");
   }
 
@@ -126,15 +127,16 @@ export class Table {
     return this.symbolReader().instrument;
   }
 
-  price(column: Column): Price {
-    return this.symbolReader().priceOf(this.text(column));
+  price(at: Place): Price {
+    return this.symbolReader().priceOf(this.text(at));
   }
 
   /** With `isTimeNeeded` false, a row with only a date is at midnight. */
   when(isTimeNeeded = true): { date: IsoDate; midnightMs: EpochMs; timeMs: EpochMs } {
-    const isApart = this.has("date") && this.has("time");
+    const at = this.layout.columns;
+    const isApart = at.date !== undefined && at.time !== undefined;
     const [dateText, time] = isApart
-      ? [this.text("date"), this.text("time")]
+      ? [this.text(at.date), this.text(at.time)]
       : splitDateTime(this.dateText());
     const { date, midnightMs } = this.dayOf(dateText);
     const isDaily = time === "" && !isTimeNeeded && !isApart;
@@ -142,11 +144,13 @@ export class Table {
   }
 
   private symbolReader() {
-    return this.instrumentOf(this.has("symbol") ? this.text("symbol") : this.fallbackSymbol);
+    const { symbol } = this.layout.columns;
+    return this.instrumentOf(symbol === undefined ? this.fallbackSymbol : this.text(symbol));
   }
 
   private dateText(): string {
-    return this.text(this.has("date") ? "date" : "time");
+    const { date, time } = this.layout.columns;
+    return this.text(date ?? time);
   }
 
   /** An empty row, or the header again where two exports were joined. */

@@ -7,9 +7,9 @@ import {
   UNKNOWN_BROKER,
 } from "@pregao/core";
 import type { Tick } from "../ticks";
-import { type Column, wordKey } from "./layouts";
+import { wordKey } from "./layouts";
 import { isFuture, readDigits, readWhole } from "./numbers";
-import type { Table } from "./table";
+import type { Place, Table } from "./table";
 import { FileError } from "./texts";
 import type { TickSpool } from "./tick-spool";
 
@@ -41,43 +41,45 @@ function readBroker(text: string): BrokerCode {
 }
 
 function readAggressor(table: Table): Aggressor {
-  if (table.layout.kind === "oldTrades") {
-    if (readWhole(table.text("buyerFlag"), "buyer's flag") === 1) return "buy";
-    if (readWhole(table.text("sellerFlag"), "seller's flag") === 1) return "sell";
-    return readWhole(table.text("crossFlag"), "cross flag") === 1 ? "direct" : "auction";
+  const { kind, columns: at } = table.layout;
+  if (kind === "oldTrades") {
+    if (readWhole(table.text(at.buyerFlag), "buyer's flag") === 1) return "buy";
+    if (readWhole(table.text(at.sellerFlag), "seller's flag") === 1) return "sell";
+    return readWhole(table.text(at.crossFlag), "cross flag") === 1 ? "direct" : "auction";
   }
-  const type = table.text("tradeType");
+  const type = table.text(at.tradeType);
   const aggressor = type === "" ? "unknown" : PROFIT_TYPES.get(wordKey(type));
   if (!aggressor) throw new FileError(`the type "${type}" is not Comprador, Vendedor, Direto, RLP or Leilão`);
   return aggressor;
 }
 
 /** Ticks are stored in hundredths. That rounds off only an adjusted future's noise, and would falsify a rate such as DI1's. */
-function readTickPrice(table: Table, column: Column, spool: TickSpool): Price {
-  const price = table.price(column);
+function readTickPrice(table: Table, at: Place, spool: TickSpool): Price {
+  const price = table.price(at);
   if (!Number.isInteger(price) && !isFuture(table.instrument())) spool.tooFine.add(table.instrument().symbol);
   return Math.round(price);
 }
 
 /** Reads B3's and Profit's rows, which each stand alone. */
 export function tradeRowReader(table: Table, spool: TickSpool): () => void {
-  const isReported = table.layout.kind === "oldTrades" || table.has("tradeType");
+  const at = table.layout.columns;
+  const isReported = table.layout.kind === "oldTrades" || at.tradeType !== undefined;
   const source = { aggressor: isReported ? "reported" : "inferred", book: "derived" } as const;
-  const hasIds = table.has("tradeId");
+  const hasIds = at.tradeId !== undefined;
   const order = hasIds ? "byId" : table.layout.isProfit ? "newestFirst" : "oldestFirst";
   return () => {
     const { date, midnightMs, timeMs } = table.when();
     const day = spool.day(table.instrument().symbol, date, midnightMs, source, order);
-    const id = hasIds ? readWhole(table.text("tradeId"), "trade's id", MAX_INT32) : table.line;
-    if (table.has("action") && readWhole(table.text("action"), "action") === CANCELLED) {
+    const id = hasIds ? readWhole(table.text(at.tradeId), "trade's id", MAX_INT32) : table.line;
+    if (at.action !== undefined && readWhole(table.text(at.action), "action") === CANCELLED) {
       day.cancel(id);
       return;
     }
-    const price = readTickPrice(table, "price", spool);
-    const qty = readWhole(table.text("qty"), "quantity", MAX_INT32);
+    const price = readTickPrice(table, at.price, spool);
+    const qty = readWhole(table.text(at.qty), "quantity", MAX_INT32);
     if (price === 0 || qty === 0) throw new FileError("a trade needs a price and a quantity above zero");
-    const buyBroker = readBroker(table.text("buyer"));
-    const sellBroker = readBroker(table.text("seller"));
+    const buyBroker = readBroker(table.text(at.buyer));
+    const sellBroker = readBroker(table.text(at.seller));
     day.add(
       { timeMs, price, qty, buyBroker, sellBroker, aggressor: readAggressor(table), bid: 0, ask: 0 },
       id,
@@ -87,23 +89,24 @@ export function tradeRowReader(table: Table, spool: TickSpool): () => void {
 
 /** Reads MetaTrader's ticks, in which an empty cell means unchanged and a zero is no price. */
 export function tickRowReader(table: Table, spool: TickSpool): () => void {
+  const at = table.layout.columns;
   const source: Pick<MarketSource, "aggressor" | "book"> = {
-    aggressor: table.has("flags") ? "reported" : "inferred",
-    book: table.has("bid") && table.has("ask") ? "top" : "derived",
+    aggressor: at.flags !== undefined ? "reported" : "inferred",
+    book: at.bid !== undefined && at.ask !== undefined ? "top" : "derived",
   };
   const carried = { bid: 0, ask: 0, last: 0, qty: 0 };
   return () => {
     const { date, midnightMs, timeMs } = table.when();
     for (const column of ["bid", "ask", "last"] as const) {
-      if (table.text(column) !== "") carried[column] = readTickPrice(table, column, spool);
+      if (table.text(at[column]) !== "") carried[column] = readTickPrice(table, at[column], spool);
     }
-    if (table.text("volume") !== "") carried.qty = readWhole(table.text("volume"), "volume", MAX_INT32);
-    const isTrade = (table.text("last") !== "" || table.text("volume") !== "") && carried.last > 0;
+    if (table.text(at.volume) !== "") carried.qty = readWhole(table.text(at.volume), "volume", MAX_INT32);
+    const isTrade = (table.text(at.last) !== "" || table.text(at.volume) !== "") && carried.last > 0;
     const { bid, ask, last: price } = carried;
     const qty = isTrade ? carried.qty : 0;
     if (qty === 0 && bid + ask === 0) return;
 
-    const flags = table.text("flags") === "" ? 0 : readWhole(table.text("flags"), "flags");
+    const flags = table.text(at.flags) === "" ? 0 : readWhole(table.text(at.flags), "flags");
     const sides = flags & (METATRADER_FLAGS.buy | METATRADER_FLAGS.sell);
     const aggressor =
       sides === METATRADER_FLAGS.buy ? "buy" : sides === METATRADER_FLAGS.sell ? "sell" : "unknown";
