@@ -3,11 +3,14 @@ import { DayTrades, type IsoDate, RoundTrips, type Side } from "@pregao/core";
 import { sql } from "kysely";
 import { LRUCache } from "lru-cache";
 import type { Database } from "../storage/database";
+import { Summaries } from "./summaries";
 
 /** Orders and the relay get a turn after each page, so years of fills hold nobody up. */
 const FILLS_PER_PAGE = 2500;
 /** About 100 MB, over all accounts. */
 const MAX_KEPT_FILLS = 1_000_000;
+/** What an account weighs before its first fill. */
+const FILLS_PER_EMPTY_JOURNAL = 100;
 
 /** A page comes as one JSON text, because the driver takes several times longer to hand over its cells one by one. */
 const FILL_AS_TEXT = sql<string>`concat(
@@ -22,13 +25,20 @@ interface Journal {
   fillCount: number;
   roundTrips: RoundTrips;
   dayTrades: DayTrades;
+  summaries: Summaries;
+}
+
+function emptyJournal(edition: string): Journal {
+  const roundTrips = new RoundTrips();
+  const summaries = new Summaries(roundTrips.finished);
+  return { edition, lastSerial: "", fillCount: 0, roundTrips, dayTrades: new DayTrades(), summaries };
 }
 
 /** Keeps the journals last asked for, so that a call reads only the fills made since the one before. */
 export class Journals {
   private readonly kept = new LRUCache<string, Journal>({
     maxSize: MAX_KEPT_FILLS,
-    sizeCalculation: ({ fillCount }) => Math.min(fillCount + 1, MAX_KEPT_FILLS),
+    sizeCalculation: ({ fillCount }) => Math.min(fillCount + FILLS_PER_EMPTY_JOURNAL, MAX_KEPT_FILLS),
   });
 
   constructor(private readonly db: Database) {}
@@ -36,10 +46,7 @@ export class Journals {
   async of(accountId: string): Promise<Journal> {
     const edition = await this.editionOf(accountId);
     const kept = this.kept.get(accountId);
-    const journal =
-      kept?.edition === edition
-        ? kept
-        : { edition, lastSerial: "", fillCount: 0, roundTrips: new RoundTrips(), dayTrades: new DayTrades() };
+    const journal = kept?.edition === edition ? kept : emptyJournal(edition);
     this.kept.set(accountId, journal);
     while (await this.readPage(accountId, journal)) await nextTurn();
     // The cache weighs a value only when it is new.

@@ -1,4 +1,4 @@
-import { RoundTrips } from "@pregao/core";
+import { RoundTrips, Summary } from "@pregao/core";
 import { expect, onTestFinished, test, vi } from "vitest";
 import { startTestServer } from "../testing/server";
 import { startTrader } from "../trading/testing/trader";
@@ -18,15 +18,17 @@ async function startWithPast(fillCount: number) {
   };
 }
 
-test("each fill is read once, however many calls ask and whenever they come", async () => {
+test("each fill is read once and each round trip counted once, however many calls ask and whenever they come", async () => {
   const { server, results, roundTrip } = await startWithPast(6000);
   const reads = vi.spyOn(RoundTrips.prototype, "add");
-  onTestFinished(() => reads.mockRestore());
+  const counts = vi.spyOn(Summary.prototype, "add");
+  onTestFinished(() => vi.restoreAllMocks());
   const [first, second] = await Promise.all([results(), results()]);
   expect([first.total.trips, second]).toEqual([3000, first]);
   await roundTrip();
   const later = await results();
   expect([later.total.trips, later.trips[0].gross, reads.mock.calls.length]).toEqual([3001, -1, 6002]);
+  expect(counts).toHaveBeenCalledTimes(3001);
 
   await server.restart();
   expect(await results()).toEqual(later);

@@ -3,7 +3,7 @@ import { expect, test } from "vitest";
 import { describeInstrument } from "../exchange";
 import { applyFill, flatPosition } from "../trading";
 import { toMoney, toPrice } from "../units";
-import { DayTrades, estimateTax, RoundTrips, statisticsOf } from ".";
+import { DayTrades, estimateTax, RoundTrips, Summary } from ".";
 
 const fill = (side: string, qty: number, decimal: number, more = {}) => {
   const price = toPrice(decimal);
@@ -44,6 +44,14 @@ test("a fill through zero ends one round trip and begins the next, each with its
   ]);
 });
 
+function summaryOf(trips) {
+  const summary = new Summary();
+  for (const trip of trips) summary.add(trip);
+  return summary;
+}
+
+const statisticsOf = (trips) => summaryOf(trips).statistics().total;
+
 test("statistics", () => {
   const trips = roundTripsOf([300, -100, -100, 100].flatMap((gain) => dayTrade("2027-01-06", gain)));
   expect(statisticsOf(trips)).toMatchObject({
@@ -53,6 +61,8 @@ test("statistics", () => {
     profitFactor: 2,
     maxDrawdown: toMoney(200),
   });
+  expect(summaryOf(trips).equityCurve(2)).toEqual([0, 200, 200].map(toMoney));
+  expect(summaryOf(trips).equityCurve(9)).toEqual([0, 300, 200, 100, 200].map(toMoney));
   expect(statisticsOf([])).toMatchObject({ trips: 0, winRate: null, payoff: null, profitFactor: null });
 });
 
