@@ -4,7 +4,7 @@ export default defineConfig({
   test: {
     include: ["packages/*/src/**/*.test.ts", "apps/server/src/**/*.test.ts", "scripts/**/*.test.ts"],
     exclude: ["**/*.services.test.ts"],
-    globalSetup: ["scripts/build-server.js"],
+    globalSetup: ["scripts/set-up.js"],
     setupFiles: ["scripts/seed-properties.ts"],
     testTimeout: 60_000,
     hookTimeout: 60_000,

@@ -23,6 +23,6 @@ export default defineConfig({
     exclude: [`${SERVER}/{relay,market/feeds/cedro}/**`],
     // These tests wait on the database and on the lease for much of their time.
     maxWorkers: 4,
-    globalSetup: ["scripts/build-server.js", `${SERVER}/testing/shared-postgres.ts`],
+    globalSetup: ["scripts/set-up.js", `${SERVER}/testing/shared-postgres.ts`],
   },
 });

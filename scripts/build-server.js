@@ -13,7 +13,7 @@ const keepLibrariesExternal = {
     ),
 };
 
-export default async function buildServer() {
+export async function buildServer() {
   await rm(inRoot("dist/server"), { recursive: true, force: true });
   await build({
     entryPoints: [inRoot("apps/server/src/main.ts")],

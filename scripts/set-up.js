@@ -12,17 +12,23 @@ async function install() {
   );
 }
 
+const SHARED_SOURCES = ["package-lock.json", "packages", "scripts"];
+
+/** Also Vitest's global set-up, for tests that start the built command. */
+export default function updateServer() {
+  return buildIfChanged("server", "Building the server.", [...SHARED_SOURCES, "apps/server"], async () =>
+    (await import("./build-server.js")).buildServer(),
+  );
+}
+
 /** Installs and builds whatever is missing or out of date. */
 export async function setUp() {
   await install();
-  const shared = ["package-lock.json", "packages", "scripts"];
-  await buildIfChanged("server", "Building the server.", [...shared, "apps/server"], async () =>
-    (await import("./build-server.js")).default(),
-  );
+  await updateServer();
   await buildIfChanged(
     "web",
     "Building the app. The first time takes about a minute.",
-    [...shared, "apps/mobile"],
+    [...SHARED_SOURCES, "apps/mobile"],
     async () => (await import("./build-app.js")).buildWebApp(),
   );
 }
