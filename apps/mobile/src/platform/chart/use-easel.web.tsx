@@ -1,6 +1,6 @@
 import { useCallback, useEffectEvent, useRef } from "react";
 import type { useEasel as usePhoneEasel } from "./use-easel";
-import { openWebGlEasel } from "./webgl-easel";
+import { openWebGlEasel } from "./webgl-easel.web";
 
 /** `onLost` is called when the browser takes the canvas away, after which the chart must be opened afresh. */
 export const useEasel: typeof usePhoneEasel = (onLost) => {
