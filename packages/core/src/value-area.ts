@@ -1,5 +1,5 @@
 /** Grows from the busiest row, each time to the busier neighbour, until it holds `share` of the quantity. */
-export function valueArea(rows: readonly number[], share: number) {
+export function valueArea(rows: ArrayLike<number>, share: number) {
   const last = rows.length - 1;
   let control = 0;
   let busiest = 0;

@@ -7,25 +7,40 @@ import { currentSession, startOf } from "./sessions";
 interface Profile {
   rowSize: Price;
   firstRow: number;
-  rows: readonly number[];
+  rows: Float64Array;
+  /** As long as `rows`. The next bar's copy goes here, since making an array for each bar is slow on a phone. */
+  spare: Float64Array;
 }
 
-const EMPTY: Profile = { rowSize: 1, firstRow: 0, rows: [] };
+const EMPTY: Profile = { rowSize: 1, firstRow: 0, rows: new Float64Array(0), spare: new Float64Array(0) };
 
 /** A copy that spans `low` to `high`. Rows double in size, so the old ones merge without looking at old bars. */
-function spanning(profile: Profile, low: Price, high: Price, maxRows: number) {
+function spanning(profile: Profile, low: Price, high: Price, maxRows: number): Profile {
   let { rowSize } = profile;
-  const rowCount = () => Math.floor(high / rowSize) - Math.floor(low / rowSize) + 1;
-  while (rowCount() > maxRows) rowSize *= 2;
+  while (Math.floor(high / rowSize) - Math.floor(low / rowSize) >= maxRows) rowSize *= 2;
   const firstRow = Math.floor(low / rowSize);
-  if (rowSize === profile.rowSize && firstRow === profile.firstRow && rowCount() === profile.rows.length)
-    return { rowSize, firstRow, rows: profile.rows.slice() };
-  const rows = new Array<number>(rowCount()).fill(0);
+  const rowCount = Math.floor(high / rowSize) - firstRow + 1;
+  if (rowSize === profile.rowSize && firstRow === profile.firstRow && rowCount === profile.rows.length) {
+    profile.spare.set(profile.rows);
+    return { rowSize, firstRow, rows: profile.spare, spare: profile.rows };
+  }
+  const rows = new Float64Array(rowCount);
   profile.rows.forEach((qty, r) => {
     const row = Math.floor(((profile.firstRow + r) * profile.rowSize) / rowSize) - firstRow;
     rows[row] = (rows[row] ?? 0) + qty;
   });
-  return { rowSize, firstRow, rows };
+  return { rowSize, firstRow, rows, spare: new Float64Array(rowCount) };
+}
+
+/** Spreads `qty` evenly over the prices from `low` to `high`. */
+function spread({ rowSize, firstRow, rows }: Profile, low: Price, high: Price, qty: number): void {
+  const qtyPerPrice = qty / (high - low + 1);
+  for (let from = low, row = Math.floor(low / rowSize); from <= high; row++) {
+    const rowEnd = (row + 1) * rowSize;
+    const to = rowEnd > high ? high + 1 : rowEnd;
+    rows[row - firstRow] = (rows[row - firstRow] ?? 0) + (to - from) * qtyPerPrice;
+    from = to;
+  }
 }
 
 /** The session's point of control and value area so far. A bar's quantity is spread evenly over its range. */
@@ -42,15 +57,10 @@ export function sessionProfile(graph: Graph, maxRows: number, share: number) {
     const sessionHigh = toPrice(session.high.at(i));
     if (bars.qty.at(i) === 0 || high < low || Number.isNaN(sessionLow)) return;
     const profile = spanning(state.profile, sessionLow, sessionHigh, maxRows);
-    const { rowSize, firstRow, rows } = profile;
-    const rowLow = (row: number) => (firstRow + row) * rowSize;
+    spread(profile, low, high, bars.qty.at(i));
+    const { control, top, bottom } = valueArea(profile.rows, share);
+    const rowLow = (row: number) => (profile.firstRow + row) * profile.rowSize;
     const rowHigh = (row: number) => rowLow(row + 1) - 1;
-    const qtyPerPrice = bars.qty.at(i) / (high - low + 1);
-    for (let row = Math.floor(low / rowSize) - firstRow; rowLow(row) <= high; row++) {
-      const prices = Math.min(high, rowHigh(row)) - Math.max(low, rowLow(row)) + 1;
-      rows[row] = (rows[row] ?? 0) + prices * qtyPerPrice;
-    }
-    const { control, top, bottom } = valueArea(rows, share);
     const traded = (price: number) => fromPrice(Math.min(Math.max(price, sessionLow), sessionHigh));
     state.profile = profile;
     state.poc = traded((rowLow(control) + rowHigh(control)) / 2);
