@@ -1,7 +1,7 @@
 import { rm, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { brasilia, MINUTE_MS, TIMEFRAMES } from "@pregao/core";
-import { describe, expect, onTestFinished, test } from "vitest";
+import { describe, expect, onTestFinished, test, vi } from "vitest";
 import { openStore } from "../storage/store";
 import { OPEN_MARKET_MS } from "../testing/bridge";
 import { startTestServer, tempFolder } from "../testing/server";
@@ -106,6 +106,20 @@ test("imported bars serve every timeframe that they fit, and the symbol becomes 
     `/profile?symbol=WDOZ26&from=${seconds("2026-11-17")}&to=${seconds("2026-11-18")}`,
   );
   expect([body.isEstimated, Math.round(total(body.levels, "qty"))]).toEqual([true, 3700]);
+});
+
+test("a stored day's bars are read once, and again when its totals change", async () => {
+  const { server, candles, load } = await started();
+  await load(await sample("WDOZ26_M5.csv"));
+  const reads = vi.spyOn(Archive.prototype, "bars");
+  onTestFinished(() => reads.mockRestore());
+  expect(await candles("WDOZ26", "60m")).toEqual(await candles("WDOZ26", "60m"));
+  expect(reads).toHaveBeenCalledOnce();
+
+  const db = await openStore(historyStore, server.options);
+  onTestFinished(() => db.destroy());
+  for (const table of ["bars", "days"]) await db.updateTable(table).set({ high: 550_000 }).execute();
+  expect(await candles("WDOZ26", "60m")).toMatchObject([{ h: 5500 }]);
 });
 
 test("the demo has a past, and never mixes in real prices", async () => {

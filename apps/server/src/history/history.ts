@@ -20,6 +20,7 @@ import { LIVE_MARKET_ID } from "../market/feed";
 import type { Market } from "../market/market";
 import type { Archive } from "./archive";
 import type { Recorder } from "./recorder";
+import type { StoredCandles } from "./stored-candles";
 
 const FIRST_DATE = "1986-01-01";
 const FIRST_WINDOW_DAYS = 8;
@@ -31,7 +32,7 @@ interface Day {
   date: IsoDate;
   total: Bar;
   barMinutes: number;
-  bars(): Promise<Bar[]>;
+  bars(timeframe: Timeframe): Promise<readonly Bar[]>;
   flowBars(): Promise<FlowBar[]>;
 }
 
@@ -49,6 +50,7 @@ export class History {
   constructor(
     private readonly market: Market,
     private readonly archive: Archive,
+    private readonly storedCandles: StoredCandles,
     readonly recorder: Recorder,
   ) {}
 
@@ -71,7 +73,7 @@ export class History {
       isIntraday ? minutesIn(timeframe) : MINUTES_PER_DAY,
       lastMs,
     )) {
-      const all = isIntraday ? regroupBars(await day.bars(), timeframe) : [day.total];
+      const all = isIntraday ? await day.bars(timeframe) : [day.total];
       const bars = all.filter(({ timeMs }) => !isIntraday || beforeMs === undefined || timeMs < beforeMs);
       const joinsLater =
         timeframe === "W" &&
@@ -85,7 +87,7 @@ export class History {
   }
 
   async latestDayBars(symbol: string): Promise<Bar[]> {
-    for await (const day of this.daysBack(symbol, 60)) return (await day.bars()).map(rounded);
+    for await (const day of this.daysBack(symbol, 60)) return (await day.bars("1m")).map(rounded);
     return [];
   }
 
@@ -171,7 +173,11 @@ export class History {
           total,
           barMinutes: 1,
           flowBars,
-          bars: async () => log.minutes.map(({ bar }) => bar),
+          bars: async (timeframe) =>
+            regroupBars(
+              log.minutes.map(({ bar }) => bar),
+              timeframe,
+            ),
         });
     }
     return days;
@@ -192,7 +198,7 @@ export class History {
         date: row.date,
         total: row,
         barMinutes: row.barMinutes,
-        bars: () => this.archive.bars(row.id),
+        bars: (timeframe) => this.storedCandles.of(row, timeframe),
         flowBars: () => this.archive.flowBars(row.id),
       }));
   }
@@ -214,7 +220,7 @@ export class History {
           date: brasilia.date(total.timeMs),
           total,
           barMinutes,
-          bars,
+          bars: async (timeframe) => regroupBars(await bars(), timeframe),
           flowBars: async () => (await bars()).map((bar) => ({ bar, flow: feed.flowOf?.(symbol, bar) })),
         });
       }

@@ -6,6 +6,7 @@ import type { Archive } from "./archive";
 import { addHistoryChannels } from "./channels";
 import { History } from "./history";
 import { Recorder } from "./recorder";
+import { StoredCandles } from "./stored-candles";
 
 export type { History };
 
@@ -16,9 +17,11 @@ export type HistoryOf = (market: Market) => History;
 
 export function startHistory(services: Services, archive: Archive): HistoryOf {
   const { market, channels, log, onStop } = services;
+  const storedCandles = new StoredCandles(archive);
   const histories = new WeakMap<Market, History>();
   const historyOf: HistoryOf = (of) => {
-    const history = histories.get(of) ?? new History(of, archive, new Recorder(of, archive, log));
+    const history =
+      histories.get(of) ?? new History(of, archive, storedCandles, new Recorder(of, archive, log));
     histories.set(of, history);
     return history;
   };
