@@ -56,7 +56,7 @@ function checkContents() {
   const server = join(modules, "pregao/dist/server");
   const imports = readdirSync(server).flatMap((file) => [
     ...readFileSync(join(server, file), "utf8").matchAll(
-      /(?:^import .*|^} from |\bimport\()"([^."][^"]*)"/gm,
+      /(?:^import (?:.* from )?|^} from |\bimport\()"([^."][^"]*)"/gm,
     ),
   ]);
   assert.ok(imports.length > 0);
