@@ -81,7 +81,7 @@ export default {
   extra: projectId ? { eas: { projectId } } : undefined,
   plugins: [
     // Screens are not fetched on demand, since they must still open once the network is gone.
-    ["expo-router", { asyncRoutes: false }],
+    ["expo-router", { asyncRoutes: false, sitemap: false }],
     ["expo-splash-screen", { image: "./assets/splash.png", imageWidth: 180, backgroundColor: GROUND }],
     ["expo-screen-orientation", { initialOrientation: "PORTRAIT_UP" }],
     ["expo-local-authentication", { faceIDPermission: FACE_ID_REASON.pt }],
