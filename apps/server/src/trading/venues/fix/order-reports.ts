@@ -25,6 +25,13 @@ function looksBack(message: FixMessage): boolean {
   return !message.text(Tag.ClOrdID) || execType === ExecType.Rejected || NAMES_A_FILL.includes(execType);
 }
 
+/** A broker may give an order the number of an earlier day's. */
+const isSameOrder = (report: FixMessage, request: FixMessage): boolean =>
+  [Tag.Account, Tag.Symbol, Tag.Side].every((tag) => {
+    const [heard, sent] = [report, request].map((message) => message.decimal(tag) ?? message.text(tag));
+    return heard === undefined || heard === sent;
+  });
+
 const keyOf = ({ userId }: SentRequest) => ({ userId, mode: "real" }) as const;
 
 /** Hands the broker's messages to the accounts that they concern, each in one transaction with its number. */
@@ -46,8 +53,10 @@ export class OrderReports implements Application {
       const request = isAboutOrders ? await this.requestOf(message) : undefined;
       const reports = request ? await this.read(message, request) : [];
       loose.push(journal.received(nextIn, message, request?.userId));
-      if (!request) this.noteStray(message);
-      if (!request) continue;
+      if (!request) {
+        await this.noteStray(message);
+        continue;
+      }
 
       // "Pending" makes no report, but shows that the broker has the request.
       const atBroker = reports.length > 0 ? namesIn(message, request) : undefined;
@@ -93,7 +102,9 @@ export class OrderReports implements Application {
     const id = message.name(Tag.OrigClOrdID);
     const brokerOrderId = message.name(Tag.OrderID);
     const original = id ? await this.journal.find({ id }) : undefined;
-    return original ?? (brokerOrderId ? this.journal.find({ brokerOrderId }) : undefined);
+    if (original || !brokerOrderId) return original;
+    const numbered = await this.journal.find({ brokerOrderId });
+    return numbered && isSameOrder(message, numbered.body) ? numbered : undefined;
   }
 
   private async read(message: FixMessage, request: SentRequest): Promise<VenueReport[]> {
@@ -101,7 +112,7 @@ export class OrderReports implements Application {
       ? await this.fillNamedBy(message, request)
       : undefined;
     try {
-      return reportsOf(message, request, { day: this.journal.day, bustedFillId });
+      return reportsOf(message, request, bustedFillId);
     } catch (error) {
       if (!(error instanceof UnreadableReport)) throw error;
       await this.halt(error.message, message);
@@ -119,11 +130,11 @@ export class OrderReports implements Application {
     return fills.findLast(({ id }) => id.endsWith(ending))?.id;
   }
 
-  private noteStray(message: FixMessage): void {
+  private async noteStray(message: FixMessage): Promise<void> {
     const { log } = this.services;
     if (ABOUT_ORDERS.includes(message.type))
       log.warn({ fix: `${message}` }, "A report names no order of ours");
-    if (message.isSet(Tag.PossMissingApplMsg)) log.error({ fix: `${message}` }, "The broker skipped reports");
+    if (message.isSet(Tag.PossMissingApplMsg)) await this.halt("The broker skipped reports", message);
   }
 
   /** A position is now in doubt, so nobody adds to theirs until the operator has looked. */

@@ -1,6 +1,5 @@
 import {
   type BrokerNames,
-  type IsoDate,
   isExactPrice,
   MAX_PRICE,
   type Price,
@@ -60,13 +59,16 @@ export function refusalOf(request: SentRequest, text: string): VenueReport {
 /** An ExecID is unique only within a trade date and an order, so it comes last after those. */
 export const fillIdEnding = (orderId: string, execId: string): string => `-${orderId}-${execId}`;
 
-function fillOf(message: FixMessage, { orderId }: SentRequest, day: IsoDate): VenueReport {
+/** A report that is sent again gives the same date, whichever day our session is in by then. */
+const DATE_TAGS = [Tag.TradeDate, Tag.TransactTime, Tag.OrigSendingTime, Tag.SendingTime];
+
+function fillOf(message: FixMessage, { orderId }: SentRequest): VenueReport {
   // AvgPx is not read: B3 sends 0 there.
   const price = priceIn(message, Tag.LastPx);
   const qty = message.count(Tag.LastQty);
   const execId = message.name(Tag.ExecID);
   if (!price || !qty || !execId) throw new UnreadableReport("A fill lacks a usable price, quantity or id");
-  const tradeDate = message.count(Tag.TradeDate) ?? day.replaceAll("-", "");
+  const tradeDate = DATE_TAGS.map((tag) => message.name(tag)?.match(/^\d{8}/)?.[0]).find(Boolean) ?? "";
   return { type: "filled", fillId: `${tradeDate}${fillIdEnding(orderId, execId)}`, price, qty };
 }
 
@@ -83,18 +85,12 @@ function triggerOf(message: FixMessage, { body }: SentRequest): VenueReport[] {
   return body.text(Tag.OrdType) === OrdType.StopLimit && isWorking === "Y" ? [{ type: "triggered" }] : [];
 }
 
-export interface ReportContext {
-  day: IsoDate;
-  /** The fill that a bust or a correction names. */
-  bustedFillId: string | undefined;
-}
-
-function bustOf({ bustedFillId }: ReportContext): VenueReport {
+function bustOf(bustedFillId: string | undefined): VenueReport {
   if (!bustedFillId) throw new UnreadableReport("A bust names no fill that is stored");
   return { type: "busted", fillId: bustedFillId };
 }
 
-function executionOf(message: FixMessage, request: SentRequest, context: ReportContext): VenueReport[] {
+function executionOf(message: FixMessage, request: SentRequest, bustedFillId?: string): VenueReport[] {
   switch (message.text(Tag.ExecType)) {
     case ExecType.New:
     case ExecType.Suspended:
@@ -102,11 +98,11 @@ function executionOf(message: FixMessage, request: SentRequest, context: ReportC
     case ExecType.Trade:
     case ExecType.PartialFill:
     case ExecType.Fill:
-      return [fillOf(message, request, context.day)];
+      return [fillOf(message, request)];
     case ExecType.TradeCancel:
-      return [bustOf(context)];
+      return [bustOf(bustedFillId)];
     case ExecType.TradeCorrect:
-      return [bustOf(context), restatementOf(message, request), fillOf(message, request, context.day)];
+      return [bustOf(bustedFillId), restatementOf(message, request), fillOf(message, request)];
     case ExecType.Replace:
       return [{ type: "replaced", amendmentCount: request.amendmentCount }, restatementOf(message, request)];
     case ExecType.Restated:
@@ -127,9 +123,12 @@ function executionOf(message: FixMessage, request: SentRequest, context: ReportC
   }
 }
 
-/** What one of the broker's messages says about the order of `request`. Nothing, if it only says "pending". */
-export function reportsOf(message: FixMessage, request: SentRequest, context: ReportContext): VenueReport[] {
-  if (message.type === MsgType.ExecutionReport) return executionOf(message, request, context);
+/**
+ * What one of the broker's messages says about the order of `request`: nothing, if it only says "pending".
+ * `bustedFillId` is the fill that a bust or a correction names.
+ */
+export function reportsOf(message: FixMessage, request: SentRequest, bustedFillId?: string): VenueReport[] {
+  if (message.type === MsgType.ExecutionReport) return executionOf(message, request, bustedFillId);
   const refusal = refusalOf(request, refusalText(message));
   // Any other status is left alone: in a refused cancel, "rejected" may describe the request and not the order.
   const status = message.text(Tag.OrdStatus);

@@ -253,6 +253,42 @@ describe("A link that fails", () => {
     await linkIs(trader, "halted");
   });
 
+  it("halts new risk when the broker says that it has skipped reports", async () => {
+    const { broker, trader } = await startRealMode();
+    broker.send("4", [
+      [123, "Y"],
+      [36, broker.nextOut + 1],
+      [35033, "Y"],
+    ]);
+    await linkIs(trader, "halted");
+  });
+
+  it("counts once a fill with no trade date that is sent again after our day has changed", async () => {
+    const { broker, exchange, server, trader, restingBuy } = await startRealMode();
+    const { order, atBroker } = await restingBuy(300, 37.4, { validity: "gtc" });
+    const fill = (id) => ({ 17: id, 31: 37.4, 32: 100, 75: undefined, 60: "20270106-17:00:00.000" });
+    exchange.report(atBroker, "F", fill("first"));
+    await becomes(trader, order, { filledQty: 100 });
+    broker.close();
+    await linkIs(trader, "broker_down");
+    server.clock.offsetMs = DAY_MS;
+    broker.startDay();
+    broker.isClosed = false;
+    await expect.poll(() => broker.heardOf("A")).toHaveLength(2);
+    server.clock.offsetMs = 0;
+    exchange.report(atBroker, "F", fill("first"));
+    exchange.end(atBroker, "4");
+    await becomes(trader, order, { status: "cancelled", filledQty: 100 });
+  });
+
+  it("does not book another account's fill that comes under an order number used before", async () => {
+    const { exchange, trader, restingBuy } = await startRealMode();
+    const { order, atBroker } = await restingBuy();
+    exchange.report(atBroker, "F", { 11: "DESK-1", 1: "77", 31: 37.4, 32: 100 });
+    exchange.end(atBroker, "4", { 11: "DESK-2" });
+    await becomes(trader, order, { status: "cancelled", filledQty: 0 });
+  });
+
   it("trades on after noise, oversized frames and well-framed nonsense", async () => {
     const { broker, trader, restingBuy } = await startRealMode({ query: "&heartbeat=1" });
     const { order } = await restingBuy();
