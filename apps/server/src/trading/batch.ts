@@ -17,7 +17,7 @@ import { commandKeyOf, nextId } from "./ids";
 import type { Job } from "./input-queue";
 import { viewOf } from "./market-view";
 import { findCommands, findFills, findOrder } from "./queries";
-import type { Venue } from "./venues/venue";
+import { clearanceAt, type Venue } from "./venues/venue";
 
 const commandKey = ({ accountId, input }: Job): string | undefined =>
   "clientId" in input ? commandKeyOf(accountId, input.clientId) : undefined;
@@ -78,10 +78,10 @@ export class Batch {
     const storedFills = this.pastFills.get(job);
     if (job.write) changes.addWrite(job.write);
 
-    const step = stepAccount(before ?? emptyAccount(key.userId, key.mode, market.day), input, {
+    const account = before ?? emptyAccount(key.userId, key.mode, market.day);
+    const step = stepAccount(account, input, {
       market,
-      blockedBy: venue.blockedBy(key.userId),
-      isHalted: venue.isHalted?.(),
+      ...clearanceAt(venue, account),
       answer: venue.answer,
       newId: nextId,
       pastFills: storedFills ? [...storedFills, ...changes.fillsOf(accountId)] : [],

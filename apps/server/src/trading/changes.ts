@@ -31,7 +31,17 @@ export class Changes {
   addStep(accountId: string, before: Account | undefined, { account, orders, fills }: Step): void {
     this.accounts.set(accountId, account);
     const isRowSame = (
-      ["day", "positions", "carried", "exits", "brackets", "limits", "lock", "hasRealisticFills"] as const
+      [
+        "day",
+        "positions",
+        "carried",
+        "exits",
+        "brackets",
+        "limits",
+        "lock",
+        "hasRealisticFills",
+        "brokerAccount",
+      ] as const
     ).every((part) => before?.[part] === account[part]);
     if (!isRowSame) this.rewrittenAccountIds.add(accountId);
     for (const order of orders) this.orders.set(order.id, { accountId, day: account.day, order });

@@ -22,7 +22,14 @@ import { type AccountKey, accountIdOf } from "./ids";
 import { InputQueue, type Job } from "./input-queue";
 import { markPosition, viewOf } from "./market-view";
 import { loadAccounts } from "./queries";
-import type { Deliver, OpenVenue, Venue, VenueHost, Write } from "./venues/venue";
+import {
+  clearanceAt,
+  type Deliver,
+  type OpenVenue,
+  type Venue,
+  type VenueHost,
+  type Write,
+} from "./venues/venue";
 import { WatchedSymbols } from "./watched-symbols";
 
 const TICKS_PER_SWEEP = 240;
@@ -149,7 +156,7 @@ export class Desk {
       if (!account) continue;
       const trial = {
         market,
-        blockedBy: this.venues[account.mode].blockedBy(account.userId),
+        ...clearanceAt(this.venues[account.mode], account),
         newId: () => "",
         pastOrder: () => undefined,
         pastFills: [],

@@ -22,6 +22,7 @@ export function pricesOf(market: Market, symbol: string): Prices {
     ask: today?.ask ?? null,
     previousClose: previousClose && Math.round(previousClose),
     book: today?.book,
+    isCatchingUp: market.feed.isCatchingUp?.(symbol),
   };
 }
 

@@ -1,4 +1,4 @@
-import type { Account } from "@pregao/core";
+import { type Account, hasAnythingOpen } from "@pregao/core";
 import { getAccount } from "@pregao/protocol";
 import { HttpError } from "../http/http-error";
 import type { PersonalData } from "../services";
@@ -7,8 +7,7 @@ import type { Desk } from "./desk";
 import { markPosition } from "./market-view";
 import { deleteFills, fillsOf, loadAccounts, parseFill, parseOrder } from "./queries";
 
-const hasRealExposure = ({ mode, working, positions }: Account): boolean =>
-  mode === "real" && (working.size > 0 || Object.values(positions).some(({ qty }) => qty !== 0));
+const hasRealExposure = (account: Account): boolean => account.mode === "real" && hasAnythingOpen(account);
 
 /** Covers the user's accounts on every market, not only the one that is running. */
 export function tradingPersonalData(db: Database, desk: Desk): PersonalData {

@@ -38,6 +38,28 @@ describe("Real mode", () => {
     expect(exchange.requests).toHaveLength(2);
   });
 
+  it.each([null, "555"])("closes a position where it was opened, once the account is %s", async (next) => {
+    const { exchange, server, trader } = await startRealMode();
+    await becomes(trader, await trader.buy(200, "PETR4"), { status: "filled" });
+    await server.services.db
+      .updateTable("users")
+      .set({ brokerAccount: next })
+      .where("id", "=", trader.id)
+      .execute();
+    await server.restart();
+    await linkIs(trader, "halted");
+    await trader.pin("PETR4", 37.51, 37.52);
+    expect(await trader.buy(100, "PETR4")).toMatchObject({ status: "rejected", reasonCode: "halted" });
+    await becomes(trader, await trader.sell(100, "PETR4"), { status: "filled" });
+    await trader.flatten("PETR4");
+    await expect.poll(() => trader.positions()).toMatchObject([{ qty: 0 }]);
+    expect(exchange.position(trader.brokerAccount)).toBe(0);
+
+    await linkIs(trader, next ? undefined : "no_broker_account");
+    await trader.buy(100, "PETR4");
+    await expect.poll(() => exchange.position("555")).toBe(next ? 100 : 0);
+  });
+
   it("refuses an entry that would meet the user's own order, and clears the way for an exit", async () => {
     const { exchange, trader, restingBuy } = await startRealMode();
     const { order } = await restingBuy(100, 37.51);

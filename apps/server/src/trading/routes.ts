@@ -82,10 +82,10 @@ function dealings(db: Database, desk: Desk, userId: string) {
   const positionsOf = ({ positions }: Account) =>
     Object.values(positions).map((position) => markPosition(desk.market, position));
 
-  async function obstacleIn(mode: Mode) {
-    const venue = desk.venues[mode];
+  async function obstacleFor(account: Account) {
+    const venue = desk.venues[account.mode];
     await venue.recall?.([userId]);
-    return venue.blockedBy(userId) ?? (venue.isHalted?.() ? ("halted" as const) : undefined);
+    return venue.blockedBy(account) ?? (venue.isHalted?.(account) ? ("halted" as const) : undefined);
   }
 
   return {
@@ -103,7 +103,7 @@ function dealings(db: Database, desk: Desk, userId: string) {
         orders: await ordersOf(account, accountId),
         fills: await latestFills(db, accountId, account.day, MAX_LISTED),
         positions: positionsOf(account),
-        blockedBy: await obstacleIn(mode),
+        blockedBy: await obstacleFor(account),
         limits: account.limits,
         lockedBy: account.lock?.reason,
         hasRealisticFills: account.hasRealisticFills,

@@ -87,8 +87,10 @@ export interface Bracket extends Pick<OrderTerms, "symbol" | "side" | "validity"
   isStopUnplaced?: boolean;
   /** What it covers is being closed at market. */
   isClosing: boolean;
+  /** After a refusal the venue is left alone until `retryAtMs`, or until the phase is no longer `refusedIn`. */
   failures: number;
   retryAtMs: EpochMs;
+  refusedIn?: Phase;
 }
 
 /** The user's own limits. The loss and the goal are on what the day has made, realised plus open, before fees. */
@@ -118,7 +120,12 @@ export interface Account {
   /** Set from when a limit is reached until the next session. */
   lock?: { reason: LockReason; retryAtMs: EpochMs };
   hasRealisticFills: boolean;
+  /** Where its real orders go, and so where whatever it has open is held. */
+  brokerAccount?: string;
 }
+
+export const hasAnythingOpen = ({ working, positions }: Account): boolean =>
+  working.size > 0 || Object.values(positions).some(({ qty }) => qty !== 0);
 
 export const emptyAccount = (userId: string, mode: Mode, day: IsoDate): Account => ({
   userId,
@@ -195,6 +202,8 @@ export interface Prices {
   ask: Price | null;
   previousClose?: Price | null;
   book?: Book;
+  /** The feed is back, and is delivering the trades that it missed. */
+  isCatchingUp?: boolean;
 }
 
 export interface MarketView {
@@ -215,6 +224,7 @@ export interface StepContext {
   blockedBy?: OrderReason;
   /** The operator allows only orders that get out. */
   isHalted?: boolean;
+  brokerAccount?: string;
   newId(): string;
   /** The stored records that the input names and the account no longer holds. */
   pastOrder(orderId: string): OrderRecord | undefined;

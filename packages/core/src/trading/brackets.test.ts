@@ -3,37 +3,19 @@ import { expect, test } from "vitest";
 import { openLedger } from "./testing/ledger";
 
 const bracket = { targetTicks: 40, stopTicks: 20 };
-const legsOf = (ledger) =>
-  Object.fromEntries(
-    [...ledger.account.working.values()].flatMap((order) => (order.role ? [[order.role, order]] : [])),
-  );
-
-/** Plays a broker that agrees to one waiting request. */
-function answer(ledger, { type, order }) {
-  const reports = {
-    place: { type: "accepted" },
-    cancel: { type: "cancelled" },
-    replace: { type: "replaced", amendmentCount: order.amendmentCount },
-  };
-  ledger.report(order.id, reports[type]);
-}
-
-function answerAll(ledger) {
-  while (ledger.requests.length > 0) answer(ledger, ledger.requests.shift());
-}
 
 test("exits cover 2 and then 5 as the entry fills, from its average price", () => {
   const ledger = openLedger();
   const entry = ledger.open("buy", 5, 200_000_00, { bracket });
   ledger.fill(entry, 2, 200_000_00);
-  answerAll(ledger);
-  expect(legsOf(ledger)).toMatchObject({
+  ledger.answerAll();
+  expect(ledger.legs()).toMatchObject({
     target: { qty: 2, price: 200_200_00 },
     stop: { qty: 2, stopPrice: 199_900_00 },
   });
   ledger.fill(entry, 3, 199_950_00);
-  answerAll(ledger);
-  expect(legsOf(ledger)).toMatchObject({
+  ledger.answerAll();
+  expect(ledger.legs()).toMatchObject({
     target: { qty: 5, price: 200_170_00 },
     stop: { qty: 5, stopPrice: 199_870_00 },
   });
@@ -42,8 +24,8 @@ test("exits cover 2 and then 5 as the entry fills, from its average price", () =
 test("when both exits fill in a race, the excess is closed at once", () => {
   const ledger = openLedger();
   ledger.fill(ledger.open("buy", 2, undefined, { bracket }), 2, 200_000_00);
-  answerAll(ledger);
-  const { target, stop } = legsOf(ledger);
+  ledger.answerAll();
+  const { target, stop } = ledger.legs();
   ledger.fill(target.id, 2, 200_200_00);
   ledger.fill(stop.id, 2, 199_900_00);
   expect(ledger.requests.at(-1)).toMatchObject({
@@ -56,31 +38,51 @@ test("when both exits fill in a race, the excess is closed at once", () => {
 test("a stop that the broker rejects is watched here, and a rejected chase is tried again", () => {
   const ledger = openLedger();
   ledger.fill(ledger.open("buy", 1, undefined, { bracket }), 1, 200_000_00);
-  ledger.report(legsOf(ledger).stop.id, { type: "rejected", reason: "venue" });
+  ledger.report(ledger.legs().stop.id, { type: "rejected", reason: "venue" });
   ledger.prices.last = 199_900_00;
   ledger.take({ type: "clock" });
-  answerAll(ledger);
-  ledger.report(legsOf(ledger).close.id, { type: "rejected", reason: "venue" });
-  expect(legsOf(ledger)).toEqual({});
-  ledger.market.nowMs += 1000;
-  ledger.take({ type: "clock" });
-  expect(legsOf(ledger)).toMatchObject({ close: { side: "sell", qty: 1 } });
+  ledger.answerAll();
+  ledger.report(ledger.legs().close.id, { type: "rejected", reason: "venue" });
+  expect(ledger.legs()).toEqual({});
+  ledger.wait(1000);
+  expect(ledger.legs()).toMatchObject({ close: { side: "sell", qty: 1 } });
 });
 
 test("an exit that a broker expires before our own close is placed again, but not at once", () => {
   const ledger = openLedger();
   ledger.fill(ledger.open("buy", 1, undefined, { bracket: { stopTicks: 20 } }), 1, 200_000_00);
-  answerAll(ledger);
-  ledger.report(legsOf(ledger).stop.id, { type: "expired" });
-  expect([legsOf(ledger), ledger.notices]).toEqual([{}, ["exits_carried"]]);
-  ledger.market.nowMs += 1000;
-  ledger.take({ type: "clock" });
-  expect(legsOf(ledger)).toMatchObject({ stop: { qty: 1, stopPrice: 199_900_00 } });
+  ledger.answerAll();
+  ledger.report(ledger.legs().stop.id, { type: "expired" });
+  expect([ledger.legs(), ledger.notices]).toEqual([{}, ["exits_carried"]]);
+  ledger.wait(1000);
+  expect(ledger.legs()).toMatchObject({ stop: { qty: 1, stopPrice: 199_900_00 } });
 });
 
-test("under any fills, gaps and races, exits never leave the user on the other side", () => {
+/** Plays a broker that turns down the oldest waiting request, or never gets it. */
+function refuse(ledger) {
+  const { type, order } = ledger.requests.shift();
+  const reports = {
+    place: { type: "rejected", reason: order.type === "market" ? "venue" : "undelivered" },
+    cancel: { type: "cancel_refused", text: "No" },
+    replace: { type: "replace_refused", amendmentCount: order.amendmentCount, text: "No" },
+  };
+  ledger.report(order.id, reports[type]);
+}
+
+test("under any fills, gaps, refusals and races, what is held ends up under a stop, and never on the other side", () => {
   const event = fc.record({
-    kind: fc.constantFrom("enter", "answer", "answer", "fill", "fill", "fill", "gap", "flatten", "wait"),
+    kind: fc.constantFrom(
+      "enter",
+      "answer",
+      "answer",
+      "fill",
+      "fill",
+      "fill",
+      "refuse",
+      "gap",
+      "flatten",
+      "wait",
+    ),
     pick: fc.nat(50),
     qty: fc.integer({ min: 1, max: 5 }),
   });
@@ -96,7 +98,8 @@ test("under any fills, gaps and races, exits never leave the user on the other s
           ledger.place("buy", qty, undefined, {
             bracket: { ...bracket, trailTicks: trails ? 10 : undefined },
           });
-        } else if (kind === "answer" && ledger.requests.length > 0) answer(ledger, ledger.requests.shift());
+        } else if (kind === "answer" && ledger.requests.length > 0) ledger.answer();
+        else if (kind === "refuse" && ledger.requests.length > 0) refuse(ledger);
         else if (kind === "fill" && order)
           ledger.fill(order.id, Math.min(qty, order.qty - order.filledQty), ledger.prices.last);
         else if (kind === "flatten") ledger.exit("flatten");
@@ -111,20 +114,20 @@ test("under any fills, gaps and races, exits never leave the user on the other s
 
       for (let rounds = 0; ; rounds++) {
         expect(rounds).toBeLessThan(100);
-        answerAll(ledger);
+        ledger.wait(30_000);
+        const isQuiet = ledger.requests.length === 0;
+        ledger.answerAll();
         const open = [...ledger.account.working.values()].find(({ type }) => type === "market");
-        if (!open) break;
-        ledger.fill(open.id, open.qty - open.filledQty, ledger.prices.last);
+        if (!open && isQuiet) break;
+        if (open) ledger.fill(open.id, open.qty - open.filledQty, ledger.prices.last);
       }
       const heldQty = ledger.position()?.qty ?? 0;
       expect(heldQty).toBeGreaterThanOrEqual(0);
       for (const role of ["target", "stop"]) {
         const legs = [...ledger.account.working.values()].filter((order) => order.role === role);
-        expect(legs.reduce((sum, { qty, filledQty }) => sum + qty - filledQty, 0)).toBeLessThanOrEqual(
-          heldQty,
-        );
+        expect(legs.reduce((sum, { qty, filledQty }) => sum + qty - filledQty, 0)).toBe(heldQty);
       }
     }),
-    { numRuns: 1500 },
+    { numRuns: 1000 },
   );
 });

@@ -50,6 +50,7 @@ export function newOrder(
     validity: terms.validity,
     bracket: terms.bracket,
     isRealistic: account.hasRealisticFills || undefined,
+    atBroker: account.brokerAccount === undefined ? undefined : { account: account.brokerAccount },
     status: "pending",
     day: account.day,
     filledQty: 0,

@@ -60,6 +60,12 @@ export class Draft {
     return this.account.positions[positionSymbol] ?? flatPosition(positionSymbol);
   }
 
+  /** Whether the symbol's last price may be an old one. */
+  isBlindTo(symbol: string): boolean {
+    const { isStale, prices } = this.context.market;
+    return isStale || prices(symbol).isCatchingUp === true;
+  }
+
   update(order: OrderRecord, facts: Partial<OrderRecord> = {}): OrderRecord {
     const next = { ...order, ...facts, updatedAt: this.context.market.nowMs };
     next.revision = this.orders.get(order.id)?.revision ?? order.revision + 1;

@@ -1,12 +1,15 @@
-import { describeInstrument } from "../exchange";
+import { describeInstrument, isMatching } from "../exchange";
+import { SECOND_MS } from "../time";
 import type { Exit, OrderRecord } from "./account";
 import { bracketsForPosition } from "./brackets";
 import { cancel, type InputOfType, newOrder, send } from "./commands";
 import { type Draft, positionSymbolOf } from "./draft";
 import { type OrderReason, type OrderTerms, sideSign } from "./order";
-import { splitIntoLots } from "./protection";
+import { CHASE_INTERVAL_MS, splitIntoLots } from "./protection";
 import { assertUnrestricted } from "./reasons";
-import { ownOrdersInTheWay, riskReason, venueReason } from "./risk";
+import { onlyReduces, ownOrdersInTheWay, riskReason, venueReason } from "./risk";
+
+const CANCEL_RETRY_MS = 5 * SECOND_MS;
 
 /** The market orders that close or turn a position. */
 function closingTerms(draft: Draft, symbol: string, kind: Exit["kind"]): OrderTerms[] {
@@ -67,28 +70,57 @@ function endExit(draft: Draft, symbol: string, { protection }: Exit): void {
     draft.setBracket(bracket.id, bracket);
 }
 
-const isWaiting = (order: OrderRecord): boolean => !order.isSent && !order.isHeld;
+/** Has Zero position close what remains, once this closing order of its own has ended. */
+export function closeAgain(draft: Draft, order: OrderRecord): void {
+  const symbol = positionSymbolOf(order.symbol);
+  const exit = draft.account.exits[symbol];
+  if (exit?.kind !== "flatten" || exit.clientId !== order.clientId) return;
+  draft.setExit(symbol, { ...exit, isClosing: false });
+}
+
+/** Cancels an order that is holding an exit up: one whose cancel was refused, or a close that was left resting. */
+function hurry(draft: Draft, exit: Exit, order: OrderRecord): void {
+  const { nowMs, prices } = draft.context.market;
+  const isClose = order.clientId === exit.clientId;
+  const isChased = exit.kind === "flatten" && order.isAcknowledged && isMatching(prices(order.symbol).phase);
+  const patienceMs = order.wasCancelRefused ? CANCEL_RETRY_MS : CHASE_INTERVAL_MS;
+  if (order.isCancelling || (isClose && !isChased) || nowMs - order.updatedAt <= patienceMs) return;
+  cancel(draft, order, "flattened");
+  closeAgain(draft, order);
+}
+
+function advanceExit(draft: Draft, symbol: string, exit: Exit): void {
+  const awaited = draft.workingOrders(symbol);
+  for (const order of awaited) hurry(draft, exit, order);
+  if (awaited.length > 0) return;
+  const orders = exit.isClosing ? [] : closingOrders(draft, symbol, exit);
+  draft.setExit(symbol, { ...exit, isClosing: true });
+  for (const order of orders) {
+    const reason = venueReason(draft, order, true);
+    if (reason) draft.finish(order, "rejected", reason);
+    else send(draft, order);
+  }
+  if (draft.workingOrders(symbol).length === 0) endExit(draft, symbol, exit);
+}
+
+/** Sends an exit that waited for the user's own orders to be cancelled, if it still is one. */
+function release(draft: Draft, order: OrderRecord): void {
+  const isUsersOwn = !order.role && !draft.account.exits[positionSymbolOf(order.symbol)];
+  if (isUsersOwn && !onlyReduces(draft, order)) {
+    cancel(draft, order, "bracket");
+    return;
+  }
+  // A new order or a move of the market may have put another in its way. A refused cancel is not repeated.
+  const inTheWay = ownOrdersInTheWay(draft, order);
+  for (const resting of inTheWay) if (!resting.wasCancelRefused) cancel(draft, resting, "flattened");
+  if (inTheWay.length === 0) send(draft, order);
+}
 
 /** Takes the next step of whatever was waiting for other orders to end. */
 export function advanceExits(draft: Draft): void {
   // The stops may be cancelled by now, so an exit that is under way waits for the link and does not fail.
   if (draft.context.blockedBy === "broker_down") return;
-  for (const [symbol, exit] of Object.entries(draft.account.exits)) {
-    if (draft.workingOrders(symbol).length > 0) continue;
-    const orders = exit.isClosing ? [] : closingOrders(draft, symbol, exit);
-    draft.setExit(symbol, orders.length > 0 ? { ...exit, isClosing: true } : undefined);
-    for (const order of orders) {
-      const reason = venueReason(draft, order, true);
-      if (reason) draft.finish(order, "rejected", reason);
-      else send(draft, order);
-    }
-    if (draft.workingOrders(symbol).length === 0) endExit(draft, symbol, exit);
-  }
-  for (const order of draft.account.working.values()) {
-    if (!isWaiting(order)) continue;
-    // A new order or a move of the market may have put another in its way. A refused cancel is not repeated.
-    const inTheWay = ownOrdersInTheWay(draft, order);
-    for (const resting of inTheWay) if (!resting.wasCancelRefused) cancel(draft, resting, "flattened");
-    if (inTheWay.length === 0) send(draft, order);
-  }
+  for (const [symbol, exit] of Object.entries(draft.account.exits)) advanceExit(draft, symbol, exit);
+  for (const order of draft.account.working.values())
+    if (!order.isSent && !order.isHeld) release(draft, order);
 }

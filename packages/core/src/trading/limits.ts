@@ -1,11 +1,19 @@
 import { describeInstrument, INSTRUMENT_CLASSES } from "../exchange";
 import { brasilia, type EpochMs, SECOND_MS } from "../time";
 import type { Money, Price } from "../units";
-import { type Account, type Limits, type LockReason, Refusal } from "./account";
+import {
+  type Account,
+  hasAnythingOpen,
+  type Limits,
+  type LockReason,
+  type OrderRecord,
+  Refusal,
+} from "./account";
 import { cancel } from "./commands";
 import type { Draft } from "./draft";
 import { canFlatten, startExit } from "./exits";
 import { openPnl, type Position } from "./position";
+import { onlyReduces } from "./risk";
 
 /** How long a flatten that the venue refused is left before it is tried again. */
 const FLATTEN_RETRY_MS = 5 * SECOND_MS;
@@ -55,25 +63,31 @@ const flattenTimeOf = ({ limits, day }: Account): EpochMs =>
  * nothing open its result stands still, so only its time to flatten is left.
  */
 export function guardedFromMs(account: Account): EpochMs {
-  const { brackets, limits, positions, carried, exits, working, lock } = account;
-  if (Object.keys(brackets).length > 0) return 0;
+  const { brackets, limits, carried, exits, lock } = account;
+  if (Object.keys(brackets).length + Object.keys(exits).length > 0) return 0;
   if (Object.keys(limits).length === 0) return Number.POSITIVE_INFINITY;
   const hasOpen =
-    working.size + Object.keys(exits).length > 0 ||
-    Object.values(positions).some(({ qty }) => qty !== 0) ||
+    hasAnythingOpen(account) ||
     Object.values(carried).some(({ previousClose }) => previousClose === undefined);
   if (hasOpen) return 0;
   return lock ? Number.POSITIVE_INFINITY : flattenTimeOf(account);
 }
 
 function reachedLimit(draft: Draft): LockReason | undefined {
-  const { limits } = draft.account;
+  const { limits, positions } = draft.account;
   if (draft.context.market.nowMs >= flattenTimeOf(draft.account)) return "flatten_at";
   if (!limits.dailyLoss && !limits.dailyGoal) return undefined;
+  const { prices } = draft.context.market;
+  if (Object.values(positions).some(({ symbol, qty }) => qty !== 0 && prices(symbol).isCatchingUp))
+    return undefined;
   const result = dayResult(draft);
   if (limits.dailyLoss && result <= -limits.dailyLoss) return "daily_loss";
   return limits.dailyGoal && result >= limits.dailyGoal ? "daily_goal" : undefined;
 }
+
+/** An order that was an exit when it was placed may have outlived its position. */
+const addsRisk = (draft: Draft, order: OrderRecord): boolean =>
+  !order.role && !(order.isExit && onlyReduces(draft, order));
 
 /** Locks an account that has reached a limit, and keeps a locked one flat. */
 export function enforceLimits(draft: Draft): void {
@@ -89,9 +103,9 @@ export function enforceLimits(draft: Draft): void {
 
   const { lock, positions, exits } = draft.account;
   if (!lock || nowMs < lock.retryAtMs) return;
-  const entries = draft.workingOrders().filter((order) => !order.isExit && !order.isCancelling);
+  const entries = draft.workingOrders().filter((order) => !order.isCancelling && addsRisk(draft, order));
   const held = Object.values(positions).filter(
-    ({ symbol, qty }) => qty !== 0 && !exits[symbol] && canFlatten(draft, symbol),
+    ({ symbol, qty }) => qty !== 0 && exits[symbol]?.kind !== "flatten" && canFlatten(draft, symbol),
   );
   if (entries.length + held.length === 0) return;
   draft.account = { ...draft.account, lock: { ...lock, retryAtMs: nowMs + FLATTEN_RETRY_MS } };

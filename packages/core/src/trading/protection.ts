@@ -1,9 +1,15 @@
 import { describeInstrument } from "../exchange";
+import { SECOND_MS } from "../time";
 import type { Amendment, Bracket, FillRecord, OrderRecord } from "./account";
 import { type Draft, positionSymbolOf } from "./draft";
 import { type BracketTerms, type OrderTerms, sideSign } from "./order";
 
 // How orders and fills tell brackets what has happened. `brackets.ts` acts on it.
+
+/** A market order that the venue left resting is sent again after this long. */
+export const CHASE_INTERVAL_MS = SECOND_MS;
+
+export const coverOf = ({ enteredQty, exitedQty }: Bracket): number => Math.max(0, enteredQty - exitedQty);
 
 /** 150 shares trade as 100 and, in the fractional book, 50. */
 export function splitIntoLots(symbol: string, qty: number): { symbol: string; qty: number }[] {
@@ -20,17 +26,19 @@ export const openBracket = (
   { symbol, side, validity }: Pick<OrderTerms, "symbol" | "side" | "validity">,
   terms: BracketTerms,
 ): Bracket => ({
-  ...{ id, symbol, side, validity, terms },
-  ...{
-    enteredQty: 0,
-    enteredValue: 0,
-    exitedQty: 0,
-    pricedQty: 0,
-    legs: {},
-    isClosing: false,
-    failures: 0,
-    retryAtMs: 0,
-  },
+  id,
+  symbol,
+  side,
+  validity,
+  terms,
+  enteredQty: 0,
+  enteredValue: 0,
+  exitedQty: 0,
+  pricedQty: 0,
+  legs: {},
+  isClosing: false,
+  failures: 0,
+  retryAtMs: 0,
 });
 
 /** Called once the position includes the fill. */
@@ -70,6 +78,6 @@ export function pinExit(
   const moved: Partial<Bracket> =
     role === "target"
       ? { targetPrice: price, isTargetMoved: true }
-      : { stopPrice, stopLimit: price, isStopMoved: true, mark: draft.context.market.mark };
+      : { stopPrice, stopLimit: price, isStopMoved: true, mark: undefined };
   draft.setBracket(bracketId, { ...bracket, ...moved });
 }

@@ -1,9 +1,10 @@
 import { describeInstrument, worth } from "../exchange";
 import { type Money, toMoney } from "../units";
 import type { BrokerNames, FillRecord, OrderRecord, VenueReport } from "./account";
-import { noteRefusal } from "./brackets";
+import { noteRefusal } from "./bracket-legs";
 import { sendAmendment } from "./commands";
 import { type Draft, positionSymbolOf } from "./draft";
+import { closeAgain } from "./exits";
 import { isWorking, oppositeSide, sideSign } from "./order";
 import { applyFill, flatPosition, type Position } from "./position";
 import { countFill } from "./protection";
@@ -141,8 +142,10 @@ function refuseCancel(draft: Draft, order: OrderRecord, report: ReportOfType<"ca
 function reject(draft: Draft, order: OrderRecord, { reason, text }: ReportOfType<"rejected">): void {
   if (reason === "undelivered" && order.isAcknowledged) return;
   const ended = draft.finish(order, "rejected", reason, text);
+  if (reason !== "undelivered") return;
   // The broker may hold it in a queue after all, and must not be left working it.
-  if (reason === "undelivered" && !order.isCancelling) draft.request("cancel", ended, {});
+  if (!order.isCancelling) draft.request("cancel", ended, {});
+  closeAgain(draft, order);
 }
 
 function trigger(draft: Draft, order: OrderRecord, report: ReportOfType<"triggered">): void {

@@ -62,13 +62,16 @@ export function limitReason(
     : undefined;
 }
 
+/** An auction takes only limit orders. */
+export const phaseTakes = ({ context: { market } }: Draft, { symbol, type }: OrderTerms): boolean =>
+  type === "limit" || isMatching(market.prices(symbol).phase);
+
 /** Why the session or the venue cannot take this order now. */
 export function venueReason(draft: Draft, terms: OrderTerms, isExit: boolean): OrderReason | undefined {
   const { market, blockedBy } = draft.context;
   if (blockedBy) return blockedBy;
-  const { phase } = market.prices(terms.symbol);
-  if (phase === "closed") return "session_closed";
-  if (terms.type !== "limit" && !isMatching(phase) && !isExit) return "auction";
+  if (market.prices(terms.symbol).phase === "closed") return "session_closed";
+  if (!isExit && !phaseTakes(draft, terms)) return "auction";
   if (draft.account.mode === "real") return market.isStale && !isExit ? "stale_feed" : undefined;
   const price = terms.type === "market" ? marketPrice(terms, isExit, market) : undefined;
   return typeof price === "string" ? price : undefined;
@@ -79,7 +82,8 @@ function wouldMeet(terms: OrderTerms, resting: OrderRecord, { bid, ask }: Prices
   if (!isInBook || resting.price === undefined) return false;
   if (resting.symbol !== terms.symbol || resting.side === terms.side) return false;
   const reach = terms.price ?? (terms.side === "buy" ? ask : bid) ?? resting.price;
-  return (reach - resting.price) * sideSign(terms.side) >= 0;
+  const prices = [resting.price, resting.amendment?.price, resting.nextAmendment?.price];
+  return prices.some((price) => price !== undefined && (reach - price) * sideSign(terms.side) >= 0);
 }
 
 /** The user's own orders that this one would trade with. Simulated orders never meet each other. */

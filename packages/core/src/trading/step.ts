@@ -94,6 +94,8 @@ function settle(draft: Draft): void {
  */
 export function stepAccount(account: Account, input: AccountInput, context: StepContext): Step {
   const draft = new Draft(account, context);
+  const { brokerAccount = account.brokerAccount } = context;
+  if (brokerAccount !== account.brokerAccount) draft.account = { ...account, brokerAccount };
   // A clock that has gone back may not have heard from its feed yet, so only a new order makes the day follow it.
   const { day } = context.market;
   if (day > account.day || (day < account.day && input.type === "place")) rollDay(draft);

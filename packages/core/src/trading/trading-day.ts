@@ -5,14 +5,17 @@ import { type InputOfType, newOrder, send } from "./commands";
 import type { Draft } from "./draft";
 import { averagePrice } from "./position";
 import { applyReport } from "./reports";
-import { venueReason } from "./risk";
+import { phaseTakes, venueReason } from "./risk";
 
 /** A carried position keeps its cost. Day orders end, and so do orders in a contract that has expired. */
 export function rollDay(draft: Draft): void {
   const { day } = draft.context.market;
   const open = Object.values(draft.account.positions).filter(({ qty }) => qty !== 0);
   const carried = Object.fromEntries(
-    open.map((position) => [position.symbol, { ...position, realizedDayPnl: 0, dayFees: 0 }]),
+    open.map((position) => [
+      position.symbol,
+      { ...position, realizedDayPnl: 0, dayFees: 0, previousClose: undefined },
+    ]),
   );
   draft.account = { ...draft.account, day, carried, positions: carried, exits: {}, lock: undefined };
   draft.isRenewed = true;
@@ -57,7 +60,9 @@ function hasMetTheClose({ context: { market } }: Draft, order: OrderRecord): boo
 }
 
 const mayRelease = (draft: Draft, order: OrderRecord): boolean =>
-  (order.isExit || !draft.context.isHalted) && !venueReason(draft, order, false);
+  (order.isExit || !draft.context.isHalted) &&
+  phaseTakes(draft, order) &&
+  !venueReason(draft, order, order.isExit);
 
 /** Expires day orders at the close, and sends held ones as soon as the session takes their type. */
 export function followSession(draft: Draft): void {

@@ -1,3 +1,4 @@
+import { type Account, hasAnythingOpen } from "@pregao/core";
 import type { Database } from "../../storage/database";
 import { haltedSince } from "../halt";
 
@@ -24,6 +25,13 @@ export class Clearance {
   /** Null for a user who has none, and undefined for one who has not been recalled. */
   accountOf(userId: string): string | null | undefined {
     return this.accounts.get(userId);
+  }
+
+  /** The broker account in which something is still open, if it is no longer the user's. It can only be closed. */
+  formerAccountOf(account: Account): string | undefined {
+    const current = this.accountOf(account.userId);
+    const isChanged = current !== undefined && current !== account.brokerAccount;
+    return isChanged && hasAnythingOpen(account) ? account.brokerAccount : undefined;
   }
 
   async usersWithAnAccount(): Promise<string[]> {

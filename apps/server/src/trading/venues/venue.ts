@@ -1,4 +1,4 @@
-import type { OrderReason, OrderRecord, ReportInput, StepContext, VenueRequest } from "@pregao/core";
+import type { Account, OrderReason, OrderRecord, ReportInput, StepContext, VenueRequest } from "@pregao/core";
 import type { Database } from "../../storage/database";
 import type { AccountKey } from "../ids";
 
@@ -23,11 +23,13 @@ export type Deliver = (
 
 /** Where one mode's orders go. A venue has either `answer` or `send`. */
 export interface Venue {
-  /** Reads what it must know to answer the next two questions about these users. */
+  /** Reads what it must know to answer the next three questions about these users. */
   recall?(userIds: string[]): Promise<void>;
-  /** Why it takes no new orders from this user at present. */
-  blockedBy(userId: string): OrderReason | undefined;
-  isHalted?(): boolean;
+  /** Why it takes no new orders from this account at present. */
+  blockedBy(account: Account): OrderReason | undefined;
+  /** Whether the account may only get out. */
+  isHalted?(account: Account): boolean;
+  brokerAccountOf?(account: Account): string | undefined;
   /** Decides a request without side effects, so that the request and its outcome take one commit. */
   answer?: StepContext["answer"];
   /** What to store with a batch's requests. If that commit fails, they are never sent. */
@@ -38,6 +40,12 @@ export interface Venue {
   follow?(order: OrderRecord): void;
   stop?(): void | Promise<void>;
 }
+
+export const clearanceAt = (venue: Venue, account: Account) => ({
+  blockedBy: venue.blockedBy(account),
+  isHalted: venue.isHalted?.(account),
+  brokerAccount: venue.brokerAccountOf?.(account),
+});
 
 /** What else a venue may ask of the desk. */
 export interface VenueHost {

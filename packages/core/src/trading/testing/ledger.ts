@@ -71,6 +71,27 @@ export function openLedger(mode = "real") {
     modify: (orderId, change) => ledger.take({ type: "modify", orderId, change }).reply[0],
     cancel: (orderId) => ledger.take({ type: "cancel", orderId }).reply[0],
     exit: (kind) => ledger.take({ type: "exit", kind, symbol: WIN, clientId: `client-${++ids}` }).reply,
+    /** Plays a broker that agrees to the oldest waiting request. */
+    answer() {
+      const { type, order } = ledger.requests.shift();
+      const reports = {
+        place: { type: "accepted" },
+        cancel: { type: "cancelled" },
+        replace: { type: "replaced", amendmentCount: order.amendmentCount },
+      };
+      ledger.report(order.id, reports[type]);
+    },
+    answerAll() {
+      while (ledger.requests.length > 0) ledger.answer();
+    },
+    wait(ms) {
+      market.nowMs += ms;
+      ledger.take({ type: "clock" });
+    },
+    legs: () =>
+      Object.fromEntries(
+        [...ledger.account.working.values()].flatMap((order) => (order.role ? [[order.role, order]] : [])),
+      ),
     position: () => ledger.account.positions[WIN],
   };
   return ledger;

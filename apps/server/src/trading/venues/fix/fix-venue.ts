@@ -1,4 +1,4 @@
-import { type OrderReason, SECOND_MS, type VenueRequest } from "@pregao/core";
+import { type Account, type OrderReason, SECOND_MS, type VenueRequest } from "@pregao/core";
 import { repeat } from "../../../repeat";
 import type { Services } from "../../../services";
 import { nextId } from "../../ids";
@@ -43,16 +43,21 @@ export class FixVenue implements Venue {
     return this.clearance.recall(userIds);
   }
 
-  blockedBy(userId: string): OrderReason | undefined {
-    if (this.clearance.accountOf(userId) === null) return "no_broker_account";
+  blockedBy(account: Account): OrderReason | undefined {
+    if (this.clearance.accountOf(account.userId) === null && !this.brokerAccountOf(account))
+      return "no_broker_account";
     if (this.session.isUp) return undefined;
     // Whoever is told so must hear when it is over, however short the break.
     this.announced.isUp = false;
     return "broker_down";
   }
 
-  isHalted(): boolean {
-    return this.clearance.isHalted;
+  isHalted(account: Account): boolean {
+    return this.clearance.isHalted || this.clearance.formerAccountOf(account) !== undefined;
+  }
+
+  brokerAccountOf(account: Account): string | undefined {
+    return this.clearance.formerAccountOf(account) ?? this.clearance.accountOf(account.userId) ?? undefined;
   }
 
   prepare(requests: VenueRequest[]): Write {
