@@ -3,7 +3,7 @@ import { createRequire } from "node:module";
 import { applyPatch, Candles, changeScene, describeStudies, drag, pinch, press, Series } from "@pregao/chart";
 import { findIndicator } from "@pregao/indicators";
 import { expect, onTestFinished, test, vi } from "vitest";
-import { closeStage, openStage, paintFrame } from "../../apps/mobile/src/features/chart/canvas/stage";
+import { act, closeStage, openStage, paintFrame } from "../../apps/mobile/src/features/chart/canvas/stage";
 import { createTypesetter } from "../../apps/mobile/src/features/chart/canvas/typesetter";
 import { createBrush } from "../../apps/mobile/src/platform/chart/brush";
 import { createBrush as createWebBrush } from "../../apps/mobile/src/platform/chart/brush.web";
@@ -66,6 +66,25 @@ test.each([
   );
   expect(calls).toBeGreaterThan(10);
   expect(calls).toBeLessThanOrEqual(most);
+});
+
+test.each([
+  ["web", 70],
+  ["phone", 1100],
+])("on the %s, eight indicators over 3,000 bars take at most %i draw calls", (platform, most) => {
+  const codes = ["sma", "ema", "bbands", "vwap", "rsi", "macd", "stoch", "adx"];
+  expect(drawCallsOf(open(platform, { barCount: 3000, barWidth: 0.11, codes }))).toBeLessThanOrEqual(most);
+});
+
+test("a hundred changes between two frames record one picture, and a chart at rest records none", () => {
+  const frames = [];
+  vi.stubGlobal("requestAnimationFrame", (onFrame) => frames.push(onFrame));
+  const { stage, bars } = open("phone", {});
+  const show = vi.spyOn(stage.easel, "show");
+  for (const { close } of bars) act(stage, changeScene, { last: close });
+  for (const onFrame of frames) onFrame(0);
+  expect(show).toHaveBeenCalledOnce();
+  expect(stage.frameRequest).toBeNull();
 });
 
 test("on the web, neither 200 shapes nor drawings out of view add a draw call", () => {

@@ -10,7 +10,7 @@ const CHART_INDEX = "packages/chart/src/index.ts";
 const HOOK_WORKLETS = ["openEasel"];
 const LIBRARY_WORKLETS = ["scheduleOnRN", "Skia"];
 const GLOBALS =
-  /^(Array|Boolean|Date|Float64Array|Infinity|Map|Math|Number|Object|String|undefined|(request|cancel)AnimationFrame)$/;
+  /^(Array|Boolean|Date|Float64Array|Infinity|Int32Array|Map|Math|Number|Object|String|undefined|(request|cancel)AnimationFrame)$/;
 
 const parse = (code: string, file: string) =>
   parseSync(code, {

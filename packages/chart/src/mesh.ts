@@ -3,7 +3,10 @@ import { DASHES } from "./ui/viewport";
 
 /** Skia counts a mesh's corners in 16 bits. */
 const MAX_CORNERS = 65_535;
-const SEGMENT_CORNERS = 8;
+/** A line's cross-section: a solid core, and an edge on each side that fades out. */
+const RAILS = 4;
+/** The cosine of the sharpest turn at which a line's pieces can share their corners unseen. */
+const GENTLE_TURN = 0.9;
 /** No screen is wider, so a line's dashes need go no further. */
 const MAX_DASHED_POINTS = 4000;
 const ARC_STEPS = 4;
@@ -66,10 +69,27 @@ export class Mesh {
   }
 
   trace(points: number[], width: number, color: number): void {
+    let lastX = 0;
+    let lastY = 0;
     for (let at = 2; at < points.length; at += 2) {
-      const x = points[at] as number;
-      const y = points[at + 1] as number;
-      this.segment(points[at - 2] as number, points[at - 1] as number, x, y, width, color);
+      const x1 = points[at - 2] as number;
+      const y1 = points[at - 1] as number;
+      const x2 = points[at] as number;
+      const y2 = points[at + 1] as number;
+      const length = Math.sqrt((x2 - x1) ** 2 + (y2 - y1) ** 2);
+      if (!(length > 0)) continue;
+      const acrossX = (y1 - y2) / length;
+      const acrossY = (x2 - x1) / length;
+      const isJoined = this.makeRoom(2 * RAILS) > 0 && acrossX * lastX + acrossY * lastY > GENTLE_TURN;
+      if (!isJoined) this.crossSection(x1, y1, acrossX, acrossY, width, color);
+      const end = this.cornerCount;
+      this.crossSection(x2, y2, acrossX, acrossY, width, color);
+      for (let corner = end; corner < end + RAILS - 1; corner++) {
+        this.triangle(corner - RAILS, corner, corner - RAILS + 1);
+        this.triangle(corner, corner - RAILS + 1, corner + 1);
+      }
+      lastX = acrossX;
+      lastY = acrossY;
     }
   }
 
@@ -83,25 +103,18 @@ export class Mesh {
     const end = Math.min(length, nearest + MAX_DASHED_POINTS);
     for (let from = start - (start % (dash + gap)); from < end; from += dash + gap) {
       const to = Math.min(from + dash, length);
-      this.segment(x1 + dx * from, y1 + dy * from, x1 + dx * to, y1 + dy * to, width, color);
+      this.trace([x1 + dx * from, y1 + dy * from, x1 + dx * to, y1 + dy * to], width, color);
     }
   }
 
-  private segment(x1: number, y1: number, x2: number, y2: number, width: number, color: number): void {
-    const { pixel } = this;
-    const length = Math.sqrt((x2 - x1) ** 2 + (y2 - y1) ** 2);
-    if (!(length > 0)) return;
-    const acrossX = (y1 - y2) / length;
-    const acrossY = (x2 - x1) / length;
-    const first = this.makeRoom(SEGMENT_CORNERS);
-    for (let rail = 0; rail < 4; rail++) {
-      const isOuter = rail === 0 || rail === 3;
-      const offset = ((isOuter ? width + pixel : width - pixel) / 2) * (rail < 2 ? -1 : 1);
-      const shade = isOuter ? color & COLOR_WITHOUT_ALPHA : color;
-      this.corner(x1 + acrossX * offset, y1 + acrossY * offset, shade);
-      this.corner(x2 + acrossX * offset, y2 + acrossY * offset, shade);
-    }
-    this.strip(first, SEGMENT_CORNERS);
+  private crossSection(x: number, y: number, acrossX: number, acrossY: number, width: number, color: number) {
+    const inner = (width - this.pixel) / 2;
+    const outer = (width + this.pixel) / 2;
+    const clear = color & COLOR_WITHOUT_ALPHA;
+    this.corner(x - acrossX * outer, y - acrossY * outer, clear);
+    this.corner(x - acrossX * inner, y - acrossY * inner, color);
+    this.corner(x + acrossX * inner, y + acrossY * inner, color);
+    this.corner(x + acrossX * outer, y + acrossY * outer, clear);
   }
 
   /** Draws what has been added, and starts again. */

@@ -1,4 +1,5 @@
 import type { IndicatorColor, RunningIndicator } from "@pregao/indicators";
+import { legible } from "../ui/labels";
 import type { Palette, Plot, Study } from "../ui/scene";
 
 export interface StudyLook extends Pick<Study, "title" | "note"> {
@@ -8,7 +9,7 @@ export interface StudyLook extends Pick<Study, "title" | "note"> {
 }
 
 const resolveColor = (color: IndicatorColor, palette: Palette): string =>
-  color.startsWith("#") ? color : palette[color as keyof Palette];
+  color.startsWith("#") ? legible(color, palette.background) : palette[color as keyof Palette];
 
 /** How to draw a series' indicators, whose outputs are its patches' `values` in the same order. */
 export function describeStudies(
@@ -25,7 +26,7 @@ export function describeStudies(
       return {
         column: column++,
         style,
-        color: chosen ?? resolveColor(color, palette),
+        color: chosen ? legible(chosen, palette.background) : resolveColor(color, palette),
         colorBy: chosen ? undefined : colorBy,
         shift: indicator.shifts[output] ?? 0,
       };

@@ -2,6 +2,7 @@
 
 import { returnToNow } from "./gestures";
 import { priceLabel } from "./labels";
+import { forgetMergedFrom } from "./merged";
 import { paintAll } from "./paint/frame";
 import { arrangePanes } from "./panes";
 import type { Bars, Chart, ColumnName, Patch, Pen, Scene } from "./scene";
@@ -29,6 +30,7 @@ function noBars(): Bars {
 export const createChart = (scene: Scene): Chart => ({
   ...scene,
   bars: noBars(),
+  merged: new Map(),
   view: { right: 0, barWidth: DEFAULT_BAR_WIDTH, range: null, velocity: 0 },
   panes: [{ top: 0, height: 1, min: 0, max: 1, studies: [] }],
   plotWidth: scene.width - MIN_AXIS_WIDTH,
@@ -74,6 +76,9 @@ export function applyPatch(chart: Chart, patch: Patch): void {
   const isFollowing = showsNow(chart);
   const edge = Math.floor(view.right);
   const edgeMs = timeOfIndex(chart, edge);
+  const areColumnsNew = patch.from === 0 || patch.length > bars.columns.close.length;
+  if (areColumnsNew) chart.merged.clear();
+  else forgetMergedFrom(chart, patch.from);
 
   for (const name of Object.keys(patch.columns) as ColumnName[]) {
     bars.columns[name] = written(bars.columns[name], patch.columns[name], patch.from);

@@ -52,3 +52,13 @@ export function dateParts(wording: Wording, wallMs: number) {
 
 /** A colour at an opacity, given as two hexadecimal digits. */
 export const faded = (color: string, alpha: string): string => color.slice(0, 7) + alpha;
+
+/** Takes the brightest of the indicators' and drawings' colours to a contrast of 4.5 on white. */
+const SHADE_ON_LIGHT = 0.68;
+
+/** A colour that was chosen for a dark ground, darkened on a light one. */
+export function legible(color: string, background: string): string {
+  if (background.charAt(1) < "8") return color;
+  const shaded = (at: number) => Math.round(Number.parseInt(color.slice(at, at + 2), 16) * SHADE_ON_LIGHT);
+  return `#${((shaded(1) << 16) | (shaded(3) << 8) | shaded(5)).toString(16).padStart(6, "0")}`;
+}

@@ -1,22 +1,30 @@
 "worklet";
 
 import { PRICE_SCALE } from "@pregao/core";
+import { merged } from "./merged";
 import type { Chart, Pane, Study } from "./scene";
-import { TIME_AXIS_HEIGHT, visibleBars } from "./viewport";
+import { TIME_AXIS_HEIGHT } from "./viewport";
 
 const STUDY_PANE_SHARE = 0.2;
-const ALL_STUDY_PANES_SHARE = 0.6;
-const LEGEND_ROOM = 60;
+const ALL_STUDY_PANES_SHARE = 0.5;
+/** Kept clear above and below what a pane shows, as points and as the most of its height that they may take. */
+const LEGEND_ROOM = { points: 46, share: 0.2 };
+const STUDY_LEGEND_ROOM = { points: 20, share: 0.45 };
+const STUDY_FLOOR_ROOM = { points: 8, share: 0.12 };
+const VOLUME_ROOM_SHARE = 0.135;
 const MIN_TICKS_IN_VIEW = 12;
 
 type Range = Pick<Pane, "min" | "max">;
 
 /** NaN compares false, and so is skipped. */
-function widen(range: Range, lows: Float64Array, highs: Float64Array, [first, last]: number[]): void {
+function widen(range: Range, chart: Chart, values: Float64Array, shift = 0): void {
+  const { first, last, slots, lowAt, highAt } = merged(chart, values, shift);
   let { min, max } = range;
-  for (let index = first as number; index <= (last as number); index++) {
-    if ((lows[index] as number) < min) min = lows[index] as number;
-    if ((highs[index] as number) > max) max = highs[index] as number;
+  for (let group = first; group <= last; group++) {
+    const low = values[lowAt[group % slots] as number] as number;
+    const high = values[highAt[group % slots] as number] as number;
+    if (low < min) min = low;
+    if (high > max) max = high;
   }
   range.min = min;
   range.max = max;
@@ -27,37 +35,42 @@ function include(range: Range, value: number): void {
   range.max = Math.max(range.max, value);
 }
 
+const shareOf = ({ points, share }: typeof LEGEND_ROOM, height: number): number =>
+  Math.min(share, points / Math.max(height, 1));
+
+/** `below` and `above` are shares of the range that results. */
 function padded({ min, max }: Range, leastSpan: number, below: number, above: number): Range {
   if (min > max) return { min: 0, max: 1 };
   const span = Math.max(max - min, leastSpan);
-  const middle = (min + max) / 2;
-  return { min: middle - span * (0.5 + below), max: middle + span * (0.5 + above) };
+  const whole = span / (1 - below - above);
+  const bottom = (min + max - span) / 2 - whole * below;
+  return { min: bottom, max: bottom + whole };
 }
 
 function priceRange(chart: Chart, height: number): Range {
   const { low, high, close } = chart.bars.columns;
   const range = { min: Infinity, max: -Infinity };
-  const isLine = chart.style === "line";
-  widen(range, isLine ? close : low, isLine ? close : high, visibleBars(chart));
+  for (const column of chart.style === "line" ? [close] : [low, high]) widen(range, chart, column);
   const leastSpan = (MIN_TICKS_IN_VIEW * chart.terms.tick) / PRICE_SCALE;
   // Orders near the market are kept in view. A distant one would flatten the candles.
-  const reach = padded(range, leastSpan, 1, 1);
+  const reach = padded(range, leastSpan, 1 / 3, 1 / 3);
   for (const line of chart.lines) {
     const value = line.price / PRICE_SCALE;
     if (value >= reach.min && value <= reach.max) include(range, value);
   }
-  return padded(range, leastSpan, 0.18, Math.max(0.16, LEGEND_ROOM / Math.max(height, LEGEND_ROOM)));
+  return padded(range, leastSpan, VOLUME_ROOM_SHARE, shareOf(LEGEND_ROOM, height));
 }
 
-function studyRange(chart: Chart, study: Study): Range {
+function studyRange(chart: Chart, study: Study, height: number): Range {
   const range = { min: Infinity, max: -Infinity };
   for (const { column, shift, style } of study.plots) {
     const values = chart.bars.values[column];
-    if (values) widen(range, values, values, visibleBars(chart, shift));
+    if (values) widen(range, chart, values, shift);
     if (style === "histogram") include(range, 0);
   }
   for (const guide of study.guides) include(range, guide);
-  return padded(range, range.max > range.min ? 0 : Math.abs(range.max) * 0.01 || 1, 0.08, 0.3);
+  const leastSpan = range.max > range.min ? 0 : Math.abs(range.max) * 0.01 || 1;
+  return padded(range, leastSpan, shareOf(STUDY_FLOOR_ROOM, height), shareOf(STUDY_LEGEND_ROOM, height));
 }
 
 /** Divides the height and scales each pane to what is in view. */
@@ -77,7 +90,7 @@ export function arrangePanes(chart: Chart): void {
       top: priceHeight + place * height,
       height,
       studies: [study],
-      ...studyRange(chart, study),
+      ...studyRange(chart, study, height),
     })),
   ];
 }

@@ -101,6 +101,8 @@ export interface Wording {
   ohlcv: string[];
   bars: string;
   estimated: string;
+  /** Said with figures by aggressor when the feed only infers it, and otherwise empty. */
+  inferred: string;
 }
 
 /** All that the JavaScript thread tells the chart, besides its bars. */
@@ -146,6 +148,18 @@ export interface Bars {
 /** Replaces the bars from `from` on. */
 export interface Patch extends Bars {
   from: number;
+}
+
+/** A column's bars in groups of `size`. Those from `first` to `last` are known, each at `group % slots`. */
+export interface Merged {
+  size: number;
+  slots: number;
+  first: number;
+  last: number;
+  /** The bars that have the group's least and greatest value. */
+  lowAt: Int32Array;
+  highAt: Int32Array;
+  total: Float64Array;
 }
 
 export interface Pane {
@@ -197,6 +211,8 @@ export type ChartEvent =
 /** Everything that lives on the UI thread. */
 export interface Chart extends Scene {
   bars: Bars;
+  /** By a column of `bars`. */
+  merged: Map<Float64Array, Merged>;
   view: Viewport;
   /** The price pane comes first. */
   panes: [Pane, ...Pane[]];

@@ -6,7 +6,7 @@ import type { Anchor, Chart, Drawing, Point, Tool } from "./scene";
 import { barAt, clamp, indexAt, indexOfTime, pointOf, priceAt, timeOfIndex, yOf, yOfPrice } from "./viewport";
 
 const FIBONACCI_RATIOS = [0, 0.236, 0.382, 0.5, 0.618, 0.786, 1];
-const ROOM_FOR_ALL_RATIOS = 110;
+const ROOM_FOR_ALL_RATIOS = 130;
 const TOUCH_REACH = 18;
 const HANDLE_REACH = 24;
 const SNAP_REACH = 14;
@@ -83,20 +83,23 @@ export const TOOLS: Record<Tool, ToolRecord> = {
     figure: ([a, b], chart) => {
       const levels = FIBONACCI_RATIOS.map((ratio) => {
         const price = b.p + (a.p - b.p) * ratio;
-        const text = `${numberLabel(chart.wording, ratio * 100, 1)}%  ${priceLabel(chart, price)}`;
-        return { y: yOfPrice(chart, price), text };
+        return { ratio, price, y: yOfPrice(chart, price) };
       });
       const left = Math.max(4, Math.min(a.x, b.x));
       const isCrowded = Math.abs(a.y - b.y) < ROOM_FOR_ALL_RATIOS;
-      const named = levels.filter((_, place) => !isCrowded || place % 3 === 0);
+      const isInView = left <= Math.max(a.x, b.x) && left < chart.plotWidth;
+      const named = levels.filter((_, place) => isInView && (!isCrowded || place % 3 === 0));
       return {
         lines: levels.map(({ y }) => [
           { x: a.x, y },
           { x: b.x, y },
         ]),
         area: cornersOf(a, b),
-        labels:
-          left > Math.max(a.x, b.x) ? [] : named.map(({ y, text }) => ({ x: left + 4, y: y - 8, text })),
+        labels: named.map(({ ratio, price, y }) => ({
+          x: left + 4,
+          y: y - 8,
+          text: `${numberLabel(chart.wording, ratio * 100, 1)}%  ${priceLabel(chart, price)}`,
+        })),
       };
     },
   },
@@ -127,12 +130,13 @@ export const TOOLS: Record<Tool, ToolRecord> = {
 
 /** Anchors not placed yet stand on the last one that was. */
 export function figureOf(chart: Chart, drawing: Drawing): Figure {
-  const place = (wanted: number): Placed => {
-    const anchor = drawing.points[Math.min(wanted, drawing.points.length - 1)] as Anchor;
+  const placed = drawing.points.map((anchor): Placed => {
     const { x, y } = pointOf(chart, anchor);
     return { t: anchor.t, p: anchor.p, x, y };
-  };
-  return TOOLS[drawing.tool].figure([place(0), place(1), place(2)], chart, drawing);
+  });
+  const first = placed[0] as Placed;
+  const second = placed[1] ?? first;
+  return TOOLS[drawing.tool].figure([first, second, placed[2] ?? second], chart, drawing);
 }
 
 export const distance = (a: Point, b: Point): number => Math.hypot(a.x - b.x, a.y - b.y);

@@ -35,6 +35,7 @@ export const texts = defineTexts({
       ohlcv: "A,Máx,Mín,F,Vol",
       bars: "barras",
       estimated: "estimado",
+      inferred: "agressor inferido",
     },
     tools: {
       trend: "Tendência",
@@ -94,7 +95,7 @@ export const texts = defineTexts({
       range: "De {{min}} a {{max}}.",
       wholeRange: "Um inteiro de {{min}} a {{max}}.",
       broker: "Corretora",
-      fromClose: "{{title}} (pelo fechamento)",
+      fromClose: "pelo fechamento",
     },
     lacks: {
       volume: "sem dados: estas barras não têm volume",
@@ -127,6 +128,8 @@ export const texts = defineTexts({
       stop: "Stop",
       target: "Alvo",
       alert: "Alerta",
+      held: "aguarda abertura",
+      pending: "pendente",
       protection: "Alvo e stop",
       unprotected: "Desligados",
       title: "Ordem de {{qty}} {{symbol}}",
@@ -173,6 +176,7 @@ export const texts = defineTexts({
       ohlcv: "O,H,L,C,Vol",
       bars: "bars",
       estimated: "estimated",
+      inferred: "aggressor inferred",
     },
     tools: {
       trend: "Trend line",
@@ -232,7 +236,7 @@ export const texts = defineTexts({
       range: "From {{min}} to {{max}}.",
       wholeRange: "A whole number from {{min}} to {{max}}.",
       broker: "Broker",
-      fromClose: "{{title}} (from the close)",
+      fromClose: "from the close",
     },
     lacks: {
       volume: "no data: these bars have no volume",
@@ -265,6 +269,8 @@ export const texts = defineTexts({
       stop: "Stop",
       target: "Target",
       alert: "Alert",
+      held: "held",
+      pending: "pending",
       protection: "Target and stop",
       unprotected: "Off",
       title: "Order for {{qty}} {{symbol}}",

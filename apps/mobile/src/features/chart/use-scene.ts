@@ -4,6 +4,7 @@ import type { ChartContent } from "@pregao/protocol";
 import { useEffect, useMemo } from "react";
 import { PixelRatio } from "react-native";
 import { useTexts } from "../../i18n";
+import { useConnection } from "../../session";
 import { useTheme } from "../../ui";
 import type { ChartPort } from "./data/chart-port";
 import type { Drawings } from "./drawings/use-drawings";
@@ -38,6 +39,7 @@ export function useScene(port: ChartPort | undefined, sources: SceneSources): Sc
   const { drawings, chartType, timeframe } = layout;
   const t = useTexts(texts);
   const { colours } = useTheme();
+  const isInferred = useConnection().source?.aggressor === "inferred";
 
   const setting = useMemo(
     () => ({
@@ -52,13 +54,14 @@ export function useScene(port: ChartPort | undefined, sources: SceneSources): Sc
         ohlcv: t("canvas.ohlcv").split(","),
         bars: t("canvas.bars"),
         estimated: t("canvas.estimated"),
+        inferred: isInferred ? t("canvas.inferred") : "",
       },
       terms: { tick, decimals, centavosPerPoint },
       style: STYLES[chartType],
       intervalMs: minutesIn(timeframe) * MINUTE_MS,
       axisSteps: AXIS_STEPS,
     }),
-    [size, colours, t, tick, decimals, centavosPerPoint, chartType, timeframe],
+    [size, colours, t, isInferred, tick, decimals, centavosPerPoint, chartType, timeframe],
   );
   useEffect(() => port?.change(setting), [port, setting]);
   // Apart, so that choosing a tool does not send back an older list than the one the chart has just drawn.

@@ -2,9 +2,10 @@
 
 import { PRICE_SCALE } from "@pregao/core";
 import { dateParts, priceLabel, valueLabel } from "../labels";
+import { merged } from "../merged";
 import { DAY_RANK, rankSpanning } from "../ranks";
 import type { Chart, Pane, Pen } from "../scene";
-import { TIME_AXIS_HEIGHT, visibleBars, xOf, yOf } from "../viewport";
+import { TIME_AXIS_HEIGHT, xOf, yOf } from "../viewport";
 import type { Caption } from "./captions";
 
 const PRICE_LABEL_GAP = 36;
@@ -20,15 +21,14 @@ function axisValues(chart: Chart, pane: Pane, gap: number, tick: number): number
     step >= leastStep && (tick === 0 || ((step * PRICE_SCALE) / tick + 1e-9) % 1 < 1e-6);
   const step = chart.axisSteps.find(fits);
   if (!step || pane.height <= 0) return [];
-  const first = Math.ceil(pane.min / step);
-  return Array.from(
-    { length: Math.floor(pane.max / step) - first + 1 },
-    (_, place) => (first + place) * step,
-  );
+  const values: number[] = [];
+  for (let place = Math.ceil(pane.min / step); place * step <= pane.max; place++) values.push(place * step);
+  return values;
 }
 
 export function paintValueAxis(chart: Chart, pane: Pane, captions: Caption[], pen: Pen): void {
   const isPrices = pane === chart.panes[0];
+  if (!isPrices && pane.studies[0]?.note) return;
   const guides = isPrices ? [] : (pane.studies[0]?.guides ?? []);
   const values =
     guides.length > 1
@@ -42,10 +42,10 @@ export function paintValueAxis(chart: Chart, pane: Pane, captions: Caption[], pe
   let previousY = -Infinity;
   for (const value of values) {
     const y = Math.round(yOf(pane, value));
-    if (y < pane.top + LABEL_HALF_HEIGHT || y > pane.top + pane.height - LABEL_HALF_HEIGHT) continue;
     pen.ink(guides.includes(value) ? chart.colors.selected : chart.colors.line);
     pen.rect(0, y, chart.plotWidth, 1);
-    if (Math.abs(y - previousY) < 2 * LABEL_HALF_HEIGHT) continue;
+    const isAtEdge = y < pane.top + LABEL_HALF_HEIGHT || y > pane.top + pane.height - LABEL_HALF_HEIGHT;
+    if (isAtEdge || Math.abs(y - previousY) < 2 * LABEL_HALF_HEIGHT) continue;
     previousY = y;
     const label = isPrices ? priceLabel(chart, value * PRICE_SCALE) : valueLabel(chart.wording, value);
     const text = isPrices || Math.abs(value) >= 1 ? label : label.replace(/(?!^)0+$/, "");
@@ -58,10 +58,12 @@ function labelledBars(chart: Chart): number[] {
   const { rank } = chart.bars.columns;
   const gap = TIME_LABEL_GAP / chart.view.barWidth;
   const leastRank = chart.style === "bricks" ? 1 : Math.max(0, rankSpanning(gap, chart.intervalMs) - 1);
-  const [first, last] = visibleBars(chart);
+  const { first, last, slots, highAt } = merged(chart, rank);
   const candidates: number[] = [];
-  for (let index = first; index <= last; index++)
+  for (let group = first; group <= last; group++) {
+    const index = highAt[group % slots] as number;
     if ((rank[index] as number) >= leastRank) candidates.push(index);
+  }
   candidates.sort((a, b) => (rank[b] as number) - (rank[a] as number) || a - b);
   const chosen: number[] = [];
   for (const index of candidates)

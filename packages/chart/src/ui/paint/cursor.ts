@@ -3,13 +3,23 @@
 import { DAY_MS, PRICE_SCALE } from "@pregao/core";
 import { dateParts, faded, priceLabel, valueLabel } from "../labels";
 import type { Chart, Pane, Pen, Point, Study } from "../scene";
-import { barAt, clamp, priceAt, TIME_AXIS_HEIGHT, valueAt, xOf, yOfPrice } from "../viewport";
-import { paintAxisTag, paintBadge } from "./badges";
+import {
+  barAt,
+  clamp,
+  priceAt,
+  showsFootprints,
+  TIME_AXIS_HEIGHT,
+  valueAt,
+  xOf,
+  yOfPrice,
+} from "../viewport";
+import { paintBadge } from "./badges";
 import { type Caption, coverCaptions } from "./captions";
+import type { Tag } from "./tags";
 
 const MARGIN = 8;
 const ROW_HEIGHT = 15;
-const WORD_GAP = 5;
+const WORD_GAP = 4;
 
 type Word = [text: string, color: string];
 
@@ -45,7 +55,10 @@ export function paintLegend(chart: Chart, pane: Pane, captions: Caption[], pen: 
   const index = chart.crosshair ? barAt(chart, chart.crosshair.x) : chart.bars.length - 1;
   const phrases = pane.studies.map((study) => studyWords(chart, study, index));
   if (chart.crosshair && pane === chart.panes[0]) phrases.unshift(...barWords(chart, index));
-  pen.ink(faded(chart.colors.background, "B3"));
+  const { inferred } = chart.wording;
+  if (inferred && pane === chart.panes[0] && (chart.profile || showsFootprints(chart)))
+    phrases.push([[inferred, chart.colors.warning]]);
+  pen.ink(faded(chart.colors.background, "E0"));
   let x = MARGIN;
   let y = pane.top + 11;
   const makeRoom = (width: number) => {
@@ -63,11 +76,12 @@ export function paintLegend(chart: Chart, pane: Pane, captions: Caption[], pen: 
       captions.push({ text, color, x, y });
       x += width;
     }
-    x += WORD_GAP;
+    x += 2 * WORD_GAP;
   }
 }
 
-export function paintCrosshair(chart: Chart, at: Point, captions: Caption[], pen: Pen): void {
+/** Answers its tag for the price axis. */
+export function paintCrosshair(chart: Chart, at: Point, captions: Caption[], pen: Pen): Tag {
   const { colors, wording, panes } = chart;
   const pane = panes.find(({ top, height }) => at.y < top + height) ?? panes[0];
   const index = barAt(chart, at.x);
@@ -80,7 +94,6 @@ export function paintCrosshair(chart: Chart, at: Point, captions: Caption[], pen
   pen.line(0, y, chart.plotWidth, y);
   const value = pane === panes[0] ? priceLabel(chart, price) : valueLabel(wording, valueAt(pane, y));
   const look = { color: colors.text, ink: colors.background };
-  paintAxisTag(chart, y, [value], look, captions, pen);
 
   const { day, year, time } = dateParts(wording, chart.bars.columns.wallMs[index] as number);
   const label = `${day} ${chart.intervalMs < DAY_MS ? time : year}`;
@@ -99,4 +112,5 @@ export function paintCrosshair(chart: Chart, at: Point, captions: Caption[], pen
     y: bottom + TIME_AXIS_HEIGHT / 2,
     isBold: true,
   });
+  return { y, rows: [value], look };
 }

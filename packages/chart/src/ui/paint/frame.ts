@@ -5,9 +5,10 @@ import { labelTimeAxis, paintValueAxis } from "./axes";
 import { type Caption, paintCaptions } from "./captions";
 import { paintCrosshair, paintLegend } from "./cursor";
 import { paintDrawings } from "./drawings";
-import { paintFills, paintMarks } from "./marks";
+import { paintFills, paintMarks, paintNowButton } from "./marks";
 import { paintStudy } from "./plots";
 import { paintBars } from "./series";
+import { paintTags } from "./tags";
 
 /** Everything, from back to front. What spills out of a pane is painted over, since a clip would split the batch. */
 export function paintAll(chart: Chart, pen: Pen): void {
@@ -26,14 +27,15 @@ export function paintAll(chart: Chart, pen: Pen): void {
       pen.ink(colors.background);
       pen.rect(0, pane.height, width, height - pane.height);
     }
-    paintLegend(chart, pane, captions, pen);
   }
   pen.ink(colors.background);
   pen.rect(plotWidth, 0, width - plotWidth, height);
   pen.ink(colors.selected);
   for (const pane of panes) pen.rect(0, pane.top + pane.height, width, 1);
 
-  paintMarks(chart, captions, pen);
-  if (chart.crosshair) paintCrosshair(chart, chart.crosshair, captions, pen);
+  const pointed = chart.crosshair ? [paintCrosshair(chart, chart.crosshair, captions, pen)] : [];
+  for (const pane of panes) paintLegend(chart, pane, captions, pen);
+  paintTags(chart, pointed.concat(paintMarks(chart, captions, pen)), captions, pen);
+  paintNowButton(chart, pen);
   paintCaptions(captions, pen);
 }

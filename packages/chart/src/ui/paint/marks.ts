@@ -3,8 +3,9 @@
 import { faded, gainLabel, priceLabel } from "../labels";
 import type { Box, Chart, Pen, PriceLine } from "../scene";
 import { clamp, nowButton, pointOf, showsNow, yOfPrice } from "../viewport";
-import { LABEL_HEIGHT, PADDING, paintAxisTag, paintBadge, TAG_HEIGHT } from "./badges";
+import { LABEL_HEIGHT, PADDING, paintBadge } from "./badges";
 import type { Caption } from "./captions";
+import { heightOfTag, TAG_HEIGHT, type Tag } from "./tags";
 
 const CANCEL_WIDTH = 26;
 
@@ -21,22 +22,34 @@ export function paintFills(chart: Chart, pen: Pen): void {
   }
 }
 
-function paintLastPrice(chart: Chart, captions: Caption[], pen: Pen): void {
+function paintLastPrice(chart: Chart, tags: Tag[], pen: Pen): void {
   const { last, colors, countdown, bars } = chart;
   if (last === null) return;
   const { open, close } = bars.columns;
   const color =
     (close[bars.length - 1] as number) >= (open[bars.length - 1] as number) ? colors.buy : colors.sell;
   const y = yOfPrice(chart, last);
-  const tagY = clamp(y, TAG_HEIGHT / 2, chart.panes[0].height - TAG_HEIGHT - 4);
   pen.ink(faded(color, "66"));
   if (y > 0 && y < chart.panes[0].height) pen.rect(0, y - 0.5, chart.plotWidth, 1);
-  const lines = [priceLabel(chart, last), ...(countdown ? [countdown] : [])];
-  paintAxisTag(chart, tagY, lines, { color, ink: colors.onFill }, captions, pen);
+  const rows = [priceLabel(chart, last), ...(countdown ? [countdown] : [])];
+  const tagY = clamp(y, TAG_HEIGHT / 2, chart.panes[0].height + TAG_HEIGHT / 2 - heightOfTag(rows));
+  tags.push({ y: tagY, rows, look: { color, ink: colors.onFill } });
+}
+
+/** What has been placed so far. */
+interface Placed {
+  labels: Box[];
+  tags: Tag[];
 }
 
 /** Labels that would cover one another are set side by side. */
-function paintPriceLine(chart: Chart, line: PriceLine, taken: Box[], captions: Caption[], pen: Pen): void {
+function paintPriceLine(
+  chart: Chart,
+  line: PriceLine,
+  { labels, tags }: Placed,
+  captions: Caption[],
+  pen: Pen,
+): void {
   const grab = chart.touch?.grab;
   const isDragged = grab?.kind === "order" && grab.line.id === line.id;
   const price = isDragged ? grab.price : line.price;
@@ -50,15 +63,17 @@ function paintPriceLine(chart: Chart, line: PriceLine, taken: Box[], captions: C
     : line.label;
   const width = pen.measure(label, true) + PADDING + (line.isEditable ? CANCEL_WIDTH : PADDING);
   const box = { x: PADDING, y: y - LABEL_HEIGHT / 2, width, height: LABEL_HEIGHT };
-  for (const other of taken) {
+  for (const other of labels) {
     if (Math.abs(other.y - box.y) < LABEL_HEIGHT) box.x = Math.max(box.x, other.x + other.width + PADDING);
   }
   box.x = Math.min(box.x, chart.plotWidth - width);
-  taken.push(box);
+  labels.push(box);
 
   pen.ink(line.color, 1, line.kind === "order");
   pen.line(box.x + width, y, chart.plotWidth, y);
-  paintAxisTag(chart, y, [priceLabel(chart, price)], { color: line.color, ink }, captions, pen);
+  const tag = { y, rows: [priceLabel(chart, price)], look: { color: line.color, ink } };
+  if (isDragged) tags.unshift(tag);
+  else tags.push(tag);
   paintBadge(chart, box, { color: line.color, ink }, captions, pen);
   captions.push({ text: label, color: ink ?? line.color, x: box.x + PADDING, y, isBold: true });
   if (!line.isEditable) return;
@@ -69,17 +84,19 @@ function paintPriceLine(chart: Chart, line: PriceLine, taken: Box[], captions: C
   chart.cancelButtons.push({ id: line.id, x, y });
 }
 
-/** Orders, the position, the last price and the way back to now. */
-export function paintMarks(chart: Chart, captions: Caption[], pen: Pen): void {
-  // Orders come last, so that nothing hides the price of one being dragged.
-  const taken: Box[] = [];
-  for (const line of chart.lines)
-    if (line.kind === "position") paintPriceLine(chart, line, taken, captions, pen);
-  paintLastPrice(chart, captions, pen);
-  for (const line of chart.lines)
-    if (line.kind === "order") paintPriceLine(chart, line, taken, captions, pen);
-  if (showsNow(chart)) return;
+/** Orders, the position and the last price. Answers their tags for the axis, the one that matters most first. */
+export function paintMarks(chart: Chart, captions: Caption[], pen: Pen): Tag[] {
+  const placed: Placed = { labels: [], tags: [] };
+  paintLastPrice(chart, placed.tags, pen);
+  // Orders come last, so that the position never hides one.
+  for (const kind of ["position", "order"])
+    for (const line of chart.lines)
+      if (line.kind === kind) paintPriceLine(chart, line, placed, captions, pen);
+  return placed.tags;
+}
 
+export function paintNowButton(chart: Chart, pen: Pen): void {
+  if (showsNow(chart)) return;
   const { x, y } = nowButton(chart);
   pen.ink(chart.colors.selected);
   pen.dot(x, y, 16);

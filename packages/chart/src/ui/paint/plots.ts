@@ -1,6 +1,7 @@
 "worklet";
 
 import { faded } from "../labels";
+import { merged } from "../merged";
 import type { Chart, Pane, Pen, Plot, Study } from "../scene";
 import { barsPerColumn, visibleBars, xOf, yOf } from "../viewport";
 
@@ -16,34 +17,29 @@ function traces(
   shift: number,
   isStairs: boolean,
 ): number[][] {
-  const [first, last] = visibleBars(chart, shift);
-  const size = barsPerColumn(chart);
+  const { first, last, slots, lowAt, highAt } = merged(chart, values, shift);
   const { barWidth } = chart.view;
   const originX = xOf(chart, shift);
+  const originY = yOf(pane, 0);
+  const scale = pane.height / (pane.min - pane.max);
   const found: number[][] = [];
   let trace: number[] = [];
-  for (let start = first - (first % size); start <= last; start += size) {
-    const end = Math.min(start + size - 1, last);
-    let low = -1;
-    let high = -1;
-    for (let index = start; index <= end; index++) {
-      const value = values[index] as number;
-      if (Number.isNaN(value)) continue;
-      if (low < 0 || value < (values[low] as number)) low = index;
-      if (high < 0 || value > (values[high] as number)) high = index;
-    }
-    if (low < 0) {
+  for (let group = first; group <= last; group++) {
+    const low = lowAt[group % slots] as number;
+    const high = highAt[group % slots] as number;
+    const earlier = Math.min(low, high);
+    const later = Math.max(low, high);
+    const y = originY + (values[earlier] as number) * scale;
+    if (Number.isNaN(y)) {
       if (trace.length > 0) trace = [];
       continue;
     }
     if (trace.length === 0) found.push(trace);
-    const earlier = Math.min(low, high);
-    const later = Math.max(low, high);
     const x = originX + earlier * barWidth;
-    const y = yOf(pane, values[earlier] as number);
     if (isStairs) trace.push(x - barWidth / 2, y, x + barWidth / 2, y);
     else trace.push(x, y);
-    if (later !== earlier) trace.push(originX + later * barWidth, yOf(pane, values[later] as number));
+    if (later !== earlier)
+      trace.push(originX + later * barWidth, originY + (values[later] as number) * scale);
   }
   return found;
 }
@@ -57,17 +53,18 @@ function simplified(trace: number[]): number[] {
   for (let at = 2; at < trace.length; at += 2) {
     const x = trace[at] as number;
     const y = trace[at + 1] as number;
-    const slope = (y - fromY) / (x - fromX);
+    let slope = (y - fromY) / (x - fromX);
     if (at > 2 && !(slope >= leastSlope && slope <= mostSlope)) {
       fromX = trace[at - 2] as number;
       fromY = trace[at - 1] as number;
       kept.push(fromX, fromY);
+      slope = (y - fromY) / (x - fromX);
       leastSlope = -Infinity;
       mostSlope = Infinity;
     }
-    const slack = STRAY_POINTS * Math.max(1, Math.abs(y - fromY) / (x - fromX));
-    leastSlope = Math.max(leastSlope, (y - slack - fromY) / (x - fromX));
-    mostSlope = Math.min(mostSlope, (y + slack - fromY) / (x - fromX));
+    const slack = (STRAY_POINTS * (slope > 1 ? slope : slope < -1 ? -slope : 1)) / (x - fromX);
+    if (!(slope - slack <= leastSlope)) leastSlope = slope - slack;
+    if (!(slope + slack >= mostSlope)) mostSlope = slope + slack;
   }
   kept.push(trace[trace.length - 2] as number, trace[trace.length - 1] as number);
   return kept;
@@ -89,21 +86,18 @@ export function paintLine(
 /** Histograms and dots. Of the bars that share a column, the one furthest from zero is shown. */
 function paintColumns(chart: Chart, pane: Pane, values: Float64Array, plot: Plot, pen: Pen): void {
   const { open, close } = chart.bars.columns;
-  const [first, last] = visibleBars(chart, plot.shift);
-  const size = barsPerColumn(chart);
+  const { first, last, size, slots, lowAt, highAt } = merged(chart, values, plot.shift);
   const width = Math.max(1, chart.view.barWidth * 0.7);
   const zeroY = yOf(pane, 0);
-  for (let start = first - (first % size); start <= last; start += size) {
-    let shown = start;
-    for (let index = start + 1; index < start + size && index <= last; index++) {
-      const held = values[shown] as number;
-      if (Number.isNaN(held) || Math.abs(values[index] as number) > Math.abs(held)) shown = index;
-    }
+  for (let group = first; group <= last; group++) {
+    const low = lowAt[group % slots] as number;
+    const high = highAt[group % slots] as number;
+    const shown = (values[high] as number) + (values[low] as number) < 0 ? low : high;
     const value = values[shown] as number;
     if (Number.isNaN(value)) continue;
     const isUp = plot.colorBy === "sign" ? value >= 0 : (close[shown] as number) >= (open[shown] as number);
     pen.ink(plot.colorBy ? chart.colors[isUp ? "buy" : "sell"] : plot.color);
-    const x = xOf(chart, start + plot.shift);
+    const x = xOf(chart, group * size + plot.shift);
     const y = yOf(pane, value);
     if (plot.style === "dots") pen.dot(x, y, Math.min(2, width));
     else pen.rect(x - width / 2, Math.min(y, zeroY), width, Math.max(0.5, Math.abs(y - zeroY)));

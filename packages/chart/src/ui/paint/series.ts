@@ -1,8 +1,9 @@
 "worklet";
 
 import { faded } from "../labels";
+import { merged } from "../merged";
 import type { Chart, Pen, Profile } from "../scene";
-import { barsPerColumn, showsFootprints, timeOfIndex, visibleBars, xOf, yOfPrice } from "../viewport";
+import { barsPerColumn, showsFootprints, timeOfIndex, xOf, yOfPrice } from "../viewport";
 import type { Caption } from "./captions";
 import { paintFootprint, rowsOf } from "./footprint";
 import { paintLine } from "./plots";
@@ -25,32 +26,27 @@ interface Candle {
   isPartial: boolean;
 }
 
-/** Bars narrower than a point are merged. Groups start at fixed indexes, so they do not shimmer in a pan. */
+/** Bars narrower than a point are merged. */
 export function visibleCandles(chart: Chart): Candle[] {
   const { open, high, low, close, qty, isPartial } = chart.bars.columns;
-  const [first, last] = visibleBars(chart);
-  const size = barsPerColumn(chart);
+  const { first, last, size, slots, total } = merged(chart, qty);
+  const { highAt } = merged(chart, high);
+  const { lowAt } = merged(chart, low);
   const { pixelRatio, view } = chart;
   const originX = xOf(chart, (size - 1) / 2) - 0.5;
   const candles: Candle[] = [];
-  for (let start = first - (first % size); start <= last; start += size) {
-    const end = Math.min(start + size, chart.bars.length) - 1;
-    let highest = -Infinity;
-    let lowest = Infinity;
-    let total = 0;
-    for (let index = start; index <= end; index++) {
-      if ((high[index] as number) > highest) highest = high[index] as number;
-      if ((low[index] as number) < lowest) lowest = low[index] as number;
-      total += qty[index] as number;
-    }
+  for (let group = first; group <= last; group++) {
+    const slot = group % slots;
+    const start = group * size;
+    const end = group < last ? start + size - 1 : Math.min(start + size, chart.bars.length) - 1;
     candles.push({
       index: start,
       x: Math.round((originX + start * view.barWidth) * pixelRatio) / pixelRatio,
       open: open[start] as number,
-      high: highest,
-      low: lowest,
+      high: high[highAt[slot] as number] as number,
+      low: low[lowAt[slot] as number] as number,
       close: close[end] as number,
-      qty: total,
+      qty: total[slot] as number,
       isPartial: isPartial[end] === 1,
     });
   }

@@ -3,7 +3,7 @@ import type { Instrument } from "@pregao/core";
 import type { ChartContent } from "@pregao/protocol";
 import { useEffect, useMemo } from "react";
 import { useLanguage, useTexts } from "../../../i18n";
-import { useTerminal } from "../../../session";
+import { useConnection, useTerminal } from "../../../session";
 import { useTheme } from "../../../ui";
 import { useBrokerNames } from "../../tape/use-broker-names";
 import { indicatorTitle } from "../indicators/title";
@@ -30,6 +30,7 @@ export function usePlotter(
   const brick = brickOf(layout, instrument);
   const inputs = useIndicatorInputs(instrument, layout);
   const brokerName = useBrokerNames();
+  const isInferred = useConnection().source?.aggressor === "inferred";
 
   const { feed, plotter } = useMemo(() => {
     const form = { chartType, timeframe, brick };
@@ -49,17 +50,18 @@ export function usePlotter(
           const broker = saved && brokerOf(saved);
           const title =
             indicatorTitle(definition, params, language) + (broker ? ` ${brokerName(broker)}` : "");
+          const caveat = definition.needs.includes("priorSettlement")
+            ? t("indicators.fromClose")
+            : isInferred && definition.needs.includes("aggressor") && t("canvas.inferred");
           const lack = noData === "ptax" && !isDollar(instrument) ? "dollar" : noData;
           return {
             ...saved,
-            title: definition.needs.includes("priorSettlement")
-              ? t("indicators.fromClose", { title })
-              : title,
+            title: caveat ? `${title} (${caveat})` : title,
             note: lack && t(`lacks.${lack}`),
           };
         }),
     });
-  }, [plotter, indicators, instrument, inputs, brokerName, colours, language, t]);
+  }, [plotter, indicators, instrument, inputs, brokerName, isInferred, colours, language, t]);
 
   return feed;
 }
