@@ -176,6 +176,7 @@ test.describe("on a pinned market", () => {
     await button(page, "Indicadores").tap();
     await button(page, "Editar Saldo Corretora").tap();
     const answer = page.waitForResponse(/broker-flow.*broker=85/);
+    await button(page, /^Corretora/).tap();
     await sheetButton(page, "BTG").tap();
     expect((await (await answer).json()).at(-1)).toMatchObject({
       buyQty: 900,
@@ -192,10 +193,11 @@ test.describe("on a pinned market", () => {
     await expect(page.getByLabel("Preço", { exact: true })).toHaveValue(/^37,(59|60|61)$/);
     await page.getByLabel("Preço", { exact: true }).fill("37,60");
     await expect(button(page, "Vender stop")).toBeDisabled();
+    await page.getByRole("radio", { name: "Até cancelar" }).tap();
     await button(page, "Comprar stop limite 37,70").tap();
     await expect
       .poll(() => ordersOf(user))
-      .toMatchObject([{ side: "buy", stopPrice: 37.6, price: 37.7, status: "open" }]);
+      .toMatchObject([{ side: "buy", stopPrice: 37.6, price: 37.7, validity: "gtc", status: "open" }]);
   });
 
   test("pans, returns to now, pinches, scales prices and shows a crosshair", async ({

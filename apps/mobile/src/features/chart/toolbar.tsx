@@ -120,7 +120,7 @@ export function Toolbar({ isRail, layout, drawings, onOpen }: ToolbarProps) {
 
 const styles = StyleSheet.create({
   bar: { height: TOUCH_SIZE },
-  rail: { width: 160 },
+  rail: { width: 144 },
   row: {
     flexGrow: 1,
     flexDirection: "row",

@@ -1,27 +1,30 @@
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useTexts } from "../../../i18n";
-import { Chip, Text } from "../../../ui";
-import { useBrokers } from "../../tape/use-broker-names";
+import { Chip, Row } from "../../../ui";
+import { useBrokerNames, useBrokers } from "../../tape/use-broker-names";
 import { texts } from "../texts";
 
 export function BrokerPicker({ value, onChange }: { value: number; onChange(broker: number): void }) {
   const t = useTexts(texts);
+  const nameOf = useBrokerNames();
   const brokers = Object.entries(useBrokers()).sort(([, a], [, b]) => a.localeCompare(b));
+  const [isOpen, setOpen] = useState(false);
+  if (!isOpen)
+    return <Row label={t("indicators.broker")} hint={nameOf(value)} onPress={() => setOpen(true)} />;
   return (
-    <View>
-      <Text size="table" colour="muted">
-        {t("indicators.broker")}
-      </Text>
-      <View style={styles.wrap}>
-        {brokers.map(([code, name]) => (
-          <Chip
-            key={code}
-            label={name}
-            selected={Number(code) === value}
-            onPress={() => onChange(Number(code))}
-          />
-        ))}
-      </View>
+    <View style={styles.wrap}>
+      {brokers.map(([code, name]) => (
+        <Chip
+          key={code}
+          label={name}
+          selected={Number(code) === value}
+          onPress={() => {
+            onChange(Number(code));
+            setOpen(false);
+          }}
+        />
+      ))}
     </View>
   );
 }

@@ -1,15 +1,15 @@
-import { SIDES, type Side, sideSign } from "@pregao/core";
+import { SIDES, type Side, sideSign, VALIDITIES, type Validity } from "@pregao/core";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useFormat, useTexts } from "../../../i18n";
 import { useTerminal } from "../../../session";
 import { useSelected } from "../../../state/cell";
-import { Button, Row, Sheet } from "../../../ui";
+import { Button, Row, Segmented, Sheet } from "../../../ui";
 import type { InstrumentDesk } from "../../instrument/context";
 import { AlertAtPriceRow } from "../../price-alerts/alerts-button";
 import { describeBracket, useBracket } from "../../protection/bracket";
 import { BracketSheet } from "../../protection/bracket-sheet";
-import { limitOfStop, PriceField, priceIn, useTrader, useTradingState } from "../../ticket";
+import { limitOfStop, PriceField, priceIn, ticketTexts, useTrader, useTradingState } from "../../ticket";
 import { texts } from "../texts";
 import type { PickedPrice } from "./use-chart-trading";
 
@@ -24,12 +24,20 @@ export function PriceSheet(props: PriceSheetProps) {
   const format = useFormat();
   const title = useTexts(texts)("trading.title", { qty: format.quantity(qty), symbol: traded.symbol });
   const [text, setText] = useState(format.price(props.price, traded));
+  const [validity, setValidity] = useState<Validity>("day");
   const [isProtecting, setProtecting] = useState(false);
   if (isProtecting)
     return <BracketSheet instrument={traded} qty={qty} onClose={() => setProtecting(false)} />;
   return (
     <Sheet title={title} onClose={props.onClose}>
-      <Orders {...props} text={text} onText={setText} onProtect={() => setProtecting(true)} />
+      <Orders
+        {...props}
+        text={text}
+        onText={setText}
+        validity={validity}
+        onValidity={setValidity}
+        onProtect={() => setProtecting(true)}
+      />
     </Sheet>
   );
 }
@@ -37,12 +45,16 @@ export function PriceSheet(props: PriceSheetProps) {
 interface OrdersProps extends PriceSheetProps {
   text: string;
   onText(text: string): void;
+  validity: Validity;
+  onValidity(validity: Validity): void;
   onProtect(): void;
 }
 
-function Orders({ mode, price: picked, desk, text, onText, onProtect, onClose }: OrdersProps) {
+function Orders(props: OrdersProps) {
+  const { mode, price: picked, desk, text, onText, validity, onValidity, onProtect, onClose } = props;
   const { watched, traded, qty, openCross } = desk;
   const t = useTexts(texts);
+  const word = useTexts(ticketTexts);
   const format = useFormat();
   const trader = useTrader();
   const { canEnter } = useTradingState(traded.symbol);
@@ -56,7 +68,7 @@ function Orders({ mode, price: picked, desk, text, onText, onProtect, onClose }:
     const terms = isStop
       ? ({ type: "stop_limit", stopPrice: price, price: limitOfStop(side, price, traded) } as const)
       : ({ type: "limit", price } as const);
-    void trader.place({ mode, symbol: traded.symbol, side, qty, validity: "day", ...terms });
+    void trader.place({ mode, symbol: traded.symbol, side, qty, validity, ...terms });
   }
 
   // All four keep their places as the market moves, so that a thumb never lands on another order.
@@ -93,6 +105,12 @@ function Orders({ mode, price: picked, desk, text, onText, onProtect, onClose }:
           );
         })}
       </View>
+      <Segmented
+        label={word("field.validity")}
+        value={validity}
+        onChange={onValidity}
+        options={VALIDITIES.map((value) => ({ value, label: word(`validity.${value}`) }))}
+      />
       <Row
         label={t("trading.protection")}
         hint={bracket ? describeBracket(bracket, traded, qty) : t("trading.unprotected")}

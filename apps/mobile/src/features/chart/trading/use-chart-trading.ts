@@ -49,7 +49,9 @@ export function useChartTrading(port: ChartPort | undefined) {
       const qty = order.qty - order.filledQty;
       const isStop = role === "stop" || (order.stopPrice !== undefined && !order.isTriggered);
       const kind = t(role === "target" ? "trading.target" : isStop ? "trading.stop" : "trading.limit");
-      const label = `${kind} ${t(`trading.${side}`)} ${format.quantity(qty)}`;
+      const terms = `${kind} ${t(`trading.${side}`)} ${format.quantity(qty)}`;
+      const wait = order.isHeld ? "held" : order.status === "pending" && "pending";
+      const label = wait ? `${terms} · ${t(`trading.${wait}`)}` : terms;
       const line = { id, kind: "order", price, label, color: colours[side], isEditable: canExit } as const;
       if (!role || !position?.qty) return [line];
       const stake = { entry: position.avgPrice, gainPerUnit: worth(traded, -sideSign(side) * qty) };
