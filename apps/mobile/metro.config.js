@@ -6,6 +6,10 @@ const isSecureOrigin = URL.canParse(serverUrl) && `https://${new URL(serverUrl).
 const config = getDefaultConfig(__dirname);
 // The web build serves Skia's WebAssembly as an asset.
 config.resolver.assetExts.push("wasm");
+// A module is run when it is first used, so that the first prices do not wait for every screen's libraries.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
 // The address is written into the code, so what was compiled for another server must not be reused.
 config.cacheVersion += serverUrl;
 // Every way of making a release passes through here, and only here is it known to be one, for a phone.
