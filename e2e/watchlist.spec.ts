@@ -36,6 +36,7 @@ test("a held row is dragged to a new place, and a removed one goes back to its o
   await open();
   const row = (symbol: string) => page.getByTestId(`watchlist-${symbol}`);
 
+  await touch.longPress(row("VALE3"));
   await touch.drag(row("PETR4"), row("ITUB4"), { hold: true });
   await expect.poll(() => savedSymbols(user)).toEqual(["VALE3", "ITUB4", "PETR4"]);
 
@@ -110,6 +111,19 @@ test("a list of 200 scrolls by touch and follows only the rows on screen", async
   await fillList(user, symbols);
   await open();
   await expect.poll(() => [...followed].sort()).toEqual(symbols.slice(0, 12).sort());
+
+  await expect(page.getByTestId(/^watchlist-/)).toHaveCount(12);
+
+  // A row held at the bottom edge carries the list along.
+  await touch.down(page.getByTestId(`watchlist-${symbols[8]}`));
+  await touch.hold();
+  await touch.moveTo({ x: 200, y: 780 });
+  await expect.poll(() => followed.has(symbols[14])).toBe(true);
+  await touch.up();
+  await expect.poll(async () => (await savedSymbols(user)).indexOf(symbols[8])).toBeGreaterThan(10);
+  await page.getByTestId("watchlist").evaluate((list) => {
+    list.scrollTop = 0;
+  });
 
   await touch.swipe(page.getByTestId(`watchlist-${symbols[7]}`), { dy: -400 });
   await expect.poll(() => followed.has(symbols[0])).toBe(false);

@@ -9,8 +9,9 @@ import {
 } from "@pregao/core";
 import { getSparkline } from "@pregao/protocol";
 import { useQuery } from "@tanstack/react-query";
+import { useIsFocused } from "expo-router";
 import { useMemo } from "react";
-import { View, type ViewProps } from "react-native";
+import { Pressable, type PressableProps, View } from "react-native";
 import { useFormat, useTexts } from "../../i18n";
 import { useApi, useConnection, useTerminal } from "../../session";
 import { useCell, useCellWhile } from "../../state/cell";
@@ -22,10 +23,10 @@ export const ROW_HEIGHT = 68;
 const SPARKLINE_REFRESH_MS = 60_000;
 const ROOT_LENGTH = 3;
 
-interface QuoteRowProps extends Pick<ViewProps, "accessibilityActions" | "onAccessibilityAction"> {
+interface QuoteRowProps extends Omit<PressableProps, "style"> {
   symbol: string;
   /** Only a row that can be seen follows the market. */
-  isVisible: boolean;
+  isInView: boolean;
   onReplace(successor: string): void;
 }
 
@@ -42,17 +43,17 @@ export function QuoteRow({ symbol, onReplace, ...row }: QuoteRowProps) {
   }
 
   const successor = frontContract(contract.root, today).symbol;
-  const { isVisible: _, ...actions } = row;
+  const { isInView: _, ...actions } = row;
   return (
     <View testID={`watchlist-${symbol}`} style={styles.row}>
-      <View accessible style={styles.expired} {...actions}>
+      <Pressable style={styles.expired} {...actions}>
         <Text size="price" weight="bold" colour="muted">
           {symbol}
         </Text>
         <Text size="label" colour="warning" numberOfLines={2}>
           {t("expired", { date: format.day(contract.lastTradingDay) })}
         </Text>
-      </View>
+      </Pressable>
       <Chip label={t("rollTo", { symbol: successor })} onPress={() => onReplace(successor)} />
       <View style={styles.hairline} />
     </View>
@@ -65,16 +66,14 @@ interface LiveRowProps extends Omit<QuoteRowProps, "symbol" | "onReplace"> {
   standsFor?: string;
 }
 
-// Declaring a long press keeps the release of a held row from counting as a tap.
-const holdToReorder = () => {};
-
-function LiveRow({ instrument, standsFor, isVisible, ...actions }: LiveRowProps) {
+function LiveRow({ instrument, standsFor, isInView, ...actions }: LiveRowProps) {
   const { symbol } = instrument;
   const t = useTexts(texts);
   const format = useFormat();
   const styles = useStyles();
   const { colours } = useTheme();
   const api = useApi();
+  const isVisible = useIsFocused() && isInView;
   const liveQuote = useTerminal().market.quote(symbol);
   const quote = useCellWhile(isVisible, liveQuote);
   const isFresh = useCell(liveQuote.isFresh);
@@ -95,7 +94,6 @@ function LiveRow({ instrument, standsFor, isVisible, ...actions }: LiveRowProps)
       testID={`watchlist-${symbol}`}
       aria-label={`${symbol}, ${last}, ${change}`}
       onPress={() => openInstrument(symbol)}
-      onLongPress={holdToReorder}
       style={styles.row}
       {...actions}
     >

@@ -7,25 +7,31 @@ const THRESHOLD = 96;
 
 interface SwipeToRemoveProps {
   label: string;
+  enabled: boolean;
   onRemove(): void;
   children: ReactNode;
 }
 
 /** Removes on release past the threshold, in either direction. There is no second tap, since it can be undone. */
-export function SwipeToRemove({ label, onRemove, children }: SwipeToRemoveProps) {
+export function SwipeToRemove({ label, enabled, onRemove, children }: SwipeToRemoveProps) {
   const styles = useStyles();
   const swipeable = useRef<SwipeableMethods>(null);
   const [isSwiping, setSwiping] = useState(false);
   const underlay = (justifyContent: "flex-start" | "flex-end") => (
     <View aria-hidden style={[styles.underlay, { justifyContent }]}>
-      <Icon name="trash" colour="onFill" size={20} />
-      <Text weight="semibold" colour="onFill">
-        {label}
-      </Text>
+      {isSwiping && (
+        <>
+          <Icon name="trash" colour="onFill" size={20} />
+          <Text weight="semibold" colour="onFill">
+            {label}
+          </Text>
+        </>
+      )}
     </View>
   );
   return (
     <Swipeable
+      enabled={enabled}
       leftThreshold={THRESHOLD}
       rightThreshold={THRESHOLD}
       renderLeftActions={() => underlay("flex-start")}
