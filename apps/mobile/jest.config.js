@@ -13,14 +13,17 @@ const transformed = [
   "pure-rand",
 ];
 
-function project(platform) {
+function project(platform, tests) {
   const { transform, testEnvironmentOptions } = require(`jest-expo/${platform}/jest-preset`);
+  const [babelJest, options] = transform["\\.[jt]sx?$"];
+  // Metro handles `import()` itself, so Expo's preset leaves it in.
+  const babel = [babelJest, { ...options, plugins: ["@babel/plugin-transform-dynamic-import"] }];
   return {
     preset: `jest-expo/${platform}`,
     displayName: platform,
-    testMatch: ["<rootDir>/src/**/*.test.{ts,tsx}"],
+    testMatch: [`<rootDir>/src/${tests}`],
     resolver: "<rootDir>/src/testing/resolver.js",
-    transform: { "\\.mjs$": transform["\\.[jt]sx?$"] },
+    transform: { "\\.[jt]sx?$": babel, "\\.mjs$": babel },
     transformIgnorePatterns: [`/node_modules/(?!${transformed.join("|")})`, "/@react-native/babel-preset/"],
     testEnvironmentOptions: { ...testEnvironmentOptions, globalsCleanup: "off" },
     setupFiles: ["react-native-gesture-handler/jestSetup"],
@@ -28,4 +31,9 @@ function project(platform) {
   };
 }
 
-module.exports = { projects: [project("ios"), project("android")], testTimeout: 120_000 };
+module.exports = {
+  // The tests in deeper folders are of code that is the same on both.
+  projects: [project("ios", "**/*.test.{ts,tsx}"), project("android", "*.test.tsx")],
+  globalSetup: "../../scripts/set-up.js",
+  testTimeout: 120_000,
+};
