@@ -1,8 +1,6 @@
 import { rm } from "node:fs/promises";
-import { fileURLToPath } from "node:url";
 import { build } from "esbuild";
-
-const inRoot = (path) => fileURLToPath(new URL(`../${path}`, import.meta.url));
+import { inRoot } from "./steps.js";
 
 /** Bundles the workspace's own source, and leaves libraries to be loaded from node_modules. */
 const keepLibrariesExternal = {

@@ -1,7 +1,7 @@
 // The phone bundles catch imports that only the web accepts.
 import assert from "node:assert/strict";
 import { readFileSync } from "node:fs";
-import { expo } from "./build-app.js";
+import { expo } from "./expo.js";
 import { inRoot } from "./steps.js";
 
 const PLATFORMS = ["ios", "android"];

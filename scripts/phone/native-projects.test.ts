@@ -4,7 +4,7 @@ import { tmpdir } from "node:os";
 import { join, resolve } from "node:path";
 import plist from "@expo/plist";
 import { afterAll, beforeAll, describe, expect, test } from "vitest";
-import { QUIET_EXPO } from "../build-app.js";
+import { QUIET_EXPO } from "../expo.js";
 
 const SETTINGS = {
   PREGAO_APP_ID: "com.example.desk",
