@@ -1,9 +1,7 @@
 export type { AccountNews, AccountView } from "./account/account-store";
 export * from "./api";
 export * from "./cell";
-export type { Connection, ConnectionState } from "./connection";
-export type { LiveValue } from "./market/live-value";
-export type { MarketStore } from "./market/market-store";
+export type { ConnectionState } from "./connection";
 export type { Tape } from "./market/tape";
 export type { SentTicket, Ticket } from "./orders/order-desk";
 export type { Outcome } from "./orders/ticket-machine";

@@ -3,14 +3,12 @@ export { findIndicator, INDICATORS, searchIndicators } from "./catalogue";
 export {
   FAMILY_NAMES,
   type Family,
-  type Fill,
   type IndicatorColor,
   type IndicatorDefinition,
-  type Localized,
   type Output,
   type Param,
   type ParamValues,
 } from "./definition";
-export type { BrokerFlow, IndicatorInputs, Need } from "./inputs";
+export type { IndicatorInputs, Need } from "./inputs";
 export { InvalidParamError, isValidParam, resolveParams } from "./params";
 export { RunningIndicator } from "./running-indicator";

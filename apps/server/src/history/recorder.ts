@@ -8,7 +8,7 @@ import { Archive } from "./archive";
 import { DayLog } from "./day-log";
 import { TICKS_PER_BLOCK, type Tick } from "./ticks";
 
-export const RECORDED_TRADE_DAYS = 30;
+const RECORDED_TRADE_DAYS = 30;
 /** A block is stored at every save, in place of its shorter self, until it is full or this many have passed. */
 const SAVES_PER_BLOCK = 30;
 /** While storage fails, ticks beyond this are dropped from the recording. Bars still count them. */

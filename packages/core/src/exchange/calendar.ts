@@ -84,8 +84,5 @@ export function tradingDayOnOrBefore(date: IsoDate, rules = defaultRules): IsoDa
   return isTradingDay(date, rules) ? date : tradingDayOnOrBefore(addDays(date, -1), rules);
 }
 
-export const nextTradingDay = (date: IsoDate, rules = defaultRules): IsoDate =>
-  tradingDayOnOrAfter(addDays(date, 1), rules);
-
 export const previousTradingDay = (date: IsoDate, rules = defaultRules): IsoDate =>
   tradingDayOnOrBefore(addDays(date, -1), rules);

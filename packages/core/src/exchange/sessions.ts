@@ -26,7 +26,7 @@ function timetableName(instrument: Instrument, date: IsoDate): TimetableName {
 }
 
 /** The instrument's hours on `date`, or nothing when the exchange is shut. */
-export function sessionOn(instrument: Instrument, date: IsoDate, rules = defaultRules): Session | undefined {
+function sessionOn(instrument: Instrument, date: IsoDate, rules = defaultRules): Session | undefined {
   if (!isTradingDay(date, rules)) return undefined;
   const { preOpen, open, closingCall, close, afterMarket } =
     rules.timetables[timetableName(instrument, date)];

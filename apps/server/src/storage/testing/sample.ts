@@ -10,7 +10,7 @@ import { tempFolder } from "../../testing/server";
 // A sample is the data folder of a server that held one of everything, with the answers that it then gave.
 
 const SAMPLES = fileURLToPath(new URL("samples", import.meta.url));
-export const DATABASES = ["accounts.sqlite", "history.sqlite"];
+const DATABASES = ["accounts.sqlite", "history.sqlite"];
 /** Minutes before a rate decision, so that its warning is stored too. */
 export const SAMPLE_MS = brasilia.instant("2027-01-27", "18:22");
 

@@ -10,7 +10,7 @@ export const CEDRO_LOGIN = {
 };
 
 /** A Wednesday morning in the past, since a live feed's clock cannot be ahead of the real one. */
-export const CEDRO_START_MS = brasilia.instant("2025-03-19", "11:00");
+const CEDRO_START_MS = brasilia.instant("2025-03-19", "11:00");
 
 /**
  * Cedro's end of the socket, written from its documentation. A test gives it symbols and prints trades;
