@@ -14,7 +14,7 @@ import type { Market } from "../market/market";
 import type { Database } from "../storage/database";
 import { Changes } from "./changes";
 import { commandKeyOf, nextId } from "./ids";
-import type { Job } from "./input-queue";
+import { type Job, refuseIfLate } from "./input-queue";
 import { viewOf } from "./market-view";
 import { findCommands, findFills, findOrder } from "./queries";
 import { clearanceAt, type Venue } from "./venues/venue";
@@ -70,6 +70,7 @@ export class Batch {
   }
 
   take(job: Job): Step {
+    refuseIfLate(job);
     const { accountId, key, input } = job;
     const { changes } = this;
     const venue = this.venues[key.mode];

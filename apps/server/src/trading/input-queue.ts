@@ -8,6 +8,8 @@ import type { Write } from "./venues/venue";
 const MAX_BATCH_INPUTS = 500;
 const MAX_WAITING_INPUTS = 20_000;
 const MAX_GATHER_MS = 10;
+/** The app has stopped waiting by then, and the price that its user saw is long gone. */
+const MAX_ENTRY_WAIT_MS = 10_000;
 const RETRY_DELAY_MS = 500;
 
 export interface Job {
@@ -15,6 +17,8 @@ export interface Job {
   accountId: string;
   input: AccountInput;
   write?: Write;
+  /** A reading of `performance.now()`. */
+  arrivedAtMs: number;
   resolve(orders: OrderRecord[]): void;
   reject(error: unknown): void;
 }
@@ -31,6 +35,14 @@ const needsOwnBatch = ({ input }: Job): boolean =>
 
 const unavailable = (code: string, message: string) => new HttpError(503, code, message, 1);
 
+const mayAddRisk = ({ input }: Job): boolean =>
+  input.type === "exit" ? input.kind === "reverse" : ["place", "cross", "modify"].includes(input.type);
+
+export function refuseIfLate(job: Job): void {
+  if (performance.now() - job.arrivedAtMs < MAX_ENTRY_WAIT_MS || !mayAddRisk(job)) return;
+  throw unavailable("busy", "The server took too long to reach this, so nothing was changed. Try again.");
+}
+
 /** Keeps inputs in order of arrival, and hands over together all that came during the previous commit. */
 export class InputQueue {
   private waiting: Job[] = [];
@@ -46,7 +58,8 @@ export class InputQueue {
     private readonly log: Logger,
   ) {}
 
-  push(job: Job): void {
+  push(request: Omit<Job, "arrivedAtMs">): void {
+    const job = { ...request, arrivedAtMs: performance.now() };
     const bound = MAX_WAITING_INPUTS * (isGettingOut(job) ? 2 : 1);
     if (!isNews(job) && this.waiting.length >= bound) {
       job.reject(unavailable("busy", "The server is too busy, and nothing was changed. Try again."));

@@ -62,3 +62,20 @@ test("behind a stalled disk an order gets 503 at once and is not stored, while a
   expect(await trader.orders()).toHaveLength(2);
   expect((await trader.buy(100, "PETR4")).status).toBe("filled");
 });
+
+test("an entry that a stalled disk held for 10 s is refused instead of traded late, but a way out is not", async () => {
+  const opened = vi.spyOn(Desk, "open");
+  const { trader, resting } = await startHolding();
+  const desk = await opened.mock.results[0].value;
+  const disk = new EventEmitter();
+  void desk.read({ userId: "other", mode: "sim" }, () => once(disk, "resume"));
+  const submitted = vi.spyOn(desk, "submit");
+  const answers = Promise.all([trader.send("buy", 100, "PETR4"), trader.cancel(resting)]);
+  await expect.poll(() => submitted.mock.calls.length).toBe(2);
+
+  const now = performance.now.bind(performance);
+  vi.spyOn(performance, "now").mockImplementation(() => now() + 10_000);
+  disk.emit("resume");
+  expect(await answers).toMatchObject([{ status: 503, body: { code: "busy" } }, { status: "cancelled" }]);
+  expect(await trader.positions()).toMatchObject([{ qty: 200 }]);
+});

@@ -3,7 +3,7 @@ import { assign, fromPromise, setup } from "xstate";
 import { ApiError } from "../api";
 
 const LOOK_UP_EVERY_MS = 2000;
-/** The server gives up on a request after 30 s, so one that is still unknown after this many was never taken. */
+/** The server allows 30 s to receive an order and 10 s to take it, so one still unknown after this many was not. */
 const MISSES_BEFORE_LOST = 20;
 
 export interface TicketCalls {
