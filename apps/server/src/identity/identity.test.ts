@@ -4,8 +4,10 @@ import { json } from "node:stream/consumers";
 import { DAY_MS, maskCpf } from "@pregao/core";
 import { decodeJwt, SignJWT } from "jose";
 import { describe, expect, onTestFinished, test } from "vitest";
+import { runCli } from "../testing/cli";
 import { httpClient } from "../testing/http";
 import { nextCpf, startTestServer } from "../testing/server";
+import { storageFlagsOf } from "../testing/storage";
 
 async function started(options = {}) {
   const server = await startTestServer(options);
@@ -26,6 +28,18 @@ test("signs in with a masked CPF, and the token outlives a restart but not a sig
   expect((await me(body.token)).status).toBe(200);
   await httpClient(() => server.url, body.token).post("/auth/sign-out");
   expect((await me(body.token)).status).toBe(401);
+});
+
+test("a sign-in that was under way when the password changed opens no session", async () => {
+  const { server, signIn } = await started();
+  const { cpf, password } = await server.addUser();
+  const { sessions } = server.services.identity;
+  const open = sessions.open.bind(sessions);
+  sessions.open = async (...terms) => {
+    await runCli(["user", "set", cpf, "--password", ...storageFlagsOf(server)], { input: "a new password" });
+    return open(...terms);
+  };
+  expect(await signIn(cpf, password)).toMatchObject({ status: 401, body: { code: "invalid_credentials" } });
 });
 
 test("an unknown CPF and a wrong password get the same answer", async () => {

@@ -56,9 +56,10 @@ export async function createIdentity(
       const user = await limit.attempt({ cpf, address, deviceKey }, () =>
         gateway ? gateway.verify(cpf, password) : verifyLocally(cpf, password),
       );
-      if (!user) throw new HttpError(401, "invalid_credentials", "Wrong CPF or password.");
+      const token = user && (await sessions.open(user, address));
+      if (!token) throw new HttpError(401, "invalid_credentials", "Wrong CPF or password.");
       return {
-        token: await sessions.open(user, address),
+        token,
         user: describeUser(user, clock.nowMs()),
         deviceKey: limit.deviceKeyOf(cpf),
       };

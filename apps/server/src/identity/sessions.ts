@@ -5,8 +5,9 @@ import DataLoader from "dataloader";
 import { jwtVerify, SignJWT } from "jose";
 import { LRUCache } from "lru-cache";
 import type { Database } from "../storage/database";
+import { userTransaction } from "../storage/user-transaction";
 import type { UserRow } from "./tables";
-import { describeUser } from "./users";
+import { describeUser, findUserByCpf } from "./users";
 
 const SESSION_DAYS = 30;
 /** A session never runs out while the market is open. */
@@ -62,18 +63,22 @@ export class Sessions {
     this.key = webcrypto.subtle.importKey("raw", signingKey, algorithm, false, ["sign", "verify"]);
   }
 
-  async open(user: Pick<UserRow, "id" | "cpf">, address: string): Promise<string> {
+  /** Opens none if the password has changed since `user` was read, as it may while the old one is being checked. */
+  async open(user: UserRow, address: string): Promise<string | undefined> {
     const nowMs = this.clock.nowMs();
     const expiresAtMs = brasilia.instant(addDays(brasilia.date(nowMs), SESSION_DAYS), SESSION_END_TIME);
     const id = randomUUID();
-    await this.db.transaction().execute(async (trx) => {
+    const isOpen = await userTransaction(this.db, user.id, async (trx) => {
+      if ((await findUserByCpf(trx, user.cpf))?.passwordHash !== user.passwordHash) return false;
       await trx
         .deleteFrom("sessions")
         .where("userId", "=", user.id)
         .where("expiresAtMs", "<", nowMs)
         .execute();
       await trx.insertInto("sessions").values({ id, userId: user.id, address, expiresAtMs }).execute();
+      return true;
     });
+    if (!isOpen) return undefined;
     return new SignJWT({ cpf: user.cpf })
       .setProtectedHeader({ alg: "HS256" })
       .setSubject(user.id)
