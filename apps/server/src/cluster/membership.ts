@@ -8,6 +8,8 @@ import { currentEpoch, LEASE_MS, takeLease } from "./lease";
 import { Tenure } from "./tenure";
 
 const POLL_INTERVAL_MS = 400;
+/** Long enough for every other node to have tried for the lease. */
+const STAND_BACK_MS = 5 * POLL_INTERVAL_MS;
 
 function connectToNats(servers: string, env: Node["options"]["env"]): Promise<NatsConnection> {
   const credentials = {
@@ -34,6 +36,8 @@ export class Membership {
   private epoch: number | undefined;
   /** The term that this node holds, from before its role has started. */
   private tenure: Tenure | undefined;
+  /** A reading of `performance.now()`. */
+  private mayOwnFromMs = 0;
   private isStopping = false;
   private watching: Promise<void> | undefined;
 
@@ -106,8 +110,10 @@ export class Membership {
       this.nats?.publish(this.announcements, `${this.tenure.epoch}`);
       return;
     }
+    // A node that failed to start as the owner would otherwise take the lease back before any other could.
+    if (this.tenure && !this.role) this.mayOwnFromMs = performance.now() + STAND_BACK_MS;
     if (this.tenure) await this.leaveRole();
-    const taken = await takeLease(this.node.db);
+    const taken = performance.now() < this.mayOwnFromMs ? undefined : await takeLease(this.node.db);
     const epoch = taken ?? (await currentEpoch(this.node.db));
     if (this.role && epoch === this.epoch) return;
 
