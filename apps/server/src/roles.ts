@@ -37,7 +37,7 @@ import { addResultRoutes } from "./results";
 import type { NodeServices, Services } from "./services";
 import { accountsStore } from "./storage/database";
 import type { Fence } from "./storage/postgres";
-import { openStore } from "./storage/store";
+import { openStoreToServe } from "./storage/store";
 import { startTrading } from "./trading";
 import { addSettingsRoutes } from "./workspace/settings";
 import { addWatchlistRoutes } from "./workspace/watchlists";
@@ -88,14 +88,14 @@ function listen(
 export const startOwner = (node: Node, fence?: Fence, term?: Term): Promise<Role> =>
   CleanUps.guard(async (onStop) => {
     const { options, log } = node;
-    const db = fence ? await openStore(accountsStore, options, fence) : node.db;
+    const db = fence ? await openStoreToServe(accountsStore, options, fence) : node.db;
     if (fence) onStop(() => db.destroy());
 
     const app = await createApp(options, log);
     const drain = prepareDrain(app);
     if (fence) answerOnlyInTerm(app, fence);
     await serveOpenApi(app);
-    const archive = new Archive(await openStore(historyStore, options, fence));
+    const archive = new Archive(await openStoreToServe(historyStore, options, fence));
     onStop(() => archive.db.destroy());
     const market = new Market(await openFeed(options, archive, log), options.rules);
     // While an import holds the file, recording gives up and tries later, instead of stalling the server.

@@ -1,4 +1,5 @@
 import { CleanUps } from "./clean-ups";
+import { historyStore } from "./history/tables";
 import type { DemoSignIn } from "./identity/demo-accounts";
 import { createIdentity } from "./identity/identity";
 import { createLog } from "./log";
@@ -7,7 +8,7 @@ import { type Node, type Role, startOwner } from "./roles";
 import type { Services } from "./services";
 import { accountsStore } from "./storage/database";
 import { lockFolder } from "./storage/folder-lock";
-import { openStore } from "./storage/store";
+import { openStore, openStoreToServe } from "./storage/store";
 
 export interface RunningServer {
   url: string;
@@ -26,6 +27,12 @@ async function startMetrics({ metricsHost, metricsPort }: ServerOptions, onStop:
   return metrics;
 }
 
+/** On connections of its own, since a migration may take longer than a server's are allowed. */
+async function migrate(options: ServerOptions): Promise<void> {
+  await (await openStore(accountsStore, options)).destroy();
+  await (await openStore(historyStore, options)).destroy();
+}
+
 async function takeRole(node: Node): Promise<{ role: Role | undefined; stop(): Promise<void> }> {
   if (node.options.database) return (await import("./cluster/membership")).Membership.join(node);
   const role = await startOwner(node);
@@ -38,7 +45,8 @@ export const startServer = (options: ServerOptions): Promise<RunningServer> =>
       throw new Error("--nats needs --database: nodes cannot share SQLite.");
     if (!options.database) onStop(lockFolder(options.dataDir));
     const log = createLog(options.logLevel);
-    const db = await openStore(accountsStore, options);
+    if (options.database) await migrate(options);
+    const db = await openStoreToServe(accountsStore, options);
     onStop(() => db.destroy());
 
     const isSandbox = /^(demo$|replay:)/.test(options.feed) && !options.licenceGateway;

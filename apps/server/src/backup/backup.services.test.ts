@@ -40,6 +40,7 @@ test("a SQLite installation moves into PostgreSQL, and back, with its accounts, 
   expect(await runCli(["move", ...inPostgres])).toMatchObject({ code: 0 });
   await server.restart({ database: postgres.url });
   expect(await everything()).toEqual(before);
+  expect((await runCli(["broker", "halt", "--data", dataDir])).stderr).toMatch(/moved to PostgreSQL/);
   expect((await runCli(["move", ...inPostgres])).stderr).toMatch(/already has users/);
 
   await runCli(["backup", file, ...inPostgres]);

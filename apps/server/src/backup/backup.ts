@@ -3,7 +3,7 @@ import { dirname, join, resolve } from "node:path";
 import Sqlite from "better-sqlite3";
 import { type Kysely, sql } from "kysely";
 import { historyStore } from "../history/tables";
-import { accountsStore } from "../storage/database";
+import { accountsStore, type Database, type Tables } from "../storage/database";
 import { openMigrated } from "../storage/migrate";
 import { createPrivateFile, sqliteDialect } from "../storage/sqlite";
 import { migrationTableOf, openStore, type StorageLocation, type Store } from "../storage/store";
@@ -11,7 +11,8 @@ import { migrationTableOf, openStore, type StorageLocation, type Store } from ".
 // A backup is one SQLite file with every table in it, whichever database they came from. That makes it the way
 // between SQLite and PostgreSQL too.
 
-type AnyDatabase = Kysely<Record<string, Record<string, unknown>>>;
+type AnyTables = Record<string, Record<string, unknown>>;
+type AnyDatabase = Kysely<AnyTables>;
 
 const STORES: Store<unknown>[] = [accountsStore, historyStore];
 /** "PRGO". It is written last, so that a file cut short is not taken for a backup. */
@@ -21,8 +22,8 @@ const ROWS_PER_STATEMENT = 200;
 const openLive = (store: Store<unknown>, location: StorageLocation) =>
   openStore(store, location) as Promise<AnyDatabase>;
 
-const openIn = (file: string, store: Store<unknown>): Promise<AnyDatabase> =>
-  openMigrated(sqliteDialect(file, "normal"), store.migrations, migrationTableOf(store));
+const openIn = <Shape = AnyTables>(file: string, store: Store<unknown>) =>
+  openMigrated<Shape>(sqliteDialect(file, "normal"), store.migrations, migrationTableOf(store));
 
 /** A store's tables in the order they were made, which puts each before those that refer to it. */
 async function tablesOf(store: Store<unknown>, folder: string): Promise<string[]> {
@@ -86,15 +87,29 @@ export const backUp = (location: StorageLocation, file: string): Promise<void> =
     await rename(scratch, file);
   });
 
-/** An older backup is migrated on the way, in a copy, so the file itself is never changed. */
-export const restore = (location: StorageLocation, file: string): Promise<void> =>
+function isSound(file: string): boolean {
+  const db = new Sqlite(file);
+  try {
+    return db.pragma("quick_check", { simple: true }) === "ok";
+  } catch {
+    return false;
+  } finally {
+    db.close();
+  }
+}
+
+/** The backup is migrated and amended on the way, in a copy, so the file itself is never changed. */
+export const restore = (
+  location: StorageLocation,
+  file: string,
+  amend: (copy: Database) => Promise<void>,
+): Promise<void> =>
   withScratchFile(location.dataDir, async (scratch) => {
     await copyFile(file, scratch);
-    const copy = new Sqlite(scratch);
-    const verdict = copy.pragma("quick_check", { simple: true });
-    copy.close();
-    if (verdict !== "ok") throw new Error(`${file} is damaged.`);
+    if (!isSound(scratch)) throw new Error(`${file} is damaged.`);
     // A backup from a newer version fails here, before anything has been replaced.
     for (const store of STORES) await (await openIn(scratch, store)).destroy();
+    const accounts = await openIn<Tables>(scratch, accountsStore);
+    await amend(accounts).finally(() => accounts.destroy());
     await copyStores(scratch, location, "outOfFile");
   });

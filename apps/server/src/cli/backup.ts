@@ -3,11 +3,16 @@ import { mkdir } from "node:fs/promises";
 import { join } from "node:path";
 import type { Command } from "commander";
 import { backUp, isBackup, restore, withScratchFile } from "../backup/backup";
-import { accountsStore } from "../storage/database";
+import { keepWithdrawals } from "../backup/withdrawals";
+import { accountsStore, type Database } from "../storage/database";
 import { lockFolder } from "../storage/folder-lock";
+import { markAsMoved } from "../storage/moved";
 import { openStore } from "../storage/store";
+import { keepOffTheBroker } from "../trading/halt";
 import { databaseFlag, dataFlag, locationOf, type StorageFlags } from "./flags";
 import { keepServersAway } from "./keep-servers-away";
+
+type Amend = (copy: Database, present: Database) => Promise<void>;
 
 const holdsData = (folder: string) =>
   ["accounts.sqlite", "history.sqlite"].some((name) => existsSync(join(folder, name)));
@@ -21,7 +26,12 @@ async function backUpTo(file: string, flags: StorageFlags) {
   console.log(`Backed up to ${file}.`);
 }
 
-async function replaceBy(file: string, flags: StorageFlags) {
+function explainDamage(error: NodeJS.ErrnoException): never {
+  if (!/^SQLITE_(CORRUPT|NOTADB)/.test(error.code ?? "")) throw error;
+  throw new Error("The data in this folder is damaged and cannot be kept. Restore into a new --data folder.");
+}
+
+async function replaceBy(file: string, flags: StorageFlags, amend?: Amend) {
   const location = locationOf(flags);
   await mkdir(location.dataDir, { recursive: true, mode: 0o700 });
   const hadFiles = existsSync(join(location.dataDir, "history.sqlite"));
@@ -34,7 +44,7 @@ async function replaceBy(file: string, flags: StorageFlags) {
         await backUp(location, kept);
         console.log(`What was stored until now is kept in ${kept}.`);
       }
-      await restore(location, file);
+      await restore(location, file, async (copy) => amend?.(copy, db));
     } finally {
       await release();
     }
@@ -45,8 +55,17 @@ async function replaceBy(file: string, flags: StorageFlags) {
 
 async function restoreFrom(file: string, flags: StorageFlags) {
   if (!existsSync(file) || !(await isBackup(file))) throw new Error(`${file} is not a Pregão backup.`);
-  await replaceBy(file, flags);
+  let hasBroker = false;
+  await replaceBy(file, flags, async (copy, present) => {
+    await keepWithdrawals(copy, present);
+    hasBroker = await keepOffTheBroker(copy, { nowMs: Date.now });
+  }).catch(explainDamage);
   console.log(`Restored from ${file}.`);
+  if (hasBroker) {
+    console.log(
+      'The broker will not be called until you have compared positions and run "pregao broker resume".',
+    );
+  }
 }
 
 async function moveToPostgres(flags: StorageFlags) {
@@ -62,6 +81,7 @@ async function moveToPostgres(flags: StorageFlags) {
     await backUp({ dataDir: flags.data }, file);
     await replaceBy(file, flags);
   });
+  markAsMoved(flags.data);
   unlock();
   console.log(`Moved. Serve with --database from now on: the files in ${flags.data} stay as they were.`);
 }

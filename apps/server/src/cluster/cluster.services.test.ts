@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from "node:timers/promises";
-import { afterAll, beforeAll, beforeEach, expect, test } from "vitest";
+import { afterAll, beforeAll, beforeEach, expect, test, vi } from "vitest";
 import { accountsStore } from "../storage/database";
 import { openStore } from "../storage/store";
 import { createDatabase } from "../testing/outside-services";
@@ -24,6 +24,20 @@ async function readyStream(api) {
   const stream = await api.stream();
   await expect.poll(() => stream.ofType("ready").length).toBe(1);
   return stream;
+}
+
+/** Acts after the owner has asked to commit an order for the broker, and before it can hear the answer. */
+function asARequestCommits(act: () => unknown) {
+  const { database } = owner.lines;
+  let storingRequest;
+  return new Promise((acted) => {
+    database.beforePassing = (text, connection) => {
+      if (text.includes('insert into "fixRequests"')) storingRequest = connection;
+      if (connection !== storingRequest || !text.includes("commit")) return;
+      database.beforePassing = undefined;
+      acted(act());
+    };
+  });
 }
 
 test("any node takes any user, with the same prices and the same account", async () => {
@@ -59,23 +73,13 @@ test("when the owner is killed, another takes the accounts, the feed and the bro
   tradeThrough(cluster, "Owner killed", owner.kill, () => cluster.replace(owner)));
 
 test("an owner that is frozen between a commit and the broker wakes to send and answer nothing", async () => {
-  const { database, broker } = owner.lines;
-  function freezeAsARequestCommits() {
-    let storingRequest;
-    return new Promise((frozen) => {
-      database.beforePassing = (text, connection) => {
-        if (text.includes('insert into "fixRequests"')) storingRequest = connection;
-        if (connection !== storingRequest || !text.includes("commit")) return;
-        database.beforePassing = undefined;
-        frozen(process.kill(owner.pid, "SIGSTOP"));
-      };
-    });
-  }
+  const { broker } = owner.lines;
+  const freeze = () => asARequestCommits(() => process.kill(owner.pid, "SIGSTOP"));
 
   async function wake() {
     const sentBytes = broker.sentBytes;
     const held = async (node) => (await node.api().get("/positions?mode=sim")).body[0]?.qty;
-    const heldByNow = await held(followers[0]);
+    const heldByNow = await vi.waitUntil(() => held(followers[0]), PATIENCE);
     const asked = Array.from({ length: 5 }, () => held(owner).catch(() => undefined));
     process.kill(owner.pid, "SIGCONT");
     for (const qty of await Promise.all(asked)) expect(qty ?? heldByNow).toBeGreaterThanOrEqual(heldByNow);
@@ -83,7 +87,7 @@ test("an owner that is frozen between a commit and the broker wakes to send and 
     expect(broker.sentBytes).toBe(sentBytes);
   }
 
-  await tradeThrough(cluster, "Owner frozen", freezeAsARequestCommits, wake);
+  await tradeThrough(cluster, "Owner frozen", freeze, wake);
 });
 
 test("an owner that is cut off from PostgreSQL alone lets its clients, the feed and the broker go", async () => {
@@ -113,6 +117,13 @@ test("a crash of PostgreSQL that outlasts the lease loses and doubles nothing", 
     await cluster.postgres.start();
   }));
 
+test("a PostgreSQL that vanishes without closing its connections is not waited on for ever", () =>
+  tradeThrough(cluster, "PostgreSQL lost power", async () => {
+    await asARequestCommits(() => cluster.nodes.map(({ lines }) => lines.database.strand()));
+    await cluster.postgres.stop();
+    await cluster.postgres.start();
+  }));
+
 const secret = (name: string) => (db) => db.insertInto("secrets").values({ name, value: "" }).execute();
 
 test.each([
@@ -125,7 +136,7 @@ test.each([
   const reasons = [];
   const tenure = new Tenure(db, epoch, (reason) => reasons.push(reason));
   tenure.renew = tenure.holds = async () => true;
-  const fenced = await openStore(accountsStore, location, tenure);
+  const fenced = await openStore(accountsStore, location, { fence: tenure });
 
   await run(fenced, secret("in its term"));
   await releaseLease(db, epoch);

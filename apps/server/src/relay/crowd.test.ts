@@ -7,7 +7,7 @@ import { startTestServer } from "../testing/server";
 import { stepAside } from "../testing/storage";
 
 const MEGABYTE = 2 ** 20;
-const CROWD = 1000;
+const CROWD = import.meta.env.MODE === "full" ? 1000 : 100;
 
 async function startServer() {
   const server = await startTestServer({ database: undefined });

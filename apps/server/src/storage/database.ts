@@ -31,6 +31,7 @@ export type Database = Kysely<Tables>;
 export const accountsStore: Store<Tables> = {
   name: "accounts",
   durability: "full",
+  maxSilenceMs: 5000,
   migrations: {
     ...clusterMigrations,
     ...identityMigrations,

@@ -1,3 +1,4 @@
+import type { Socket } from "node:net";
 import {
   CompiledQuery,
   type DatabaseConnection,
@@ -111,7 +112,36 @@ class FencedDriver implements Driver {
   }
 }
 
-export function postgresDialect(url: string, durability: Durability, fence?: Fence): Dialect {
+/**
+ * A machine that loses power closes no connection, and TCP would wait on it for many minutes. So one that is in use
+ * and silent is dropped, with the idle ones, each of which would cost the same wait.
+ */
+function dropSilentConnections(pool: pg.Pool, maxSilenceMs: number): void {
+  const socketOf = (client: pg.PoolClient) => client.connection.stream as Socket;
+  const idle = new Set<Socket>();
+  pool.on("connect", (client) => {
+    const socket = socketOf(client);
+    socket.on("close", () => idle.delete(socket));
+    socket.on("timeout", () => {
+      for (const each of [socket, ...idle]) each.destroy(new Error("The database has gone silent"));
+    });
+  });
+  pool.on("acquire", (client) => idle.delete(socketOf(client).setTimeout(maxSilenceMs)));
+  pool.on("release", (_error, client) => {
+    if (!socketOf(client).destroyed) idle.add(socketOf(client).setTimeout(0));
+  });
+}
+
+export interface PoolRules {
+  fence?: Fence;
+  maxSilenceMs?: number;
+}
+
+export function postgresDialect(
+  url: string,
+  durability: Durability,
+  { fence, maxSilenceMs }: PoolRules,
+): Dialect {
   if (!/^postgres(ql)?:\/\//.test(url)) throw new Error("--database must begin with postgres://.");
   // Times and sums are stored as 64-bit integers, and all stay within a double's exact range.
   const types = new pg.TypeOverrides();
@@ -128,6 +158,7 @@ export function postgresDialect(url: string, durability: Durability, fence?: Fen
   // A lost connection fails its next query. Unheard, the event would end the process.
   const ignore = () => undefined;
   pool.on("error", ignore).on("connect", (client) => client.on("error", ignore));
+  if (maxSilenceMs) dropSilentConnections(pool, maxSilenceMs);
 
   const config = { pool, cursor: Cursor };
   return Object.assign(

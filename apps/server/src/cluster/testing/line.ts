@@ -9,21 +9,23 @@ export async function startLine(address: string, { speaksFirst = false } = {}) {
   const url = new URL(address);
   const servicePort = Number(url.port);
   const open = new Set();
+  const stranded = new WeakSet();
   const server = createServer({ noDelay: true }, (near) => {
     near.on("error", () => {});
     if (line.isCut) return near.destroy();
     let far;
     const reach = () => {
       far ??= connect({ port: servicePort, host: "127.0.0.1", noDelay: true })
-        .on("data", (bytes) => near.write(bytes))
+        .on("data", (bytes) => stranded.has(near) || near.write(bytes))
         .on("error", () => {})
-        .on("close", () => near.destroySoon());
+        .on("close", () => stranded.has(near) || near.destroySoon());
       return far;
     };
     if (speaksFirst) reach();
     open.add(near);
     near.on("close", () => open.delete(near) && far?.destroySoon());
     near.on("data", (bytes) => {
+      if (stranded.has(near)) return;
       line.sentBytes += bytes.length;
       line.beforePassing?.(String(bytes), near);
       reach().write(bytes);
@@ -38,6 +40,10 @@ export async function startLine(address: string, { speaksFirst = false } = {}) {
     isCut: false,
     beforePassing: undefined as ((text: string, connection: object) => void) | undefined,
     isInUse: () => open.size > 0,
+    /** The connections open now hear nothing more, not even a close, as when the far machine loses power. */
+    strand() {
+      for (const socket of open) stranded.add(socket);
+    },
     cut() {
       line.isCut = true;
       for (const socket of open) socket.destroy();

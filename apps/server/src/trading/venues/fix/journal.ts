@@ -2,6 +2,7 @@ import { brasilia, type Clock, type IsoDate } from "@pregao/core";
 import type { Database } from "../../../storage/database";
 import { auditEntry } from "../../audit";
 import type { FixRequestRow } from "../../broker-tables";
+import { isKeptOffTheBroker } from "../../halt";
 import { all, type Write } from "../venue";
 import { type Field, FixMessage, fixTime } from "./message";
 import { REQUEST_TYPES } from "./requests";
@@ -58,6 +59,11 @@ export class Journal {
 
   get isDayOver(): boolean {
     return brasilia.date(this.clock.nowMs()) > this.day;
+  }
+
+  /** Whether it came from a backup, and the operator has not vouched for it yet. */
+  isInDoubt(): Promise<boolean> {
+    return isKeptOffTheBroker(this.db);
   }
 
   commit(...writes: Write[]): Promise<unknown> {

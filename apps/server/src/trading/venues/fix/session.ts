@@ -68,6 +68,7 @@ export class Session {
 
   private async connectOnce(): Promise<void> {
     const { settings, journal, inTurn } = this.parts;
+    if (await journal.isInDoubt()) throw new Error('After a restore it waits for "pregao broker resume"');
     const { host, port, tls, reset } = settings;
     const servername = isIP(host) ? undefined : host;
     const socket = tls ? connectSecurely({ host, port, servername, ...tls }) : connect({ host, port });
