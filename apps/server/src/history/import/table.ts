@@ -156,6 +156,8 @@ export class Table {
   /** An empty row, or the header again where two exports were joined. */
   private isFiller(): boolean {
     const { cells, firstLine, layout } = this;
+    const first = this.text(0);
+    if (first !== "" && first !== firstLine.cells[0]) return false;
     if (cells.every((cell) => cell.trim() === "")) return true;
     return layout.hasHeader && firstLine.cells.every((name, at) => name === (cells[at]?.trim() ?? ""));
   }

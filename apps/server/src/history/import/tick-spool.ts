@@ -59,6 +59,11 @@ function copyRowsBetween(
   return end;
 }
 
+function isAscending(values: Float64Array): boolean {
+  for (let at = 1; at < values.length; at++) if ((values[at] ?? 0) < (values[at - 1] ?? 0)) return false;
+  return true;
+}
+
 function doubled(rows: Int32Array): Int32Array<ArrayBuffer> {
   const larger = new Int32Array(2 * rows.length);
   larger.set(rows);
@@ -178,7 +183,7 @@ export class SpooledDay {
     const idOf = (row: number) => rows[row * ROW_WIDTH + TICK_WIDTH] ?? 0;
     const order = new Float64Array(count);
     for (let row = 0; row < count; row++) order[row] = timeOf(row) * MAX_ROWS_PER_DAY + row;
-    order.sort();
+    if (!isAscending(order)) order.sort();
     for (let at = 0; at < count; at++) order[at] = (order[at] ?? 0) & (MAX_ROWS_PER_DAY - 1);
 
     // With no ids, the way the file runs tells which of two ticks of one instant came first.
