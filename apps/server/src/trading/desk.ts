@@ -1,15 +1,12 @@
 import {
   type Account,
   type AccountInput,
-  type EpochMs,
   emptyAccount,
-  guardedFromMs,
   MODES,
   type Mode,
   type OrderRecord,
   Refusal,
   type Step,
-  stepAccount,
 } from "@pregao/core";
 import type { AccountEvent } from "@pregao/protocol";
 import pLimit from "p-limit";
@@ -18,18 +15,12 @@ import type { Services } from "../services";
 import type { Database } from "../storage/database";
 import { auditCommand } from "./audit";
 import { Batch } from "./batch";
+import { GuardedAccounts } from "./guarded-accounts";
 import { type AccountKey, accountIdOf } from "./ids";
 import { InputQueue, type Job } from "./input-queue";
 import { markPosition, viewOf } from "./market-view";
 import { loadAccounts } from "./queries";
-import {
-  clearanceAt,
-  type Deliver,
-  type OpenVenue,
-  type Venue,
-  type VenueHost,
-  type Write,
-} from "./venues/venue";
+import type { Deliver, OpenVenue, Venue, VenueHost, Write } from "./venues/venue";
 import { WatchedSymbols } from "./watched-symbols";
 
 const TICKS_PER_SWEEP = 240;
@@ -47,9 +38,7 @@ export class Desk {
   private readonly queue: InputQueue;
   private readonly watched: WatchedSymbols;
   private readonly exclusively = pLimit(1);
-  /** The accounts that a price or the time of day can move, and from when. */
-  private readonly guarded = new Map<string, EpochMs>();
-  private readonly beingTold = new Set<string>();
+  private readonly guarded: GuardedAccounts;
   private sessionState = "";
   private tickCount = 0;
 
@@ -72,6 +61,7 @@ export class Desk {
     for (const { mode, working } of accounts.values()) {
       for (const order of working.values()) this.venues[mode].follow?.(order);
     }
+    this.guarded = new GuardedAccounts(this.venues, (key) => this.tell(key, { type: "clock" }), host.log);
     for (const [id, account] of accounts) this.keep(id, account);
     market.on("tick", this.onTick);
   }
@@ -113,6 +103,7 @@ export class Desk {
     await this.read(key, async (_account, id) => {
       await erase();
       this.accounts.delete(id);
+      this.guarded.forget(id);
     });
   }
 
@@ -124,9 +115,13 @@ export class Desk {
   }
 
   /** Submits an input that nobody waits on, so that its failure is logged and stops nothing. */
-  private tell(key: AccountKey, input: AccountInput, write?: Write): Promise<unknown> {
-    return this.submit(key, input, write).catch((error) =>
-      this.host.log.error({ err: error, userId: key.userId, input }, "An account could not take an input"),
+  private tell(key: AccountKey, input: AccountInput, write?: Write): Promise<boolean> {
+    return this.submit(key, input, write).then(
+      () => true,
+      (error) => {
+        this.host.log.error({ err: error, userId: key.userId, input }, "An account could not take an input");
+        return false;
+      },
     );
   }
 
@@ -142,35 +137,11 @@ export class Desk {
 
   private keep(id: string, account: Account): void {
     this.accounts.set(id, account);
-    const fromMs = guardedFromMs(account);
-    if (Number.isFinite(fromMs)) this.guarded.set(id, fromMs);
-    else this.guarded.delete(id);
-  }
-
-  /** The account function is pure, so trying the clock on an account tells whether a commit is needed. */
-  private checkGuarded(): void {
-    const market = viewOf(this.market);
-    for (const [id, fromMs] of this.guarded) {
-      if (market.nowMs < fromMs || this.beingTold.has(id)) continue;
-      const account = this.accounts.get(id);
-      if (!account) continue;
-      const trial = {
-        market,
-        ...clearanceAt(this.venues[account.mode], account),
-        newId: () => "",
-        pastOrder: () => undefined,
-        pastFills: [],
-      };
-      this.guard(() => {
-        if (stepAccount(account, { type: "clock" }, trial).account === account) return;
-        this.beingTold.add(id);
-        void this.tell(account, { type: "clock" }).then(() => this.beingTold.delete(id));
-      });
-    }
+    this.guarded.follow(id, account);
   }
 
   private readonly onTick = (): void => {
-    this.checkGuarded();
+    this.guarded.check(viewOf(this.market));
     if (++this.tickCount % TICKS_PER_SWEEP === 0) this.watched.keepOnlyThoseOf(this.accounts.values());
     const sessionState = this.watched.sessionState();
     if (sessionState === this.sessionState) return;

@@ -13,13 +13,13 @@ export const all =
 
 /**
  * Queues reports about one order. They are taken in the order delivered and retried while storage fails.
- * The promise resolves once they are committed.
+ * The promise resolves once they are committed, with false if the account could not take them.
  */
 export type Deliver = (
   account: AccountKey,
   reports: Omit<ReportInput, "type">,
   write?: Write,
-) => Promise<unknown>;
+) => Promise<boolean>;
 
 /** Where one mode's orders go. A venue has either `answer` or `send`. */
 export interface Venue {

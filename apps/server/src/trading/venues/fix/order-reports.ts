@@ -45,11 +45,11 @@ export class OrderReports implements Application {
   async apply(turns: Turn[]): Promise<void> {
     const { journal } = this;
     // Reports are committed in the order delivered, so the last one's commit stands for them all.
-    let committed: Promise<unknown> | undefined;
+    const delivered: { message: FixMessage; isTaken: Promise<boolean> }[] = [];
     let loose: Write[] = [];
     for (const { message, nextIn } of turns) {
       const isAboutOrders = ABOUT_ORDERS.includes(message.type);
-      if (isAboutOrders && looksBack(message)) await committed;
+      if (isAboutOrders && looksBack(message)) await delivered.at(-1)?.isTaken;
       const request = isAboutOrders ? await this.requestOf(message) : undefined;
       const reports = request ? await this.read(message, request) : [];
       loose.push(journal.received(nextIn, message, request?.userId));
@@ -64,16 +64,20 @@ export class OrderReports implements Application {
         loose.push(journal.settle(request, atBroker && (atBroker.orderId ?? request.id)));
       }
       if (reports.length === 0) continue;
-      committed = this.deliver(
+      const isTaken = this.deliver(
         keyOf(request),
         { orderId: request.orderId, reports, atBroker },
         all(...loose),
       );
+      delivered.push({ message, isTaken });
       loose = [];
     }
-    await committed;
+    await delivered.at(-1)?.isTaken;
     if (loose.length > 0) await journal.commit(...loose);
     journal.nextIn = turns.at(-1)?.nextIn ?? journal.nextIn;
+    for (const { message, isTaken } of delivered) {
+      if (!(await isTaken)) await this.halt("An account could not take a report", message);
+    }
   }
 
   async giveUpSkipped(): Promise<void> {

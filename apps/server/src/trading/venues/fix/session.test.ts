@@ -263,6 +263,16 @@ describe("A link that fails", () => {
     await linkIs(trader, "halted");
   });
 
+  it("halts new risk when an account cannot take a fill", async () => {
+    const { exchange, server, trader, restingBuy } = await startRealMode();
+    const { order, atBroker } = await restingBuy();
+    await trader.cancel(order);
+    await becomes(trader, order, { status: "cancelled" });
+    await server.services.db.deleteFrom("orders").where("id", "=", order.id).execute();
+    exchange.fill(atBroker, 37.4);
+    await linkIs(trader, "halted");
+  });
+
   it("counts once a fill with no trade date that is sent again after our day has changed", async () => {
     const { broker, exchange, server, trader, restingBuy } = await startRealMode();
     const { order, atBroker } = await restingBuy(300, 37.4, { validity: "gtc" });
