@@ -1,43 +1,25 @@
 import { randomUUID } from "node:crypto";
-import { describeInstrument, fromPrice, HOUR_MS } from "@pregao/core";
-import { type AlertEvent, createAlert, DONE, deleteAlert, type Language, listAlerts } from "@pregao/protocol";
+import { HOUR_MS } from "@pregao/core";
+import { type AlertEvent, createAlert, DONE, deleteAlert, listAlerts } from "@pregao/protocol";
 import { HttpError, notFound } from "../http/http-error";
 import { queuePush } from "../push/queue";
 import type { Services } from "../services";
 import { userTransaction } from "../storage/user-transaction";
+import type { AlertTables } from "./tables";
 import { AlertWatch, type OwnedAlert } from "./watch";
+import { wordsOf } from "./words";
 
 const MAX_ALERTS = 200;
 
-function wordsOf({ condition: { kind, symbol }, price, qty }: AlertEvent, language: Language) {
-  const locale = language === "pt" ? "pt-BR" : "en-US";
-  const at = fromPrice(price).toLocaleString(locale, {
-    minimumFractionDigits: describeInstrument(symbol).decimals,
-  });
-  const size = qty.toLocaleString(locale);
-  const bodies = {
-    pt: { above: `Subiu a ${at}`, below: `Caiu a ${at}`, largeTrade: `Negócio de ${size} a ${at}` },
-    en: { above: `Rose to ${at}`, below: `Fell to ${at}`, largeTrade: `A trade of ${size} at ${at}` },
-  };
-  return { title: symbol, body: bodies[language][kind] };
-}
+const parse = ({ id, userId, conditionJson }: AlertTables["alerts"]): OwnedAlert => ({
+  id,
+  userId,
+  condition: JSON.parse(conditionJson),
+});
 
 export async function startAlerts(services: Services): Promise<void> {
   const { route, db, market, userEvents, options, log, personalData, identity } = services;
   const stored = (from = db) => from.selectFrom("alerts").selectAll().where("marketId", "=", market.id);
-  const parse = ({
-    id,
-    userId,
-    conditionJson,
-  }: {
-    id: string;
-    userId: string;
-    conditionJson: string;
-  }): OwnedAlert => ({
-    id,
-    userId,
-    condition: JSON.parse(conditionJson),
-  });
   const alertsOf = async (userId: string) =>
     (await stored().where("userId", "=", userId).execute()).map(parse);
 

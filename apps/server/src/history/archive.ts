@@ -1,9 +1,9 @@
 import { type Bar, type EpochMs, Flow, type FlowBar, type IsoDate } from "@pregao/core";
+import { inChunks } from "../storage/in-chunks";
 import { nextId } from "../trading/ids";
 import type { DayRow, HistoryDatabase, HistoryTables } from "./tables";
 import { packTicks, type Tick, unpackTicks } from "./ticks";
 
-const ROWS_PER_STATEMENT = 500;
 const TICKS_PER_READ = 16_384;
 const BAR_COLUMNS = [
   "timeMs",
@@ -40,11 +40,6 @@ function flowFromJson(json: string): Flow {
     })),
   );
   return flow;
-}
-
-async function inStatements<Row>(rows: Row[], write: (some: Row[]) => Promise<unknown>): Promise<void> {
-  for (let from = 0; from < rows.length; from += ROWS_PER_STATEMENT)
-    await write(rows.slice(from, from + ROWS_PER_STATEMENT));
 }
 
 export interface SymbolTick {
@@ -129,7 +124,7 @@ export class Archive {
   }
 
   saveDays(days: DayRow[]): Promise<void> {
-    return inStatements(days, (rows) =>
+    return inChunks(days, (rows) =>
       this.db
         .insertInto("days")
         .values(rows)
@@ -139,8 +134,7 @@ export class Archive {
             .doUpdateSet(({ ref }) =>
               Object.fromEntries(BAR_COLUMNS.map((name) => [name, ref(`excluded.${name}`)])),
             ),
-        )
-        .execute(),
+        ),
     );
   }
 
@@ -153,7 +147,7 @@ export class Archive {
       bars.map(({ bar, flow }) => ({ dayId, flowJson: flow ? flowToJson(flow) : null, ...bar })),
     );
     const replaced = [...BAR_COLUMNS, "flowJson"] as const;
-    return inStatements(rows, (some) =>
+    return inChunks(rows, (some) =>
       this.db
         .insertInto("bars")
         .values(some)
@@ -163,13 +157,12 @@ export class Archive {
             .doUpdateSet(({ ref }) =>
               Object.fromEntries(replaced.map((name) => [name, ref(`excluded.${name}`)])),
             ),
-        )
-        .execute(),
+        ),
     );
   }
 
   addBlocks(blocks: HistoryTables["blocks"][]): Promise<void> {
-    return inStatements(blocks, (some) => this.db.insertInto("blocks").values(some).execute());
+    return inChunks(blocks, (some) => this.db.insertInto("blocks").values(some));
   }
 
   /** Given the `id` of a stored block, it replaces that one. */

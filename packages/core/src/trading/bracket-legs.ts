@@ -1,7 +1,8 @@
 import { SECOND_MS } from "../time";
 import type { Amendment, Bracket, OrderRecord } from "./account";
-import { cancel, newOrder, send, sendAmendment } from "./commands";
+import { cancel, newOrder, send } from "./commands";
 import type { Draft } from "./draft";
+import { sendAmendment } from "./modify";
 import { type OrderReason, type OrderTerms, oppositeSide } from "./order";
 import { coverOf } from "./protection";
 import { phaseTakes, venueReason } from "./risk";

@@ -1,10 +1,11 @@
 import { describeInstrument } from "../exchange";
-import { type Bracket, Refusal } from "./account";
+import type { Bracket } from "./account";
 import { keepLeg, withEndedLegs } from "./bracket-legs";
 import { isStopJumped, withPrices } from "./bracket-prices";
-import type { InputOfType } from "./commands";
 import { type Draft, positionSymbolOf } from "./draft";
+import type { InputOfType } from "./inputs";
 import { type BracketTerms, sideSign } from "./order";
+import { Refusal } from "./outcome";
 import { CHASE_INTERVAL_MS, coverOf, openBracket, splitIntoLots } from "./protection";
 import { breachRefusal } from "./reasons";
 

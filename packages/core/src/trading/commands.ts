@@ -1,18 +1,17 @@
 import { describeInstrument, type Instrument } from "../exchange";
 import type { Price } from "../units";
-import { type AccountInput, type Amendment, type OrderRecord, Refusal } from "./account";
+import type { OrderRecord } from "./account";
 import { type Draft, positionSymbolOf } from "./draft";
+import type { InputOfType } from "./inputs";
 import { isWorking, type OrderReason, type OrderTerms, SIDES } from "./order";
 import { checkOrderRules } from "./order-rules";
-import { pinExit } from "./protection";
-import { assertUnrestricted, breachRefusal, REASON_TEXTS } from "./reasons";
+import { Refusal } from "./outcome";
+import { assertUnrestricted, breachRefusal } from "./reasons";
 import { limitReason, onlyReduces, ownOrdersInTheWay, riskReason, venueReason } from "./risk";
 
 const MAX_WORKING_ORDERS = 500;
 
-export type InputOfType<Type> = Extract<AccountInput, { type: Type }>;
-
-function assertRules(terms: OrderTerms, last: Price | null): Instrument {
+export function assertRules(terms: OrderTerms, last: Price | null): Instrument {
   const instrument = describeInstrument(terms.symbol);
   const [breach] = checkOrderRules(terms, instrument, last);
   if (breach) throw breachRefusal(breach, instrument);
@@ -118,13 +117,13 @@ export function cancel(draft: Draft, order: OrderRecord, reasonCode?: OrderReaso
   return draft.request("cancel", order, { isCancelling: true, nextAmendment: undefined, reasonCode });
 }
 
-function findOrder(draft: Draft, orderId: string): OrderRecord {
+export function findOrder(draft: Draft, orderId: string): OrderRecord {
   const order = draft.find(orderId);
   if (!order) throw new Refusal("missing", "not_found", "There is no such order.");
   return order;
 }
 
-const notWorking = ({ status }: OrderRecord) =>
+export const notWorking = ({ status }: OrderRecord) =>
   new Refusal("conflict", "not_working", `The order is already ${status}.`);
 
 /** Cancelling one leg of a cross cancels the other too. */
@@ -150,56 +149,4 @@ export function cancelAll(draft: Draft, symbol: string | undefined): OrderRecord
     if (isInScope) draft.setBracket(bracket.id, undefined);
   }
   return draft.workingOrders(positionSymbol).map((order) => cancel(draft, order));
-}
-
-export const sendAmendment = (draft: Draft, order: OrderRecord, amendment: Amendment): OrderRecord =>
-  draft.request("replace", order, {
-    amendment,
-    nextAmendment: undefined,
-    amendmentCount: order.amendmentCount + 1,
-  });
-
-function assertModifiable(order: OrderRecord): void {
-  if (!isWorking(order)) throw notWorking(order);
-  const refuse = (message: string) => new Refusal("conflict", "not_modifiable", message);
-  if (order.isCross) throw refuse("The legs of a cross keep one price and quantity. Cancel it instead.");
-  if (order.isCancelling) throw refuse("The order is being cancelled.");
-  if (order.status === "pending" && !order.isHeld) throw refuse("The order is not acknowledged yet.");
-}
-
-export function modify(draft: Draft, { orderId, change, restriction }: InputOfType<"modify">): OrderRecord[] {
-  const { market, blockedBy } = draft.context;
-  const order = findOrder(draft, orderId);
-  assertModifiable(order);
-  if (blockedBy && order.isSent) throw new Refusal("conflict", blockedBy, REASON_TEXTS[blockedBy]);
-  const wish = order.nextAmendment ?? order.amendment ?? order;
-  const { qty = wish.qty, price = wish.price, stopPrice = wish.stopPrice } = change;
-  const amendment = { qty, price, stopPrice };
-  const amended = { ...order, ...amendment };
-
-  // A triggered stop is a plain limit by now, and an unmoved trigger is not compared with the market again.
-  const terms: OrderTerms = order.isTriggered ? { ...amended, type: "limit", stopPrice: undefined } : amended;
-  const isTriggerMoved = stopPrice !== order.stopPrice;
-  const instrument = assertRules(terms, isTriggerMoved ? market.prices(order.symbol).last : null);
-  if (qty <= order.filledQty) {
-    throw new Refusal("invalid", "below_filled", `qty is the total, and ${order.filledQty} have filled.`);
-  }
-  if (order.role && qty !== wish.qty) {
-    throw new Refusal("conflict", "not_modifiable", "An exit's quantity follows the position.");
-  }
-  pinExit(draft, order, amendment);
-  if (!order.role && !onlyReduces(draft, amended)) {
-    assertUnrestricted(restriction);
-    const isSelfTrade = order.isSent && ownOrdersInTheWay(draft, terms).length > 0;
-    const reason = isSelfTrade
-      ? "self_trade"
-      : (limitReason(draft, amended, instrument) ?? riskReason(terms, instrument, market));
-    if (reason) throw new Refusal("invalid", reason, REASON_TEXTS[reason]);
-  } else if (order.isSent) {
-    for (const resting of ownOrdersInTheWay(draft, terms)) cancel(draft, resting, "flattened");
-  }
-
-  if (!order.isSent) return [draft.update(order, amendment)];
-  if (order.amendment) return [draft.update(order, { nextAmendment: amendment })];
-  return [sendAmendment(draft, order, amendment)];
 }

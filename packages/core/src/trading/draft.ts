@@ -1,16 +1,8 @@
 import { describeInstrument } from "../exchange";
-import type {
-  Account,
-  Bracket,
-  Exit,
-  FillRecord,
-  Notice,
-  OrderRecord,
-  Step,
-  StepContext,
-  VenueRequest,
-} from "./account";
+import type { Account, Bracket, Exit, FillRecord, OrderRecord } from "./account";
+import type { StepContext, VenueRequest } from "./inputs";
 import { isWorking, type OrderReason, type OrderStatus } from "./order";
+import type { Notice, Step } from "./outcome";
 import { flatPosition, type Position } from "./position";
 import { REASON_TEXTS } from "./reasons";
 

@@ -1,17 +1,11 @@
 import { describeInstrument, INSTRUMENT_CLASSES } from "../exchange";
 import { brasilia, type EpochMs, SECOND_MS } from "../time";
 import type { Money, Price } from "../units";
-import {
-  type Account,
-  hasAnythingOpen,
-  type Limits,
-  type LockReason,
-  type OrderRecord,
-  Refusal,
-} from "./account";
+import { type Account, hasAnythingOpen, type Limits, type LockReason, type OrderRecord } from "./account";
 import { cancel } from "./commands";
 import type { Draft } from "./draft";
 import { canFlatten, startExit } from "./exits";
+import { Refusal } from "./outcome";
 import { openPnl, type Position } from "./position";
 import { onlyReduces } from "./risk";
 

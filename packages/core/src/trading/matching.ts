@@ -1,8 +1,9 @@
 import { isMatching } from "../exchange";
 import type { Book, Trade } from "../market";
 import type { Price } from "../units";
-import type { MarketView, OrderRecord, Prices, VenueReport, VenueRequest } from "./account";
+import type { OrderRecord } from "./account";
 import { positionSymbolOf } from "./draft";
+import type { MarketView, Prices, VenueReport, VenueRequest } from "./inputs";
 import { type OrderReason, type OrderTerms, type Side, sideSign } from "./order";
 
 const isCrossed = ({ bid, ask }: Prices): boolean => bid !== null && ask !== null && bid > ask;

@@ -1,8 +1,9 @@
 import type { Instrument } from "../exchange";
 import { fromPrice } from "../units";
-import { Refusal, type Restriction } from "./account";
+import type { Restriction } from "./inputs";
 import type { OrderReason } from "./order";
 import type { RuleBreach } from "./order-rules";
+import { Refusal } from "./outcome";
 
 export const REASON_TEXTS: Record<OrderReason, string> = {
   session_closed: "Session closed.",

@@ -1,10 +1,11 @@
 import { describeInstrument, worth } from "../exchange";
 import { type Money, toMoney } from "../units";
-import type { BrokerNames, FillRecord, OrderRecord, VenueReport } from "./account";
+import type { BrokerNames, FillRecord, OrderRecord } from "./account";
 import { noteRefusal } from "./bracket-legs";
-import { sendAmendment } from "./commands";
 import { type Draft, positionSymbolOf } from "./draft";
 import { closeAgain } from "./exits";
+import type { VenueReport } from "./inputs";
+import { sendAmendment } from "./modify";
 import { isWorking, oppositeSide, sideSign } from "./order";
 import { applyFill, flatPosition, type Position } from "./position";
 import { countFill } from "./protection";

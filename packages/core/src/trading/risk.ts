@@ -1,7 +1,8 @@
 import { describeInstrument, type Instrument, isExpired, isMatching } from "../exchange";
 import type { Price } from "../units";
-import type { MarketView, OrderRecord, Prices } from "./account";
+import type { OrderRecord } from "./account";
 import { type Draft, positionSymbolOf } from "./draft";
+import type { MarketView, Prices } from "./inputs";
 import { marketPrice } from "./matching";
 import { type OrderReason, type OrderTerms, sideSign } from "./order";
 

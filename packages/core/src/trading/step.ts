@@ -1,10 +1,13 @@
-import type { Account, AccountInput, OrderRecord, ReportInput, Step, StepContext } from "./account";
+import type { Account, OrderRecord } from "./account";
 import { advanceBrackets, protect } from "./brackets";
-import { cancelAll, cancelOne, cross, modify, place } from "./commands";
+import { cancelAll, cancelOne, cross, place } from "./commands";
 import { Draft } from "./draft";
 import { advanceExits, startExit } from "./exits";
+import type { AccountInput, ReportInput, StepContext } from "./inputs";
 import { enforceLimits, setLimits } from "./limits";
 import { simulatedFill } from "./matching";
+import { modify } from "./modify";
+import type { Step } from "./outcome";
 import { applyReport, noteBrokerNames } from "./reports";
 import { followSession, rollDay, settleExpired } from "./trading-day";
 

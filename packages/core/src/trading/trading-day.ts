@@ -1,8 +1,9 @@
 import { describeInstrument, isExpired } from "../exchange";
 import { roundToTick } from "../units";
 import type { OrderRecord } from "./account";
-import { type InputOfType, newOrder, send } from "./commands";
+import { newOrder, send } from "./commands";
 import type { Draft } from "./draft";
+import type { InputOfType } from "./inputs";
 import { averagePrice } from "./position";
 import { applyReport } from "./reports";
 import { phaseTakes, venueReason } from "./risk";

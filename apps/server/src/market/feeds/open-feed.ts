@@ -1,3 +1,4 @@
+import { urlToHttpOptions } from "node:url";
 import type { Logger } from "pino";
 import { readSourceSettings } from "../../content/sources/fetch-source";
 import type { Archive } from "../../history/archive";
@@ -18,7 +19,7 @@ function addressOf(feed: string): { host: string; port: number } {
     throw new Error("--feed needs a host and a port, as in tcp://127.0.0.1:9000.");
   if (url.username || url.password || url.search)
     throw new Error("--feed takes only a host and a port. Logins come from the environment.");
-  return { host: url.hostname.replace(/^\[|\]$/g, ""), port: Number(url.port) };
+  return { host: urlToHttpOptions(url).hostname ?? "", port: Number(url.port) };
 }
 
 async function openReplay(file: string, { speed, clock }: ServerOptions, archive: Archive, log: Logger) {

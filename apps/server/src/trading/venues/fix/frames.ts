@@ -8,7 +8,6 @@ const CHECKSUM_FIELD = `${SOH}10=`;
 
 /** Cuts a stream of bytes into messages. What is garbled is dropped, and the gap in the numbering recovers it. */
 export class FrameReader {
-  garbledCount = 0;
   private unread = "";
 
   read(chunk: Buffer): FixMessage[] {
@@ -22,7 +21,6 @@ export class FrameReader {
         return messages;
       }
       if (frame) messages.push(frame.message);
-      else this.garbledCount++;
       from = frame?.end ?? start + 1;
     }
     this.unread = text.slice(Math.max(from, text.length - MESSAGE_START.length));

@@ -1,5 +1,6 @@
 import { readFile } from "node:fs/promises";
 import type { ConnectionOptions } from "node:tls";
+import { urlToHttpOptions } from "node:url";
 import { z } from "zod";
 import { FIELD_TEXT } from "./message";
 import { OrdType } from "./tags";
@@ -59,10 +60,9 @@ export async function readFixSettings(
     [caFile, certFile, keyFile].map((file) => file && readFile(file)),
   );
   const isSecure = tls ?? Boolean(ca ?? cert);
-  const host = url.hostname.replace(/^\[|]$/g, "");
   return {
     ...session,
-    host,
+    host: urlToHttpOptions(url).hostname ?? "",
     port: Number(url.port),
     password,
     tls: isSecure ? { ca, cert, key } : undefined,
