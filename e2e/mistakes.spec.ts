@@ -1,3 +1,4 @@
+import type { Locator } from "@playwright/test";
 import { brasilia } from "@pregao/core";
 import { button, centreOf, expect, ordersOf, place, readyToTrade, sheetButton, tab, test } from "./support";
 
@@ -53,6 +54,89 @@ test("a double tap on a confirmation does not reach the button under it", async 
   await button(page, /^Comprar Mkt/).tap();
   await expect(page.getByTestId("position-qty")).toHaveText("C 200");
   expect(await ordersOf(user)).toContainEqual(expect.objectContaining({ price: 37.4, status: "open" }));
+});
+
+test("a double tap asks about a cross, reverses or cancels only once", async ({
+  page,
+  open,
+  user,
+  touch,
+}) => {
+  await place(user);
+  await page.clock.install();
+  /** Taps again as soon as the first tap has had its effect, with the page's timers stopped. */
+  async function doubleTap(target: Locator, effect: Locator) {
+    const spot = await centreOf(target);
+    await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 1000);
+    await touch.tap(spot);
+    await expect(effect).toBeAttached();
+    await page.clock.runFor(200);
+    await touch.tap(spot);
+    await page.clock.resume();
+  }
+
+  await open("/instrument/PETR4?tab=dom");
+  await readyToTrade(page);
+  await doubleTap(button(page, "Cross"), sheetButton(page, "Confirmar compra e venda"));
+  await sheetButton(page, "Fechar").tap();
+  await doubleTap(button(page, "Inverter"), page.getByTestId("toast"));
+  await expect(page.getByTestId("position-qty")).toHaveText("V 100");
+
+  await place(user, { type: "limit", price: 37.4 });
+  await place(user, { type: "limit", price: 37.3 });
+  await page.getByTestId("position-strip").tap();
+  await doubleTap(button(page, "Cancelar: Compra 100 PETR4 a 37,30").last(), page.getByText("1 ordem"));
+  await sheetButton(page, "Fechar").tap();
+  expect((await ordersOf(user)).map(({ status }) => status)).toEqual([
+    "open",
+    "cancelled",
+    "filled",
+    "filled",
+  ]);
+});
+
+test("a size and a half-typed order are kept, but a simulator's size never reaches Real", async ({
+  page,
+  open,
+}) => {
+  const qty = page.getByLabel("Quantidade", { exact: true });
+  const price = page.getByLabel("Preço", { exact: true });
+  await open("/instrument/PETR4?tab=tradepad");
+  await price.fill("37,40");
+  await qty.fill("5000");
+  await tab(page, "DOM").tap();
+  await tab(page, "Boleta").tap();
+  await expect(price).toHaveValue("37,40");
+
+  await button(page, "Voltar").tap();
+  await button(page, /PETR4/).tap();
+  await page.getByTestId("watchlist-PETR4").tap();
+  await expect(qty).toHaveValue("5000");
+  await page.getByRole("radio", { name: "Real" }).tap();
+  await sheetButton(page, "Operar na conta real").tap();
+  await expect(qty).toHaveValue("100");
+});
+
+test("an order placed to reduce a position has its exits if it ends up opening one", async ({
+  page,
+  open,
+  user,
+  server,
+}) => {
+  await user.patch("/settings", { activeBrackets: { share: { name: "", unit: "ticks", stop: 20 } } });
+  await place(user);
+  await open("/instrument/PETR4?tab=dom");
+  await readyToTrade(page);
+  await button(page, "Vender a 37,54").tap();
+  await expect(button(page, "Cancelar: Venda 100 PETR4 a 37,54")).toBeVisible();
+  await button(page, /^Vender Mkt/).tap();
+  await expect(page.getByTestId("position-qty")).toHaveText("—");
+  await expect(page.getByTestId("order-marker")).toHaveCount(1);
+
+  server.bridge.trade("PETR4", 37.55);
+  await expect
+    .poll(() => ordersOf(user))
+    .toContainEqual(expect.objectContaining({ role: "stop", side: "buy", qty: 100, stopPrice: 37.74 }));
 });
 
 test("a market order with no answer is told of until it is found", async ({ page, open }) => {

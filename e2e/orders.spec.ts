@@ -16,8 +16,9 @@ test("Acceptance check 6: Tick validation", async ({ page, open, user }) => {
   await expect(page.getByRole("alert")).toHaveText("O preço deve ser múltiplo do tick de 5.");
   await expect(page.getByRole("dialog")).toHaveCount(0);
 
-  await price.fill("119.995");
+  await price.fill("119995");
   await expect(page.getByText("Lido como 119.995")).toBeVisible();
+  await price.fill("119.995");
   await button(page, "Revisar compra").tap();
   await expect(page.getByRole("dialog")).toContainText("R$ 23.999,00");
   expect(await ordersOf(user)).toEqual([]);

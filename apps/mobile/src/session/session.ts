@@ -43,6 +43,8 @@ export class Session {
   readonly mode: Cell<Mode>;
   /** The saved settings, with the changes still on their way laid over them. */
   readonly settings: Cell<Settings>;
+  /** The sizes set on the trading bar, so that an instrument reopens with its own. */
+  readonly chosenQuantities = new Cell<Record<string, number>>({});
 
   private savedSettings: Settings;
   private confirmedAtMs: number;

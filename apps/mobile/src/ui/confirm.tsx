@@ -3,7 +3,6 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useTexts } from "../i18n";
 import { useCell } from "../state/cell";
-import { BounceShield } from "./bounce-shield";
 import { Button, type ButtonTone } from "./button";
 import { Sheet } from "./sheet";
 import { Text } from "./text";
@@ -38,12 +37,6 @@ export const dismissConfirm = (): void => answer(false);
 export function confirm(question: Question): Promise<boolean> {
   dismissConfirm();
   return new Promise((resolve) => openQuestion.set({ ...question, id: questions++, resolve }));
-}
-
-/** Keeps a double tap from answering the question that it raised, or trading on what lay under the answer. */
-export function ConfirmShield() {
-  const asked = useCell(openQuestion);
-  return questions > 0 && <BounceShield key={asked?.id} />;
 }
 
 export function ConfirmHost() {

@@ -52,7 +52,12 @@ export function Field({
         {trailing}
       </View>
       {error || hint ? (
-        <Text size="table" colour={error ? "sell" : "muted"} role={error ? "alert" : undefined}>
+        <Text
+          prose={Boolean(error)}
+          size="table"
+          colour={error ? "sell" : "muted"}
+          role={error ? "alert" : undefined}
+        >
           {error || hint}
         </Text>
       ) : null}

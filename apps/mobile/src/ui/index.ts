@@ -1,4 +1,5 @@
 export { readAmount, spellAmount } from "./amount";
+export { ignoreBounce } from "./bounce-shield";
 export { Boundary } from "./boundary";
 export { Button, type ButtonTone, IconButton } from "./button";
 export { Chip } from "./chip";

@@ -11,21 +11,23 @@ interface RowProps extends Omit<TouchableProps, "children"> {
   /** The current setting, at the right. */
   value?: string;
   colour?: Colour;
+  /** Its words are figures or symbols: they line up, and grow with the text size only as far as a table does. */
+  tabular?: boolean;
   /** Replaces the chevron of a row that can be pressed. */
   trailing?: ReactNode;
 }
 
 /** A line of a menu or of a settings list. Its parent supplies the side margins. */
-export function Row({ label, hint, value, colour, trailing, style, ...touch }: RowProps) {
+export function Row({ label, hint, value, colour, tabular, trailing, style, ...touch }: RowProps) {
   const styles = useStyles();
   const content = (
     <>
       <View style={styles.words}>
-        <Text prose colour={colour}>
+        <Text prose={!tabular} colour={colour}>
           {label}
         </Text>
         {hint ? (
-          <Text prose size="table" colour="muted">
+          <Text prose={!tabular} size="table" colour="muted">
             {hint}
           </Text>
         ) : null}
@@ -48,7 +50,7 @@ export function Row({ label, hint, value, colour, trailing, style, ...touch }: R
   );
 }
 
-interface SwitchRowProps extends Pick<RowProps, "label" | "hint" | "disabled" | "style"> {
+interface SwitchRowProps extends Pick<RowProps, "label" | "hint" | "disabled" | "tabular" | "style"> {
   value: boolean;
   onChange(value: boolean): void;
 }
@@ -81,7 +83,7 @@ const useStyles = makeStyles(({ colours }) => ({
     borderBottomWidth: 1,
     borderColor: colours.line,
   },
-  words: { flex: 1, paddingVertical: 4 },
+  words: { flex: 1, gap: 1, paddingVertical: 4 },
   track: { width: 44, padding: 3, borderRadius: 13, backgroundColor: colours.selected },
   trackOn: { alignItems: "flex-end", backgroundColor: colours.accent },
   thumb: { width: 20, height: 20, borderRadius: 10, backgroundColor: colours.muted },

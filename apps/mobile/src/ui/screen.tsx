@@ -6,7 +6,7 @@ import { useTexts } from "../i18n";
 import { IconButton } from "./button";
 import { Text } from "./text";
 import { texts } from "./texts";
-import { COLUMN_WIDTH, makeStyles, margins } from "./theme";
+import { COLUMN_WIDTH, HEADER_HEIGHT, makeStyles, margins } from "./theme";
 import { useIsLandscape } from "./use-is-landscape";
 
 /** What the signed-in layout adds to every screen: the mode switch and its strip. */
@@ -73,7 +73,7 @@ const useStyles = makeStyles(({ colours }) => ({
   column: { flex: 1, width: "100%", maxWidth: COLUMN_WIDTH, alignSelf: "center" },
   wide: { maxWidth: "100%" },
   header: {
-    minHeight: 52,
+    minHeight: HEADER_HEIGHT,
     flexDirection: "row",
     alignItems: "center",
     paddingLeft: margins.list,

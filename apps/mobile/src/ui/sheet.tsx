@@ -1,10 +1,11 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { Portal } from "@gorhom/portal";
-import { type ReactNode, useEffect, useEffectEvent } from "react";
+import { type ReactNode, useEffect, useEffectEvent, useLayoutEffect } from "react";
 import { Keyboard, Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useTexts } from "../i18n";
 import { onBackButton } from "../platform";
+import { ignoreBounce } from "./bounce-shield";
 import { Boundary } from "./boundary";
 import { IconButton } from "./button";
 import { ErrorState } from "./states";
@@ -28,9 +29,13 @@ const TALL = ["92%"];
 
 /** It leaves at once rather than sliding out, so its buttons cannot be hit twice and the prices are back. */
 export function Sheet({ open = true, ...sheet }: SheetProps) {
-  useEffect(() => {
+  useLayoutEffect(() => {
+    if (!open) return;
     // A sheet rises only above its own keyboard, and would open behind the screen's.
-    if (open) Keyboard.dismiss();
+    Keyboard.dismiss();
+    // Its main button lies over the trading bar's, so a double tap on either would press both.
+    ignoreBounce();
+    return ignoreBounce;
   }, [open]);
   const theme = useTheme();
   if (!open) return null;

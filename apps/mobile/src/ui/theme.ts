@@ -18,6 +18,9 @@ export const fontSizes = { title: 22, price: 16, body: 14, table: 12, label: 11 
 export const radii = { control: 10, sheet: 16 };
 export const margins = { list: 16, instrument: 10 };
 export const TOUCH_SIZE = 44;
+export const HEADER_HEIGHT = 52;
+/** The line under the header that names the mode. */
+export const STRIP_HEIGHT = 24;
 export const COLUMN_WIDTH = 560;
 const { width, height } = Dimensions.get("screen");
 /** Tables and buttons follow the phone's text size as far as their columns allow: 1.16 at 360 points, and 1.3 at most. */

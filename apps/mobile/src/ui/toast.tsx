@@ -3,8 +3,17 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig } from "react-native-toast-message";
 import { Icon, type IconName } from "./icon";
 import { Text } from "./text";
-import { COLUMN_WIDTH, type Colour, makeStyles, radii, TOUCH_SIZE } from "./theme";
+import {
+  COLUMN_WIDTH,
+  type Colour,
+  HEADER_HEIGHT,
+  makeStyles,
+  radii,
+  STRIP_HEIGHT,
+  TOUCH_SIZE,
+} from "./theme";
 import { Touchable } from "./touchable";
+import { useIsLandscape } from "./use-is-landscape";
 
 const tones = {
   info: { icon: "info", colour: "accent", visibleMs: 3000 },
@@ -27,7 +36,7 @@ interface Notice {
 
 let lingering: { notice: Notice; timer: ReturnType<typeof setTimeout> } | undefined;
 
-/** Shows over the header, far from the trading buttons. Only its action, if it has one, takes a touch. */
+/** Shows over the tabs, clear of the last price and the trading buttons. Only its action, if it has one, takes a touch. */
 export function toast(notice: Notice): void {
   const visibilityTime = notice.action ? ACTION_VISIBLE_MS : tones[notice.tone ?? "info"].visibleMs;
   Toast.show({ type: "notice", props: { notice, earlier: lingering?.notice }, visibilityTime });
@@ -82,18 +91,19 @@ function NoticeCard({ notice, earlier }: { notice: Notice; earlier?: Notice }) {
 const config: ToastConfig = { notice: ({ isVisible, props }) => isVisible && <NoticeCard {...props} /> };
 
 export function ToastHost() {
-  return <Toast config={config} topOffset={useSafeAreaInsets().top + 4} swipeable={false} />;
+  const belowTop = useIsLandscape() ? 4 : HEADER_HEIGHT + STRIP_HEIGHT;
+  return <Toast config={config} topOffset={useSafeAreaInsets().top + belowTop} swipeable={false} />;
 }
 
 const useStyles = makeStyles(({ colours }) => ({
   card: {
     width: "95%",
     maxWidth: COLUMN_WIDTH,
-    minHeight: 48,
+    minHeight: TOUCH_SIZE,
     flexDirection: "row",
     borderRadius: radii.control,
     backgroundColor: colours.selected,
-    boxShadow: "0 4px 16px #00000055",
+    boxShadow: "0 2px 8px #00000055",
     pointerEvents: "box-none",
   },
   messages: { flex: 1, justifyContent: "center", pointerEvents: "none" },
@@ -102,7 +112,7 @@ const useStyles = makeStyles(({ colours }) => ({
     alignItems: "center",
     gap: 10,
     paddingHorizontal: 12,
-    paddingVertical: 6,
+    paddingVertical: 5,
   },
   words: { flex: 1, gap: 1 },
   action: { minWidth: TOUCH_SIZE, paddingHorizontal: 16, justifyContent: "center" },

@@ -3,7 +3,8 @@ import { useFonts } from "expo-font";
 import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { ConfirmHost, ConfirmShield } from "./confirm";
+import { BounceShield } from "./bounce-shield";
+import { ConfirmHost } from "./confirm";
 import { fontFiles } from "./fonts";
 import { ThemeContext, useChosenTheme } from "./theme";
 import { ToastHost } from "./toast";
@@ -28,12 +29,11 @@ export function UiRoot({ children }: { children: ReactNode }) {
 /** Where sheets are drawn. They see the contexts above this layer and none below it. */
 export function SheetLayer({ children }: { children: ReactNode }) {
   return (
-    <>
+    <BounceShield>
       <PortalProvider>
         {children}
         <ConfirmHost />
       </PortalProvider>
-      <ConfirmShield />
-    </>
+    </BounceShield>
   );
 }

@@ -1,5 +1,7 @@
+import type { Cell } from "@pregao/client";
 import type { Instrument } from "@pregao/core";
 import { createContext, use } from "react";
+import type { OrderForm } from "../tradepad/order-form";
 
 /** What the four tabs and the trading bar share. */
 export interface InstrumentDesk {
@@ -9,6 +11,8 @@ export interface InstrumentDesk {
   traded: Instrument;
   qty: number;
   setQty(qty: number): void;
+  /** What is typed on the TradePad, by symbol. It outlasts a look at another tab. */
+  orderForms: Cell<Record<string, OrderForm>>;
   /** Opens the cross order's sheet. */
   openCross(): void;
 }

@@ -65,6 +65,7 @@ function Instrument({ symbol, linkedTab }: { symbol: string; linkedTab: TabName 
           {mini && (
             <SwitchRow
               label={t(isViaMini ? "viaOn" : "via", { symbol: mini })}
+              tabular
               value={isViaMini}
               onChange={setViaMini}
               style={styles.via}

@@ -35,7 +35,7 @@ export const texts = defineTexts({
     },
   },
   en: {
-    tab: { chart: "Chart", dom: "DOM", tape: "Trades", tradepad: "TradePad" },
+    tab: { chart: "Chart", dom: "DOM", tape: "Times & Trades", tradepad: "TradePad" },
     phase: { closed: "Closed", preOpen: "Pre", auction: "Auction", afterMarket: "After" },
     switchSymbol: "Change symbol",
     search: "Search symbol",

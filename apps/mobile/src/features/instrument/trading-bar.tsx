@@ -2,7 +2,7 @@ import { useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useTexts } from "../../i18n";
 import { useMode } from "../../session";
-import { Button, IconButton, margins, Stepper, Text } from "../../ui";
+import { Button, IconButton, ignoreBounce, margins, Stepper, Text } from "../../ui";
 import { describeBracket, useBracket } from "../protection/bracket";
 import { BracketSheet } from "../protection/bracket-sheet";
 import { describeHolding, usePosition, useTrader, useTradingState, useWorkingOrders } from "../ticket";
@@ -36,6 +36,12 @@ export function TradingBar({ isOneRow, standsAside }: TradingBarProps) {
   const small = width / fontScale / (isOneRow ? 2 : 1) < FULL_LABELS_WIDTH;
   const row = [styles.row, isOneRow && styles.shared];
 
+  function reverse() {
+    // Turning twice would end on the same side, with its exits gone and two spreads paid.
+    ignoreBounce();
+    void trader.exit("reverse", mode, symbol);
+  }
+
   return (
     <View style={standsAside && !isTyping && styles.aside}>
       {isProtecting && <BracketSheet instrument={traded} qty={qty} onClose={() => setProtecting(false)} />}
@@ -67,7 +73,7 @@ export function TradingBar({ isOneRow, standsAside }: TradingBarProps) {
         <View style={row}>
           <Button
             small={small}
-            label={t("flatten")}
+            label={t(holding ? "flatten" : "flattenPosition")}
             aria-label={t("flattenPosition")}
             accessibilityHint={holding}
             detail={holding}
@@ -79,7 +85,7 @@ export function TradingBar({ isOneRow, standsAside }: TradingBarProps) {
             small={small}
             label={t("reverse")}
             disabled={!canEnter}
-            onPress={() => trader.exit("reverse", mode, symbol)}
+            onPress={reverse}
             style={[styles.command, styles.reverse]}
           />
           <Button

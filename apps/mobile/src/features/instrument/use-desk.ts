@@ -1,6 +1,8 @@
+import { Cell } from "@pregao/client";
 import { describeInstrument, type Mode, miniContractFor } from "@pregao/core";
 import { useMemo, useState } from "react";
-import { useConnection, useSession, useSettings } from "../../session";
+import { useConnection, useMode, useSession, useSettings } from "../../session";
+import { useCell } from "../../state/cell";
 import type { InstrumentDesk } from "./context";
 
 /** What is watched, where its orders go and in what size. */
@@ -18,19 +20,21 @@ export function useDesk(symbol: string) {
     [mini, isViaMini, watched],
   );
 
-  // A quantity typed for one contract never carries over to another.
-  const [typedQty, setTypedQty] = useState<{ symbol: string; qty: number }>();
   const usualQty = Math.ceil(defaultQty[traded.class] / traded.lot) * traded.lot;
-  const qty = typedQty?.symbol === traded.symbol ? typedQty.qty : usualQty;
+  // A size chosen for one contract never carries over to another, or from the simulator to real money.
+  const qtyKey = `${useMode()} ${traded.symbol} ${usualQty}`;
+  const qty = useCell(session.chosenQuantities)[qtyKey] ?? usualQty;
+  const [orderForms] = useState<InstrumentDesk["orderForms"]>(() => new Cell({}));
   const desk = useMemo<InstrumentDesk>(
     () => ({
       watched,
       traded,
       qty,
-      setQty: (next) => setTypedQty({ symbol: traded.symbol, qty: next }),
+      setQty: (next) => session.chosenQuantities.set({ ...session.chosenQuantities.get(), [qtyKey]: next }),
+      orderForms,
       openCross: () => setCrossMode(session.mode.get()),
     }),
-    [watched, traded, qty, session],
+    [watched, traded, qty, qtyKey, orderForms, session],
   );
   return { desk, mini, isViaMini, setViaMini, crossMode, closeCross: () => setCrossMode(undefined) };
 }

@@ -23,6 +23,7 @@ function Tickers({ rows }: { rows: MarketTicker[] }) {
       {rows.map(({ code, name, group, last, changePct, ts }) => (
         <Row
           key={code}
+          tabular
           testID="ticker-row"
           label={name}
           hint={`${code} · ${format.minute(ts)}`}

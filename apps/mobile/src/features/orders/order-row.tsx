@@ -2,7 +2,7 @@ import type { SentTicket } from "@pregao/client";
 import { describeInstrument, isWorking, type Order } from "@pregao/core";
 import { View } from "react-native";
 import { useFormat, useTexts } from "../../i18n";
-import { IconButton, makeStyles, margins, Text, Touchable } from "../../ui";
+import { IconButton, ignoreBounce, makeStyles, margins, Text, Touchable } from "../../ui";
 import { describeOrder, describeReason, ticketTexts, useTrader } from "../ticket";
 import { texts } from "./texts";
 
@@ -82,7 +82,11 @@ export function OrderRow({ entry, disabled, isHighlighted, onOpen, onModify }: O
             colour="sell"
             label={t("cancel", { order: description })}
             disabled={disabled}
-            onPress={() => trader.cancel(order)}
+            onPress={() => {
+              // The next order's button is about to take this one's place.
+              ignoreBounce();
+              void trader.cancel(order);
+            }}
           />
         </>
       )}

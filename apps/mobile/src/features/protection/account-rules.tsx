@@ -69,6 +69,7 @@ function LimitsSheet({ mode, limits, onClose }: { mode: Mode; limits: Limits; on
             key={name}
             label={t(name === "dailyLoss" || name === "dailyGoal" ? `limits.${name}` : `limits.cap.${name}`)}
             inputMode={name === "dailyLoss" || name === "dailyGoal" ? "decimal" : "numeric"}
+            placeholder={t("limits.unset")}
             value={typed[name]}
             onChangeText={(text) => setTyped({ ...typed, [name]: text })}
             error={Number.isNaN(amountOf(name)) ? t("invalid") : undefined}
@@ -78,6 +79,7 @@ function LimitsSheet({ mode, limits, onClose }: { mode: Mode; limits: Limits; on
         <Field
           label={t("limits.flattenAt")}
           inputMode="numeric"
+          placeholder={t("limits.unset")}
           maxLength={5}
           value={time}
           onChangeText={(text) => setTime(text.replace(/\D/g, "").replace(/^(\d\d)(?=\d)/, "$1:"))}

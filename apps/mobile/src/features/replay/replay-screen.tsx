@@ -49,6 +49,7 @@ export function ReplayScreen() {
         {days.data?.map((day) => (
           <Row
             key={day.symbol + day.date}
+            tabular
             label={day.symbol}
             value={format.day(day.date)}
             disabled={start.isPending}

@@ -39,6 +39,7 @@ function Trips({ trips }: Results) {
     return (
       <Row
         key={`${trip.symbol} ${trip.openedAt} ${trip.closedAt} ${trip.side} ${trip.gross}`}
+        tabular
         testID="trip-row"
         label={`${word(`letter.${trip.side}`)} ${format.quantity(trip.qty)} ${trip.symbol} · ${entry} → ${exit}`}
         hint={`${format.dateTime(trip.closedAt)}\n${excursions}`}
@@ -53,14 +54,15 @@ function Tax({ taxEstimate }: Results) {
   const format = useFormat();
   return (
     <>
-      <Text size="table" colour="warning">
+      <Text prose size="table" colour="warning">
         {t("taxNote")}
       </Text>
       {[...taxEstimate].reverse().map((month) => (
         <View key={month.month} style={styles.month}>
           <Row
+            tabular
             label={monthOf(month.month)}
-            hint={t("tax.darf", { date: format.day(month.dueDate) })}
+            hint={month.darf > 0 ? t("tax.darf", { date: format.day(month.dueDate) }) : t("tax.nothingDue")}
             trailing={<Text weight="bold">{format.currency(month.darf)}</Text>}
           />
           <View style={styles.figures}>
@@ -91,6 +93,7 @@ export function ResultList({ view, results }: { view: (typeof RESULT_VIEWS)[numb
     .map(({ key, trips, winRate, net }) => (
       <Row
         key={key}
+        tabular
         label={labelOf(key)}
         hint={t("group", { count: trips, winRate: share(format, winRate) })}
         trailing={<Net money={net} />}

@@ -58,8 +58,9 @@ export function ConnectionBanner({ title, explanation, isGrave }: Trouble) {
 
 const useStyles = makeStyles(({ colours }) => ({
   banner: {
-    flex: 1,
-    alignSelf: "stretch",
+    flexShrink: 1,
+    paddingHorizontal: 8,
+    paddingVertical: 1,
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",

@@ -3,7 +3,7 @@ import { useIsFocused } from "expo-router";
 import { View } from "react-native";
 import { useTexts } from "../../i18n";
 import { useConnection, useMode } from "../../session";
-import { makeStyles, margins, Text } from "../../ui";
+import { makeStyles, margins, STRIP_HEIGHT, Text } from "../../ui";
 import { ConnectionBanner, useTrouble } from "./connection-banner";
 import { texts } from "./texts";
 
@@ -18,11 +18,11 @@ export function ModeStrip() {
   const styles = useStyles();
   const mode = useMode();
   const feed = useConnection().source?.kind;
-  const trouble = useTrouble();
-  const isFocused = useIsFocused();
+  const found = useTrouble();
+  const trouble = useIsFocused() ? found : undefined;
   return (
-    <View testID="mode-strip" style={[styles.strip, styles[mode]]}>
-      {trouble && isFocused ? (
+    <View testID="mode-strip" style={[styles.strip, styles[trouble?.isGrave ? "grave" : mode]]}>
+      {trouble ? (
         <ConnectionBanner {...trouble} />
       ) : (
         <Text
@@ -46,7 +46,7 @@ export function ModeStrip() {
 
 const useStyles = makeStyles(({ colours }) => ({
   strip: {
-    height: 24,
+    height: STRIP_HEIGHT,
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",
@@ -56,6 +56,7 @@ const useStyles = makeStyles(({ colours }) => ({
   },
   sim: { backgroundColor: colours.simulator },
   real: { backgroundColor: colours.raised },
+  grave: { backgroundColor: colours.sell },
   words: { flexShrink: 1, letterSpacing: 0.3 },
   feed: {
     paddingHorizontal: 6,

@@ -1,3 +1,8 @@
 import { router } from "expo-router";
+import { ignoreBounce } from "../../ui";
 
-export const openInstrument = (symbol: string): void => router.navigate(`/instrument/${symbol}`);
+export function openInstrument(symbol: string): void {
+  // It may open on the ladder, where a tap is an order.
+  ignoreBounce();
+  router.navigate(`/instrument/${symbol}`);
+}

@@ -16,7 +16,7 @@ function Standing({ isLicensed, licenceExpiresAt }: User) {
   const t = useTexts(texts);
   const format = useFormat();
   return (
-    <Text size="price" weight="semibold">
+    <Text prose size="price" weight="semibold">
       {licenceExpiresAt === null
         ? t("noLicence")
         : t(isLicensed ? "activeUntil" : "expired", { date: format.date(licenceExpiresAt) })}
@@ -43,7 +43,7 @@ export function SubscribeScreen() {
         <Standing {...user} />
         {!user.isLicensed && <StillOpen />}
         <View style={styles.plan}>
-          <Text role="heading" weight="bold">
+          <Text prose role="heading" weight="bold">
             {t("plan")}
           </Text>
           {BENEFITS.map((benefit) => (
@@ -56,7 +56,7 @@ export function SubscribeScreen() {
           </View>
         </View>
         <Offer />
-        <Text size="table" colour="muted" align="center">
+        <Text prose size="table" colour="muted" align="center">
           {t("renewal")}
         </Text>
         {!user.isLicensed && (

@@ -13,7 +13,6 @@ interface OrderSummaryProps {
   warnings: string[];
 }
 
-/** The order exactly as it will be sent. */
 export function OrderSummary({ ticket, marketPrice, warnings }: OrderSummaryProps) {
   const t = useTexts(texts);
   const format = useFormat();
@@ -43,7 +42,7 @@ export function OrderSummary({ ticket, marketPrice, warnings }: OrderSummaryProp
         </Text>
       )}
       {warnings.map((warning) => (
-        <Text key={warning} role="alert" colour="warning">
+        <Text key={warning} prose role="alert" colour="warning">
           {warning}
         </Text>
       ))}

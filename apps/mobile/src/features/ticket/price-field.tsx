@@ -30,6 +30,7 @@ export function PriceField({ label, instrument, text, onChange, error, near }: P
   const read = readPrice(text, instrument);
   const price = priceIn(text, instrument);
   const problem = typeof read === "string" ? read : "tick_size";
+  const spelled = price === undefined ? text : format.price(price, instrument);
   const isMistyped = text !== "" && price === undefined;
 
   function step(ticks: number) {
@@ -50,7 +51,7 @@ export function PriceField({ label, instrument, text, onChange, error, near }: P
       maxLength={14}
       value={text}
       onChangeText={onChange}
-      aside={price === undefined ? undefined : t("readAs", { price: format.price(price, instrument) })}
+      aside={spelled === text ? undefined : t("readAs", { price: spelled })}
       error={isMistyped ? describeProblem(problem, instrument.symbol) : error}
       trailing={
         <>

@@ -47,7 +47,8 @@ class Trader {
    * is for a sheet that is itself the confirmation. Answers whether the server took the order.
    */
   async place(asked: Ticket, ask: "always" | "never" | "bySetting" = "bySetting"): Promise<boolean> {
-    const ticket = this.withBracket(asked);
+    // The position may be gone by the time this fills, so the server decides how much of it needs exits.
+    const ticket = asked.isCross ? asked : { ...asked, bracket: this.bracketFor(asked.symbol, asked.qty) };
     const quote = this.quote(ticket.symbol);
     if (!this.obeysRules(ticket, quote?.last ?? null, t("notSent"))) return false;
 
@@ -56,9 +57,10 @@ class Trader {
       warnings.push(t(ticket.validity === "day" ? "sessionClosed" : "willBeHeld"));
     const mustAsk =
       ask === "always" || (ask === "bySetting" && (warnings.length > 0 || !this.isOneTap(ticket.mode)));
+    const shown = this.onlyReduces(ticket) ? asked : ticket;
     const question = {
       title: describeOrder(ticket),
-      body: <OrderSummary ticket={ticket} marketPrice={oppositePrice(ticket, quote)} warnings={warnings} />,
+      body: <OrderSummary ticket={shown} marketPrice={oppositePrice(ticket, quote)} warnings={warnings} />,
       confirmLabel: t(`act.${ticket.side}`),
       tone: ticket.side,
     };
@@ -164,13 +166,8 @@ class Trader {
     return isDone;
   }
 
-  /** An order that only shrinks the position gets none: the exits already there shrink with it. */
-  private withBracket(ticket: Ticket): Ticket {
-    const isReducing =
-      -this.holding(ticket.mode, ticket.symbol).heldQty * sideSign(ticket.side) >= ticket.qty;
-    return ticket.isCross || isReducing
-      ? ticket
-      : { ...ticket, bracket: this.bracketFor(ticket.symbol, ticket.qty) };
+  private onlyReduces({ mode, symbol, side, qty }: Ticket): boolean {
+    return -this.holding(mode, symbol).heldQty * sideSign(side) >= qty;
   }
 
   private bracketFor(symbol: string, qty: number): BracketTerms | undefined {

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { useTexts } from "../../i18n";
 import { useTerminal } from "../../session";
 import { useSelected } from "../../state/cell";
-import { Button, Labelled, margins, Segmented, Stepper, Text } from "../../ui";
+import { Button, Labelled, margins, Segmented, Stepper, Text, useIsLandscape } from "../../ui";
 import { useInstrument } from "../instrument/context";
 import { PositionStrip } from "../instrument/position-strip";
 import { PriceField, QuoteChips, ticketTexts, useTrader, useTradingState } from "../ticket";
@@ -27,6 +27,7 @@ export function TradePadTab() {
   const { form, change, limitText, setLimitText, ticket, errorAt } = useOrderForm();
   const { side, type, validity } = form;
   const [isRoomy, setRoomy] = useState(true);
+  const isLandscape = useIsLandscape();
   const isStop = type === "stop_limit";
   const setStopText = (stopText: string) => change({ stopText });
 
@@ -53,6 +54,60 @@ export function TradePadTab() {
       <Button label={t(`review.${side}`)} tone="primary" disabled={!canEnter} onPress={review} />
     </View>
   );
+  const kind = (
+    <>
+      <Segmented
+        label={t("side")}
+        value={side}
+        onChange={(next) => change({ side: next })}
+        options={SIDES.map((value) => ({ value, label: word(`side.${value}`), tone: value }))}
+      />
+      <Segmented
+        label={word("field.type")}
+        value={type}
+        onChange={(next) => change({ type: next, wasTried: false })}
+        options={ORDER_TYPES.map((value) => ({ value, label: word(`type.${value}`) }))}
+      />
+    </>
+  );
+  const prices = type !== "market" && (
+    <View>
+      <View style={styles.pair}>
+        {isStop && (
+          <PriceField
+            label={word("field.stopPrice")}
+            instrument={traded}
+            text={form.stopText}
+            onChange={setStopText}
+            error={errorAt("stopPrice")}
+          />
+        )}
+        <PriceField
+          label={word("field.price")}
+          instrument={traded}
+          text={limitText}
+          onChange={setLimitText}
+          error={errorAt("price")}
+        />
+      </View>
+      <QuoteChips instrument={traded} onPick={isStop ? setStopText : setLimitText} />
+    </View>
+  );
+  const size = (
+    <View style={styles.line}>
+      <Labelled label={word("field.qty")} style={styles.qty}>
+        <Stepper label={t("orderQty")} value={qty} step={traded.lot} onChange={setQty} />
+      </Labelled>
+      <Labelled label={word("field.validity")} style={styles.fill}>
+        <Segmented
+          label={word("field.validity")}
+          value={validity}
+          onChange={(next) => change({ validity: next })}
+          options={VALIDITIES.map((value) => ({ value, label: word(`validity.${value}`) }))}
+        />
+      </Labelled>
+    </View>
+  );
 
   return (
     <View
@@ -61,59 +116,29 @@ export function TradePadTab() {
     >
       {isRoomy && <PositionStrip />}
       <ScrollView keyboardShouldPersistTaps="handled" style={styles.scroller}>
-        <View style={styles.form}>
-          <Segmented
-            label={t("side")}
-            value={side}
-            onChange={(next) => change({ side: next })}
-            options={SIDES.map((value) => ({ value, label: word(`side.${value}`), tone: value }))}
-          />
-          <Segmented
-            label={word("field.type")}
-            value={type}
-            onChange={(next) => change({ type: next, wasTried: false })}
-            options={ORDER_TYPES.map((value) => ({ value, label: word(`type.${value}`) }))}
-          />
-          {type !== "market" && (
-            <View>
-              <View style={styles.pair}>
-                {isStop && (
-                  <PriceField
-                    label={word("field.stopPrice")}
-                    instrument={traded}
-                    text={form.stopText}
-                    onChange={setStopText}
-                    error={errorAt("stopPrice")}
-                  />
-                )}
-                <PriceField
-                  label={word("field.price")}
-                  instrument={traded}
-                  text={limitText}
-                  onChange={setLimitText}
-                  error={errorAt("price")}
-                />
+        {isLandscape ? (
+          <View style={styles.columns}>
+            <View style={styles.fill}>
+              <View style={styles.form}>
+                {kind}
+                {size}
               </View>
-              <QuoteChips instrument={traded} onPick={isStop ? setStopText : setLimitText} />
+              {footer}
             </View>
-          )}
-          <View style={styles.line}>
-            <Labelled label={word("field.qty")} style={styles.qty}>
-              <Stepper label={t("orderQty")} value={qty} step={traded.lot} onChange={setQty} />
-            </Labelled>
-            <Labelled label={word("field.validity")} style={styles.fill}>
-              <Segmented
-                label={word("field.validity")}
-                value={validity}
-                onChange={(next) => change({ validity: next })}
-                options={VALIDITIES.map((value) => ({ value, label: word(`validity.${value}`) }))}
-              />
-            </Labelled>
+            <View style={[styles.fill, styles.form]}>{prices}</View>
           </View>
-        </View>
-        {!isRoomy && footer}
+        ) : (
+          <>
+            <View style={styles.form}>
+              {kind}
+              {prices}
+              {size}
+            </View>
+            {!isRoomy && footer}
+          </>
+        )}
       </ScrollView>
-      {isRoomy && footer}
+      {isRoomy && !isLandscape && footer}
     </View>
   );
 }
@@ -123,6 +148,7 @@ const styles = StyleSheet.create({
   // The button follows the form, and so stays as far from Buy and Sell Mkt as there is room for.
   scroller: { flexGrow: 0 },
   form: { gap: 6, paddingHorizontal: margins.instrument, paddingTop: 6 },
+  columns: { flexDirection: "row" },
   pair: { gap: 6 },
   line: { flexDirection: "row", gap: 6 },
   qty: { width: "44%" },

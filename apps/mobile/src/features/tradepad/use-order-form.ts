@@ -1,40 +1,19 @@
 import type { Ticket } from "@pregao/client";
-import { checkOrderRules, type OrderType, type RuleBreach, type Side, type Validity } from "@pregao/core";
-import { useState } from "react";
+import { checkOrderRules, type RuleBreach } from "@pregao/core";
 import { useFormat } from "../../i18n";
 import { useMode, useTerminal } from "../../session";
-import { useSelected } from "../../state/cell";
+import { useCell, useSelected } from "../../state/cell";
 import { useInstrument } from "../instrument/context";
 import { describeProblem, limitOfStop, priceIn } from "../ticket";
-
-interface OrderForm {
-  side: Side;
-  type: OrderType;
-  validity: Validity;
-  priceText: string;
-  stopText: string;
-  /** A stop's limit follows its trigger until the user types one. */
-  stopLimitText?: string;
-  /** An empty price is an error only once the user has tried to send without it. */
-  wasTried: boolean;
-}
-
-const BLANK: OrderForm = {
-  side: "buy",
-  type: "limit",
-  validity: "day",
-  priceText: "",
-  stopText: "",
-  wasTried: false,
-};
+import { BLANK_FORM, type OrderForm } from "./order-form";
 
 /** What is typed on the TradePad, the ticket that it makes, and the rules that it breaks. */
 export function useOrderForm() {
   const format = useFormat();
   const mode = useMode();
-  const { traded, qty } = useInstrument();
+  const { traded, qty, orderForms } = useInstrument();
   const { symbol } = traded;
-  const [form, setForm] = useState(BLANK);
+  const form = useCell(orderForms)[symbol] ?? BLANK_FORM;
   const { side, type, validity } = form;
   const isStop = type === "stop_limit";
   // Only a stop's rules depend on the last price.
@@ -46,7 +25,8 @@ export function useOrderForm() {
   const price = type === "market" ? undefined : priceIn(limitText, traded);
   const ticket: Ticket = { mode, symbol, side, type, qty, price, stopPrice, validity };
   const breaches = checkOrderRules(ticket, traded, last);
-  const change = (part: Partial<OrderForm>) => setForm((before) => ({ ...before, ...part }));
+  const change = (part: Partial<OrderForm>) =>
+    orderForms.set({ ...orderForms.get(), [symbol]: { ...form, ...part } });
 
   return {
     form,
