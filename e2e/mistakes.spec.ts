@@ -37,6 +37,7 @@ test("a double tap on a confirmation does not reach the button under it", async 
   touch,
 }) => {
   await place(user, { type: "limit", price: 37.4 });
+  await page.clock.install();
   await open("/instrument/PETR4?tab=dom");
   await readyToTrade(page);
   const cancelAll = await centreOf(button(page, "Cancelar todas de PETR4"));
@@ -44,8 +45,7 @@ test("a double tap on a confirmation does not reach the button under it", async 
   await centreOf(sheetButton(page, "Comprar"));
 
   // The page's timers stand still, so the second tap is a bounce however slow the machine is.
-  await page.clock.install();
-  await page.clock.pauseAt(Date.now() + 1000);
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 1000);
   await touch.tap(cancelAll);
   await expect(page.getByRole("dialog")).toHaveCount(0);
   await touch.tap(cancelAll);
@@ -88,8 +88,8 @@ test("a double tap asks about a cross, reverses or cancels only once", async ({
   await doubleTap(button(page, "Cancelar: Compra 100 PETR4 a 37,30").last(), page.getByText("1 ordem"));
   await sheetButton(page, "Fechar").tap();
   expect((await ordersOf(user)).map(({ status }) => status)).toEqual([
-    "open",
     "cancelled",
+    "open",
     "filled",
     "filled",
   ]);

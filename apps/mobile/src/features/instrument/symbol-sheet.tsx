@@ -49,6 +49,7 @@ export function SymbolSheet({ onClose }: { onClose(): void }) {
         {symbols.map((symbol) => (
           <Row
             key={symbol}
+            tabular
             label={symbol}
             hint={nameOf(describeInstrument(symbol))}
             onPress={() => pick(symbol)}

@@ -17,7 +17,7 @@ import { currentFormat } from "../../i18n";
 import { haptics } from "../../platform";
 import { useSession } from "../../session";
 import { confirm, toast } from "../../ui";
-import { termsOf } from "../protection/bracket";
+import { describeBracket, termsOf } from "../protection/bracket";
 import { OrderSummary } from "./order-summary";
 import { describeHolding, describeOrder, describeProblem, describeRefusal, t } from "./words";
 
@@ -143,7 +143,11 @@ class Trader {
     const bracket = kind === "reverse" ? this.bracketFor(symbol, Math.abs(heldQty)) : undefined;
     const question = {
       title: t(`${kind}.title`, { symbol }),
-      body: `${t(`mode.${mode}`)} · ${describeHolding(heldQty)}\n${t(`${kind}.body`)}`,
+      body: [
+        `${t(`mode.${mode}`)} · ${describeHolding(heldQty)}`,
+        t(`${kind}.body`),
+        ...(bracket ? [describeBracket(bracket, describeInstrument(symbol), Math.abs(heldQty))] : []),
+      ].join("\n"),
       confirmLabel: t(`${kind}.confirm`),
     };
     if (heldQty === 0) toast({ title: t("noPosition", { symbol }) });
