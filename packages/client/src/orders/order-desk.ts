@@ -16,6 +16,7 @@ import type { Accounts } from "../account/accounts";
 import type { Api } from "../api";
 import { Cell } from "../cell";
 import type { Connection } from "../connection";
+import { ModifyQueue } from "./modify-queue";
 import { type Outcome, ticketMachine } from "./ticket-machine";
 
 /** A finger cannot tap twice on purpose this fast. */
@@ -32,7 +33,11 @@ export class OrderDesk {
   readonly unanswered = new Cell<readonly SentTicket[]>([]);
 
   private readonly openTickets = new Set<{ stop(): unknown }>();
-  private readonly modifies = new Map<string, { wish?: OrderChange; done: Promise<Order> }>();
+  private readonly modifies = new ModifyQueue(async (id, body) => {
+    const order = await this.api.call(modifyOrder, { params: { id }, body });
+    this.accounts.of(order.mode).hearReply(order);
+    return order;
+  });
   private lastTap = { key: "", at: 0 };
 
   constructor(
@@ -74,25 +79,8 @@ export class OrderDesk {
       });
   }
 
-  /** One modify is in flight for an order, and the newest wish waits behind it. */
   modify({ id }: Order, change: OrderChange): Promise<Order> {
-    const running = this.modifies.get(id);
-    if (running) {
-      running.wish = { ...running.wish, ...change };
-      return running.done;
-    }
-    const send = async (body: OrderChange): Promise<Order> => {
-      const reply = this.api.call(modifyOrder, { params: { id }, body });
-      await this.take(reply.then((order) => [order])).catch(() => undefined);
-      const { wish } = queue;
-      queue.wish = undefined;
-      if (wish) return send({ ...body, ...wish });
-      this.modifies.delete(id);
-      return reply;
-    };
-    const queue: { wish?: OrderChange; done: Promise<Order> } = { done: send(change) };
-    this.modifies.set(id, queue);
-    return queue.done;
+    return this.modifies.add(id, change);
   }
 
   cancel({ id }: Order): Promise<Order[]> {

@@ -1,5 +1,5 @@
 import type { ChartContent } from "@pregao/protocol";
-import type { ReactNode } from "react";
+import type { ComponentProps, ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useTexts } from "../../i18n";
 import { Chip, IconButton, margins, Text, TOUCH_SIZE } from "../../ui";
@@ -31,6 +31,18 @@ function Strip({ isRail, children }: { isRail: boolean; children: ReactNode }) {
   );
 }
 
+/** Says in a strip what its buttons are about. */
+function Heading({ isRail, ...text }: { isRail: boolean } & ComponentProps<typeof Text>) {
+  return (
+    <Text
+      size="table"
+      numberOfLines={isRail ? undefined : 2}
+      style={isRail ? styles.heading : styles.words}
+      {...text}
+    />
+  );
+}
+
 export function Toolbar({ isRail, layout, drawings, onOpen }: ToolbarProps) {
   const t = useTexts(texts);
   const { tool, chosen, selected } = drawings;
@@ -41,12 +53,7 @@ export function Toolbar({ isRail, layout, drawings, onOpen }: ToolbarProps) {
   if (tool) {
     return (
       <Strip isRail={isRail}>
-        <Text
-          size="table"
-          colour="accent"
-          numberOfLines={isRail ? undefined : 2}
-          style={isRail ? styles.heading : styles.words}
-        >
+        <Heading isRail={isRail} colour="accent">
           {t(
             tool === "channel"
               ? "drawings.threePoints"
@@ -55,7 +62,7 @@ export function Toolbar({ isRail, layout, drawings, onOpen }: ToolbarProps) {
                 : "drawings.twoPoints",
             { tool: t(`tools.${tool}`) },
           )}
-        </Text>
+        </Heading>
         <GlyphButton
           name="magnet"
           label={t("drawings.snap")}
@@ -69,14 +76,9 @@ export function Toolbar({ isRail, layout, drawings, onOpen }: ToolbarProps) {
   if (chosen) {
     return (
       <Strip isRail={isRail}>
-        <Text
-          size="table"
-          weight="semibold"
-          numberOfLines={isRail ? undefined : 2}
-          style={isRail ? styles.heading : styles.words}
-        >
+        <Heading isRail={isRail} weight="semibold">
           {t(`tools.${chosen.tool}`)}
-        </Text>
+        </Heading>
         {undo}
         <IconButton icon="edit" label={t("drawings.style")} onPress={() => drawings.setStyling(true)} />
         <GlyphButton

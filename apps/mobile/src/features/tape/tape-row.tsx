@@ -5,8 +5,8 @@ import { Text as NativeText, type TextStyle, View } from "react-native";
 import { type Format, useTexts } from "../../i18n";
 import { useSelected } from "../../state/cell";
 import { fontSizes, fonts, MAX_FONT_SCALE, makeStyles, margins, Text, tint } from "../../ui";
+import type { TapePage } from "./tape-reader";
 import { texts } from "./texts";
-import type { TapePage } from "./use-tape-rows";
 
 export const TAPE_ROW_HEIGHT = 26;
 
