@@ -5,6 +5,7 @@ import {
   isWorking,
   type OrderRecord,
   RestingOrders,
+  SECOND_MS,
   simulatedFill,
   simulateRequest,
   simulateTrade,
@@ -15,6 +16,10 @@ import type { SymbolState } from "../../market/symbol-state";
 import { pricesOf } from "../market-view";
 import { Queues } from "./queues";
 import type { Deliver, Venue } from "./venue";
+
+/** A feed may stamp trades in whole seconds. An exit counts from its entry, which a missed trade may have filled. */
+const isPlacedAfter = ({ role, createdAt }: OrderRecord, { timeMs }: Trade): boolean =>
+  !role && createdAt > timeMs + SECOND_MS;
 
 /** Fills one market's simulated orders. It sees every trade in order, and decides before the next one. */
 export class Simulator implements Venue {
@@ -65,6 +70,10 @@ export class Simulator implements Venue {
       void this.deliver(order, { orderId: order.id, reports, decidedAtAmendment: order.amendmentCount });
     }
     for (const order of orders.takeReachedBy(trade.price)) {
+      if (prices.isCatchingUp && isPlacedAfter(order, trade)) {
+        orders.set(order);
+        continue;
+      }
       const reports = simulateTrade(order, trade, prices);
       // A stop that did not fill is a limit from the very next trade, before its trigger is committed.
       if (reports.at(-1)?.type === "triggered") orders.set({ ...order, isTriggered: true });

@@ -57,6 +57,23 @@ test("after each drop the tape resumes with no trade lost or repeated, and the b
   expect(await user.order(order)).toMatchObject({ status: "filled" });
 });
 
+test("a trade missed in a drop fills no order that was placed after it", async () => {
+  const { cedro, user, market, clock, watch, settled } = await startOnCedro();
+  await watch("PETR4");
+  cedro.greeting = "E:11\r\n";
+  cedro.drop();
+  await until(() => market.isStale()).toBe(true);
+  cedro.trade("PETR4", 36.9);
+  clock.offsetMs += 5 * SECOND_MS;
+  const order = await user.buy(100, "PETR4", 37);
+  cedro.greeting = undefined;
+  clock.offsetMs += 5 * SECOND_MS;
+  await settled();
+  expect(await user.order(order)).toMatchObject({ status: "open" });
+  cedro.trade("PETR4", 36.9);
+  await until(() => user.order(order)).toMatchObject({ status: "filled" });
+});
+
 test("a silent server is stale, and is then left for the next host", async () => {
   const spare = await startCedro();
   onTestFinished(spare.stop);

@@ -202,6 +202,16 @@ describe("A link that fails", () => {
     await expect.poll(() => trader.positions()).toMatchObject([{ qty: 0 }]);
   });
 
+  it("sends a Zero position again that the broker left resting, with no other input", async () => {
+    const { exchange, trader } = await startRealMode();
+    await becomes(trader, await trader.buy(100, "PETR4"), { status: "filled" });
+    exchange.intercept = (request) =>
+      exchange.requests.length === 2 && exchange.report(exchange.open(request), "0");
+    await trader.flatten("PETR4");
+    await expect.poll(() => trader.positions()).toMatchObject([{ qty: 0 }]);
+    expect(exchange.requests.map(({ type }) => type)).toEqual(["D", "D", "F", "D"]);
+  });
+
   it("logs out and on again after a number that is too low", async () => {
     const { broker, exchange, trader, restingBuy } = await startRealMode();
     const { order, atBroker } = await restingBuy(200);
