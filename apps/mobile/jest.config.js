@@ -11,6 +11,8 @@ const transformed = [
   "internmap",
   "fast-check",
   "pure-rand",
+  "p-limit",
+  "yocto-queue",
 ];
 
 function project(platform, tests) {

@@ -16,12 +16,12 @@ export function describeFailure(error: unknown): string {
   return error.status === 429 ? t("tooFast") : error.message;
 }
 
-/** Tells the user that a change was not saved, and offers to send it again. */
-export function showFailedSave(title: string, error: unknown, retry: () => void): void {
+/** Tells the user that a call failed and why, and with `retry` offers to make it again. */
+export function showFailure(title: string, error: unknown, retry?: () => void): void {
   toast({
     tone: "error",
     title,
     body: describeFailure(error),
-    action: { label: t("retry"), onPress: retry },
+    action: retry && { label: t("retry"), onPress: retry },
   });
 }

@@ -1,5 +1,5 @@
 export { access, restoreSession, signIn, signOut } from "./access";
-export { describeFailure, showFailedSave } from "./failures";
+export { describeFailure, showFailure } from "./failures";
 export {
   SessionProvider,
   useApi,

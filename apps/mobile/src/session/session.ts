@@ -1,25 +1,14 @@
 import { ApiError, Cell, Terminal, type TerminalOptions } from "@pregao/client";
 import type { Mode } from "@pregao/core";
-import {
-  changedSettings,
-  getMe,
-  getSettings,
-  type Settings,
-  type SettingsChange,
-  type User,
-  updateMe,
-  updateSettings,
-} from "@pregao/protocol";
+import { getMe, type Settings, type SettingsChange, type User, updateMe } from "@pregao/protocol";
 import { focusManager, QueryClient } from "@tanstack/react-query";
-import { setLanguage, translator } from "../i18n";
+import pLimit from "p-limit";
+import { setLanguage } from "../i18n";
 import { onForegroundChange, onNetworkChange, randomId, serverUrl } from "../platform";
 import { dismissConfirm, setAppearance } from "../ui";
-import { showFailedSave } from "./failures";
 import { Practice } from "./practice";
 import { type Profile, savedSession } from "./saved-session";
-import { texts } from "./texts";
-
-const t = translator(texts);
+import { SyncedSettings } from "./synced-settings";
 
 const createQueryClient = () =>
   new QueryClient({
@@ -41,15 +30,13 @@ export class Session {
   readonly queries = createQueryClient();
   readonly user: Cell<User>;
   readonly mode: Cell<Mode>;
-  /** The saved settings, with the changes still on their way laid over them. */
   readonly settings: Cell<Settings>;
   /** The sizes set on the trading bar, so that an instrument reopens with its own. */
   readonly chosenQuantities = new Cell<Record<string, number>>({});
 
-  private savedSettings: Settings;
+  private readonly syncedSettings: SyncedSettings;
+  private readonly saveModeInTurn = pLimit(1);
   private confirmedAtMs: number;
-  private readonly unsavedChanges: SettingsChange[] = [];
-  private lastCall: Promise<unknown> = Promise.resolve();
   private stops: (() => void)[] = [];
 
   constructor(token: string, profile: Profile, onUnauthorized: () => void) {
@@ -74,8 +61,8 @@ export class Session {
     );
     this.user = new Cell(profile.user);
     this.mode = new Cell(profile.user.mode);
-    this.settings = new Cell(profile.settings);
-    this.savedSettings = profile.settings;
+    this.syncedSettings = new SyncedSettings(this.live.api, profile.settings, () => this.publish());
+    this.settings = this.syncedSettings.shown;
     this.confirmedAtMs = profile.confirmedAtMs;
   }
 
@@ -125,33 +112,10 @@ export class Session {
     this.mode.set(mode);
     this.publish();
     // The server's copy only says where the next sign-in opens, so a failure is not worth a warning.
-    this.inTurn(() => this.live.api.call(updateMe, { body: { mode } })).catch(() => {});
+    this.saveModeInTurn(() => this.live.api.call(updateMe, { body: { mode } })).catch(() => {});
   };
 
-  /** Shows the change at once. If it cannot be saved, takes it back, says so and answers false. */
-  readonly changeSettings = (change: SettingsChange): Promise<boolean> => {
-    this.unsavedChanges.push(change);
-    this.publish();
-    return this.inTurn(async () => {
-      try {
-        this.savedSettings = await this.live.api.call(updateSettings, { body: change });
-        return true;
-      } catch (error) {
-        showFailedSave(t("settingsNotSaved"), error, () => this.changeSettings(change));
-        return false;
-      } finally {
-        this.unsavedChanges.shift();
-        this.publish();
-      }
-    });
-  };
-
-  /** Keeps calls in order, so that an older answer cannot replace a newer one. */
-  private inTurn<Result>(call: () => Promise<Result>): Promise<Result> {
-    const result = this.lastCall.then(call, call);
-    this.lastCall = result;
-    return result;
-  }
+  readonly changeSettings = (change: SettingsChange): Promise<boolean> => this.syncedSettings.change(change);
 
   private followConnection(): () => void {
     const { state } = this.live.connection;
@@ -172,21 +136,21 @@ export class Session {
     return Promise.allSettled([
       this.refreshUser(),
       this.queries.refetchQueries({ type: "active", predicate: (query) => query.state.status === "error" }),
-      this.inTurn(async () => {
-        this.savedSettings = await this.live.api.call(getSettings);
-        this.publish();
-      }),
+      this.syncedSettings.refresh(),
     ]);
   }
 
   private publish(): void {
     // An answer that arrives after sign-out must not write the profile back.
     if (this.stops.length === 0) return;
-    const settings = this.unsavedChanges.reduce<Settings>(changedSettings, this.savedSettings);
-    this.settings.set(settings);
+    const settings = this.settings.get();
     setLanguage(settings.language);
     setAppearance({ scheme: settings.theme, colourBlind: settings.colourBlind });
     const user = { ...this.user.get(), mode: this.mode.get() };
-    void savedSession.writeProfile({ user, settings: this.savedSettings, confirmedAtMs: this.confirmedAtMs });
+    void savedSession.writeProfile({
+      user,
+      settings: this.syncedSettings.saved,
+      confirmedAtMs: this.confirmedAtMs,
+    });
   }
 }

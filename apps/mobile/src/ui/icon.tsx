@@ -38,24 +38,30 @@ const paths = {
 
 export type IconName = keyof typeof paths;
 
-interface IconProps {
-  name: IconName;
+interface OutlineProps {
+  path: string;
   size?: number;
   colour?: Colour;
+  isFilled?: boolean;
 }
 
-export function Icon({ name, size = 22, colour = "muted" }: IconProps) {
-  const { colours } = useTheme();
+/** Draws a path of the 24-point grid in the icons' style. */
+export function Outline({ path, size = 22, colour = "muted", isFilled }: OutlineProps) {
+  const ink = useTheme().colours[colour];
   return (
     <Svg width={size} height={size} viewBox="0 0 24 24" aria-hidden>
       <Path
-        d={paths[name]}
-        fill="none"
-        stroke={colours[colour]}
+        d={path}
+        fill={isFilled ? ink : "none"}
+        stroke={ink}
         strokeWidth={1.8}
         strokeLinecap="round"
         strokeLinejoin="round"
       />
     </Svg>
   );
+}
+
+export function Icon({ name, ...look }: { name: IconName } & Omit<OutlineProps, "path">) {
+  return <Outline path={paths[name]} {...look} />;
 }

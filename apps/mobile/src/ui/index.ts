@@ -1,13 +1,13 @@
 export { readAmount, spellAmount } from "./amount";
 export { ignoreBounce } from "./bounce-shield";
 export { Boundary } from "./boundary";
-export { Button, type ButtonTone, IconButton } from "./button";
+export { Button, IconButton } from "./button";
 export { Chip } from "./chip";
 export { confirm, dismissConfirm } from "./confirm";
 export { Field } from "./field";
 export { Figure } from "./figure";
 export { fontFiles } from "./fonts";
-export { Icon, type IconName } from "./icon";
+export { Icon, type IconName, Outline } from "./icon";
 export type { InputHandle } from "./input";
 export { Labelled } from "./labelled";
 export { Row, SwitchRow } from "./rows";

@@ -3,7 +3,7 @@ import { useMutation, useQuery } from "@tanstack/react-query";
 import { Linking } from "react-native";
 import { useTexts } from "../../i18n";
 import { notifications } from "../../platform/notifications";
-import { showFailedSave, useApi, useSession, useSettings } from "../../session";
+import { showFailure, useApi, useSession, useSettings } from "../../session";
 import { SwitchRow, toast } from "../../ui";
 import { registerPhone } from "./register-phone";
 import { texts } from "./texts";
@@ -32,7 +32,7 @@ export function PushSwitch() {
       }
       await changeSettings({ pushAlerts: true });
     },
-    onError: (error): void => showFailedSave(t("failed"), error, () => enable.mutate()),
+    onError: (error): void => showFailure(t("failed"), error, () => enable.mutate()),
   });
 
   return (

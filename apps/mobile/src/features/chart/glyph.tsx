@@ -1,5 +1,4 @@
-import Svg, { Path } from "react-native-svg";
-import { type Colour, TOUCH_SIZE, Touchable, useTheme } from "../../ui";
+import { type Colour, Outline, TOUCH_SIZE, Touchable } from "../../ui";
 
 /** The chart's own outlines, on the same 24-point grid as the app's icons. */
 const paths = {
@@ -23,20 +22,8 @@ interface GlyphProps {
   isFilled?: boolean;
 }
 
-export function Glyph({ name, colour = "muted", isFilled }: GlyphProps) {
-  const ink = useTheme().colours[colour];
-  return (
-    <Svg width={22} height={22} viewBox="0 0 24 24" aria-hidden>
-      <Path
-        d={paths[name]}
-        fill={isFilled ? ink : "none"}
-        stroke={ink}
-        strokeWidth={1.8}
-        strokeLinecap="round"
-        strokeLinejoin="round"
-      />
-    </Svg>
-  );
+export function Glyph({ name, ...look }: GlyphProps) {
+  return <Outline path={paths[name]} {...look} />;
 }
 
 interface GlyphButtonProps extends Pick<GlyphProps, "name"> {

@@ -3,7 +3,7 @@ import { type AlertCondition, alertEventSchema, createAlert, deleteAlert } from 
 import { useEffect } from "react";
 import { currentFormat, translator } from "../../i18n";
 import { haptics } from "../../platform";
-import { describeFailure, useSession } from "../../session";
+import { showFailure, useSession } from "../../session";
 import { toast } from "../../ui";
 import { texts } from "./texts";
 
@@ -33,7 +33,7 @@ export function useAlertActions() {
       if (notice) toast(notice);
       return true;
     } catch (error) {
-      toast({ tone: "error", title: t("failed"), body: describeFailure(error) });
+      showFailure(t("failed"), error);
       return false;
     } finally {
       await queries.invalidateQueries(ALERTS_QUERY);

@@ -3,9 +3,9 @@ import { router } from "expo-router";
 import { useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useFormat, useTexts } from "../../i18n";
-import { describeFailure, useSession } from "../../session";
+import { showFailure, useSession } from "../../session";
 import type { RunningReplay } from "../../session/practice";
-import { Button, Chip, IconButton, Segmented, Sheet, Text, toast } from "../../ui";
+import { Button, Chip, IconButton, Segmented, Sheet, Text } from "../../ui";
 import { texts } from "./texts";
 
 const SPEEDS = [1, 2, 5, 10, 30, 100];
@@ -33,8 +33,7 @@ export function ReplayControls({ running }: { running: RunningReplay }) {
   const { symbol, date, speed, isPaused, firstAt, lastAt } = running.replay;
   const nowMs = useReplayTime(running);
   const [isOpen, setOpen] = useState(false);
-  const attempt = (call: Promise<void>) =>
-    call.catch((error) => toast({ tone: "error", title: t("failed"), body: describeFailure(error) }));
+  const attempt = (call: Promise<void>) => call.catch((error) => showFailure(t("failed"), error));
 
   function playAt(next: number) {
     setOpen(false);

@@ -4,8 +4,8 @@ import { router } from "expo-router";
 import { useState } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { useFormat, useTexts } from "../../i18n";
-import { describeFailure, useSession } from "../../session";
-import { EmptyState, ErrorState, Field, Loading, margins, Row, Screen, Text, toast } from "../../ui";
+import { describeFailure, showFailure, useSession } from "../../session";
+import { EmptyState, ErrorState, Field, Loading, margins, Row, Screen, Text } from "../../ui";
 import { texts } from "./texts";
 
 export function ReplayScreen() {
@@ -24,7 +24,7 @@ export function ReplayScreen() {
       await practice.start(day);
       router.replace(`/instrument/${day.symbol}`);
     },
-    onError: (error) => toast({ tone: "error", title: t("failed"), body: describeFailure(error) }),
+    onError: (error) => showFailure(t("failed"), error),
   });
 
   return (

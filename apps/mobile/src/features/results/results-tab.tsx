@@ -5,14 +5,7 @@ import { useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useFormat, useTexts } from "../../i18n";
 import { saveTextFile } from "../../platform/save-file";
-import {
-  describeFailure,
-  showFailedSave,
-  useConnection,
-  useMode,
-  usePractice,
-  useSession,
-} from "../../session";
+import { describeFailure, showFailure, useConnection, useMode, usePractice, useSession } from "../../session";
 import {
   Button,
   EmptyState,
@@ -115,7 +108,7 @@ export function ResultsTab() {
         "pregao-resultados.csv",
         BYTE_ORDER_MARK + (await api.call(exportResults, { query })).replace(BYTE_ORDER_MARK, ""),
       ),
-    onError: (error): void => showFailedSave(t("exportFailed"), error, () => exporting.mutate()),
+    onError: (error): void => showFailure(t("exportFailed"), error, () => exporting.mutate()),
   });
 
   function choose(next: (typeof PERIODS)[number] | "replay") {

@@ -4,7 +4,7 @@ import { useMutation } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 import { useTexts } from "../../i18n";
 import { removeSavedFile, saveTextFile } from "../../platform/save-file";
-import { describeFailure, showFailedSave, signOut, useApi } from "../../session";
+import { describeFailure, showFailure, signOut, useApi } from "../../session";
 import { Button, Field, Row, Sheet, Spinner, Text, toast } from "../../ui";
 import { texts } from "./texts";
 
@@ -15,7 +15,7 @@ function Export() {
   const api = useApi();
   const save = useMutation({
     mutationFn: async () => saveTextFile(EXPORT_FILE, JSON.stringify(await api.call(exportMyData), null, 2)),
-    onError: (error): void => showFailedSave(t("export.failed"), error, () => save.mutate()),
+    onError: (error): void => showFailure(t("export.failed"), error, () => save.mutate()),
   });
   // The phone's copy must not outlast the sign-in.
   useEffect(() => () => removeSavedFile(EXPORT_FILE), []);

@@ -2,7 +2,7 @@ import type { Mode } from "@pregao/core";
 import { resetSimulator } from "@pregao/protocol";
 import { useMutation } from "@tanstack/react-query";
 import { useTexts } from "../../i18n";
-import { showFailedSave, useApi, useSession, useSettings } from "../../session";
+import { showFailure, useApi, useSession, useSettings } from "../../session";
 import { confirm, Row, SwitchRow, toast } from "../../ui";
 import { LimitsRow, RealisticFillsRow } from "../protection/account-rules";
 import { DefaultQuantities } from "./default-quantities";
@@ -31,7 +31,7 @@ function SimulatorReset() {
   const reset = useMutation({
     mutationFn: () => api.call(resetSimulator),
     onSuccess: () => toast({ tone: "success", title: t("reset.done") }),
-    onError: (error): void => showFailedSave(t("reset.failed"), error, () => reset.mutate()),
+    onError: (error): void => showFailure(t("reset.failed"), error, () => reset.mutate()),
   });
 
   async function ask() {

@@ -3,7 +3,7 @@ import { type QueryClient, useMutation, useQuery, useQueryClient } from "@tansta
 import { useCallback, useEffect, useMemo, useState } from "react";
 import { translator } from "../../i18n";
 import { cache } from "../../platform";
-import { showFailedSave, useApi } from "../../session";
+import { showFailure, useApi } from "../../session";
 import type { Edit } from "./edits";
 import { texts } from "./texts";
 
@@ -49,7 +49,7 @@ export function useWatchlists() {
       return api.call(updateWatchlist, { params: { id }, body: { symbols } });
     },
     onSuccess: (saved) => storeLists(queries, withList(saved)),
-    onError: (error, change) => showFailedSave(t("notSaved"), error, () => save(change)),
+    onError: (error, change) => showFailure(t("notSaved"), error, () => save(change)),
     // The query tells React on its next tick. Waiting for it avoids a frame with the old order.
     onSettled: (_saved, _error, change) =>
       void setTimeout(() => setUnsaved((changes) => changes.filter((other) => other !== change))),

@@ -2,7 +2,7 @@ import { type Instrument, type Price, roundToTick } from "@pregao/core";
 import { type ChartContent, getChartLayout, saveChartLayout } from "@pregao/protocol";
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 import { translator } from "../../../i18n";
-import { showFailedSave, useApi } from "../../../session";
+import { showFailure, useApi } from "../../../session";
 import { texts } from "../texts";
 
 const DEFAULT_BRICK_TICKS = 10;
@@ -51,7 +51,7 @@ export function useLayout(symbol: string) {
       await queries.cancelQueries({ queryKey });
       if (held()?.unsaved === sent.unsaved) queries.setQueryData<Held>(queryKey, { ...sent, unsaved: 0 });
     },
-    onError: (error): void => showFailedSave(t("layoutNotSaved"), error, () => save()),
+    onError: (error): void => showFailure(t("layoutNotSaved"), error, () => save()),
   });
 
   const change: ChangeLayout = (fields) => {
