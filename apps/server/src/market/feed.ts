@@ -73,6 +73,8 @@ export interface Feed {
   /** `resumeFrom` is where this market's clock stood when the server last ran. */
   start(sink: FeedSink, resumeFrom: ClockReading | undefined): Promise<void>;
   stop(): void | Promise<void>;
+  /** Ends the rest of a feed that rests between reads, since a batch is about to leave. */
+  readNow?(): void;
   /** Symbols that the feed has but may not have sent yet, most traded first. */
   symbols?(): Iterable<string>;
   /** Called when something first needs a symbol. The function returned is called when nothing does. */

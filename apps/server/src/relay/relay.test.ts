@@ -1,6 +1,7 @@
+import { Socket } from "node:net";
 import { DAY_MS } from "@pregao/core";
 import { CLOSE_CODES, decodeTrades } from "@pregao/protocol";
-import { afterAll, beforeAll, expect, test } from "vitest";
+import { afterAll, beforeAll, expect, test, vi } from "vitest";
 import { startTestServer, type TestServer } from "../testing/server";
 
 let server: TestServer;
@@ -59,6 +60,34 @@ test("200 sockets in both formats get every trade of a 2,000-a-second stream, on
     expect(received(stream).join()).toBe(sent.join());
     stream.ws.close();
   }
+});
+
+test("a batch of many symbols is one write to each socket, of at most 16 bytes a trade", async () => {
+  const user = await server.addUser();
+  const symbols = ["WEGE3", "RENT3", "SUZB3"];
+  const streams = await Promise.all([1, 2].map(() => user.stream({ format: "compact" })));
+  for (const stream of streams) {
+    for (const s of symbols) stream.send({ t: "sub", s, ch: ["trade"] });
+    await expect.poll(() => stream.ofType("trade")).toHaveLength(3);
+  }
+  const write = vi.spyOn(Socket.prototype, "write");
+  for (let at = 0; at < 150; at++) {
+    server.services.market.trade(symbols[at % 3], {
+      timeMs: server.bridge.timeMs + at,
+      price: 2500 + (at % 4),
+      qty: 100 * (1 + (at % 5)),
+      buyBroker: 3 + (at % 7),
+      sellBroker: 72 + (at % 5),
+      aggressor: at % 2 ? "buy" : "sell",
+    });
+  }
+  for (const stream of streams) await expect.poll(() => stream.ofType("trade")).toHaveLength(6);
+  const writes = write.mock.calls.map(([bytes]) => bytes).filter((bytes) => bytes.includes('"t":"trade"'));
+  write.mockRestore();
+
+  expect(writes).toHaveLength(2);
+  expect(writes[0].length / 150).toBeLessThanOrEqual(16);
+  for (const { ws } of streams) ws.close();
 });
 
 test("a subscriber that joins mid-batch gets no trade twice", async () => {

@@ -46,7 +46,7 @@ function followRoll(topic: Topic): void {
 export class Topics implements TopicSource {
   private readonly topics = new Map<string, Topic>();
   private readonly replays = new Map<string, Market>();
-  private readonly timer = setInterval(() => this.flush(), BATCH_INTERVAL_MS);
+  private readonly timer = setInterval(() => this.endBatch(), BATCH_INTERVAL_MS);
   /** Those with changes queued for the next flush. */
   private readonly owed: Subscriber[] = [];
 
@@ -116,6 +116,15 @@ export class Topics implements TopicSource {
     if (!this.topics.delete(topicKey(topic.name))) return;
     topic.publisher.close();
     for (const subscriber of topic.subscribers) subscriber.drop();
+  }
+
+  private endBatch(): void {
+    const { feed } = this.market;
+    if (feed.readNow) {
+      // What waits in the feed's socket is read before the immediate runs, or it would miss this batch.
+      feed.readNow();
+      setImmediate(() => this.flush());
+    } else this.flush();
   }
 
   /** Gives each subscriber one write, with all that changed in the topics that it follows. */

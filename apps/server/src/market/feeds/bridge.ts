@@ -72,6 +72,10 @@ export class BridgeFeed implements Feed {
     this.connect();
   }
 
+  readNow(): void {
+    this.socket?.resume();
+  }
+
   stop(): void {
     clearTimeout(this.retry);
     this.guard?.stop();

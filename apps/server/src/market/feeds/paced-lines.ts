@@ -3,7 +3,7 @@ import split from "split2";
 
 const READ_BYTES = 256 * 1024;
 const LINE_LIMIT = { maxLength: 256 * 1024, skipOverflow: true };
-const REST_MS = 4;
+const REST_MS = 8;
 
 /**
  * Connects and reads lines, resting a moment after each read. A busy feed sends a thousand packets a second, and
