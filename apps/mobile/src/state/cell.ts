@@ -14,3 +14,6 @@ export const useCellWhile = <Value>(isWanted: boolean, cell: Readable<Value>): V
 /** Like `useCell`, but renders only when the part that `select` picks changes. */
 export const useSelected = <Value, Part>(cell: Readable<Value>, select: (value: Value) => Part): Part =>
   useSyncExternalStore(cell.subscribe, () => select(cell.get()));
+
+/** Keeps a live value followed, and never renders for it. */
+export const useKeptAlive = (cell: Readable<unknown>): void => useSelected(cell, () => undefined);

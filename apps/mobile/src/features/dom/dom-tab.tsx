@@ -3,7 +3,7 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useTexts } from "../../i18n";
 import { useConnection, useTerminal } from "../../session";
-import { useSelected } from "../../state/cell";
+import { useKeptAlive, useSelected } from "../../state/cell";
 import { EmptyState, Loading, Text } from "../../ui";
 import { useInstrument } from "../instrument/context";
 import { PositionStrip } from "../instrument/position-strip";
@@ -26,6 +26,11 @@ export function DomTab() {
   const t = useTexts(texts);
   const book = useConnection().source?.book ?? "depth";
   const [height, setHeight] = useState(0);
+  // Asked for now, so that they arrive with the quote and the ladder is first drawn complete.
+  const { market } = useTerminal();
+  const { symbol } = useInstrument().watched;
+  useKeptAlive(market.book(symbol));
+  useKeptAlive(market.volumes(symbol));
   return (
     <>
       <PositionStrip />
