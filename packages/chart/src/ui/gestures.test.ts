@@ -15,16 +15,17 @@ import {
   zoomToFootprints,
 } from "..";
 import { flatBar, scene, walk } from "../testing/chart";
-import { visibleCandles } from "./paint/series";
 import { measurement } from "./tools";
 import { indexAt, nowButton, pointOf, priceAt, showsNow, xOf, yOf, yOfPrice } from "./viewport";
 
 function open(change = {}, bars = walk(2000)) {
   const chart = createChart(scene(change));
   const texts: string[] = [];
+  const wickTops: number[] = [];
   const special = {
     measure: (text) => text.length * 6,
     text: (text) => texts.push(text),
+    rect: (_x, y, width) => width === 1 && y > 0 && wickTops.push(y),
     clip: (_, paint) => paint(),
   };
   const pen = new Proxy(special, { get: (known, name) => known[name] ?? (() => {}) });
@@ -40,7 +41,7 @@ function open(change = {}, bars = walk(2000)) {
     frame();
     return chart.events.filter(({ type }) => !["viewed", "stepped", "orderGrabbed"].includes(type));
   };
-  return { chart, series, bars, texts, frame, touch };
+  return { chart, series, bars, texts, wickTops, frame, touch };
 }
 
 function withOrder() {
@@ -134,15 +135,17 @@ test("a flung chart glides as far at any frame rate, and a button brings it back
 test("a pinch holds the bar between the fingers, and merged bars keep their extremes", () => {
   fc.assert(
     fc.property(fc.double({ min: 0.02, max: 4, noNaN: true }), (factor) => {
-      const { chart, bars } = open();
+      const { chart, bars, wickTops, frame } = open();
       const held = indexAt(chart, 150);
       pinch(chart, factor, 150);
       expect(xOf(chart, held)).toBeCloseTo(150);
-      const candles = visibleCandles(chart);
+      wickTops.length = 0;
+      frame();
       const seen = bars.slice(Math.max(0, Math.ceil(indexAt(chart, 0))), Math.floor(chart.view.right));
-      expect(candles.length).toBeLessThan(chart.plotWidth + 4);
-      expect(Math.max(...candles.map(({ high }) => high * 100))).toBeGreaterThanOrEqual(
-        Math.max(...seen.map(({ high }) => high)),
+      // A wick and a volume for each point of width.
+      expect(wickTops.length).toBeLessThan(2 * (chart.plotWidth + 4));
+      expect(Math.min(...wickTops)).toBeLessThanOrEqual(
+        Math.round(yOfPrice(chart, Math.max(...seen.map(({ high }) => high)))),
       );
     }),
     { numRuns: 25 },

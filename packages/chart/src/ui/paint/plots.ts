@@ -44,10 +44,11 @@ function traces(
   return found;
 }
 
-/** Drops the vertices that lie on a straight stretch, in one pass, since each segment costs a draw. */
+/** Drops in place the vertices that lie on a straight stretch, in one pass, since each segment costs a draw. */
 function simplified(trace: number[]): number[] {
-  let [fromX = 0, fromY = 0] = trace;
-  const kept = [fromX, fromY];
+  let fromX = trace[0] as number;
+  let fromY = trace[1] as number;
+  let keptLength = 2;
   let leastSlope = -Infinity;
   let mostSlope = Infinity;
   for (let at = 2; at < trace.length; at += 2) {
@@ -57,7 +58,8 @@ function simplified(trace: number[]): number[] {
     if (at > 2 && !(slope >= leastSlope && slope <= mostSlope)) {
       fromX = trace[at - 2] as number;
       fromY = trace[at - 1] as number;
-      kept.push(fromX, fromY);
+      trace[keptLength++] = fromX;
+      trace[keptLength++] = fromY;
       slope = (y - fromY) / (x - fromX);
       leastSlope = -Infinity;
       mostSlope = Infinity;
@@ -66,8 +68,8 @@ function simplified(trace: number[]): number[] {
     if (!(slope - slack <= leastSlope)) leastSlope = slope - slack;
     if (!(slope + slack >= mostSlope)) mostSlope = slope + slack;
   }
-  kept.push(trace[trace.length - 2] as number, trace[trace.length - 1] as number);
-  return kept;
+  trace.splice(keptLength, trace.length - 2 - keptLength);
+  return trace;
 }
 
 export function paintLine(
