@@ -31,8 +31,9 @@ function useBrokerBars(symbol: string, timeframe: Timeframe, brokers: number[]) 
           const held = queries.getQueryData<BrokerBars>(queryKey) ?? [];
           const nowMs = connection.marketNowMs();
           if (nowMs === undefined) return held;
+          const firstMs = barStartMs(timeframe === "W" ? "W" : "D", nowMs - BROKER_FLOW_DAYS * DAY_MS);
           // Bars before the last one held can no longer change.
-          const fromMs = held.at(-1)?.t ?? barStartMs("D", nowMs - BROKER_FLOW_DAYS * DAY_MS);
+          const fromMs = held.at(-1)?.t ?? firstMs;
           const query = {
             symbol,
             timeframe,
