@@ -10,6 +10,7 @@ import { AlertWatch, type OwnedAlert } from "./watch";
 import { wordsOf } from "./words";
 
 const MAX_ALERTS = 200;
+const REARM_AFTER_MS = 500;
 
 const parse = ({ id, userId, conditionJson }: AlertTables["alerts"]): OwnedAlert => ({
   id,
@@ -40,9 +41,12 @@ export async function startAlerts(services: Services): Promise<void> {
     if (isLicensed) userEvents.emit("alert", userId, event);
   }
 
-  const watch = new AlertWatch(
-    market,
-    (...fired) => void deliver(...fired).catch((error) => log.error(error, "An alert failed")),
+  const watch = new AlertWatch(market, (alert, price, qty) =>
+    deliver(alert, price, qty).catch((error) => {
+      log.error(error, "An alert failed");
+      // A price alert leaves the watch as it fires, but it is still stored and listed.
+      if (alert.condition.kind !== "largeTrade") setTimeout(() => watch.add(alert), REARM_AFTER_MS).unref();
+    }),
   );
   for (const row of await stored().execute()) watch.add(parse(row));
 

@@ -1,7 +1,7 @@
 import { writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { brasilia, MINUTE_MS } from "@pregao/core";
-import { expect, onTestFinished, test } from "vitest";
+import { expect, onTestFinished, test, vi } from "vitest";
 import { Archive } from "../history/archive";
 import { importFile } from "../history/import/import-file";
 import { textFilesIn } from "../history/import/texts";
@@ -129,6 +129,15 @@ test("a price alert fires once and survives a restart; a large-trade alert stays
   await expect.poll(() => stream.ofType("alert")).toMatchObject([{ price: 38 }, { price: 38.1, qty: 5000 }]);
   expect((await user.get("/alerts")).body).toEqual([large]);
   expect((await (await server.addUser()).delete(`/alerts/${large.id}`)).status).toBe(404);
+});
+
+test("a price alert that could not be delivered goes on watching", async () => {
+  const { server, user } = await started({ logLevel: "silent" });
+  await user.post("/alerts", { kind: "above", symbol: "PETR4", price: 38 });
+  vi.spyOn(server.services.identity, "isLicensed").mockRejectedValueOnce(new Error("Storage failed"));
+  await expect
+    .poll(() => user.print("PETR4", 38).then(() => user.get("/alerts")))
+    .toMatchObject({ body: [] });
 });
 
 test.skipIf(!hasRealData)(
