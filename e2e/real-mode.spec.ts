@@ -34,6 +34,7 @@ test("Real is confirmed and traded from the DOM through FIX, and shows the broke
   page,
   broker: { exchange },
 }) => {
+  await expect(page.getByTestId("mode-strip").last()).toHaveText("CONTA REAL");
   await order(page, "Comprar a 37,50");
   await expect
     .poll(() => exchange.live)

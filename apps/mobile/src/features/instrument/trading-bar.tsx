@@ -73,10 +73,10 @@ export function TradingBar({ isOneRow, standsAside }: TradingBarProps) {
         <View style={row}>
           <Button
             small={small}
-            label={t(holding ? "flatten" : "flattenPosition")}
+            label={t("flatten")}
             aria-label={t("flattenPosition")}
             accessibilityHint={holding}
-            detail={holding}
+            detail={holding ?? t("position")}
             disabled={!canExit}
             onPress={() => trader.exit("flatten", mode, symbol)}
             style={[styles.command, styles.flatten]}
