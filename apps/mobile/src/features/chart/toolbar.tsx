@@ -1,6 +1,6 @@
 import type { ChartContent } from "@pregao/protocol";
 import type { ComponentProps, ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useTexts } from "../../i18n";
 import { Chip, IconButton, margins, Text, TOUCH_SIZE } from "../../ui";
 import type { Drawings } from "./drawings/use-drawings";
@@ -8,6 +8,9 @@ import { GlyphButton } from "./glyph";
 import { texts } from "./texts";
 
 export type SheetName = "timeframe" | "type" | "indicators" | "tools" | "templates";
+
+/** On a narrower screen the Portuguese words would push the last button out of sight. */
+const ROOM_FOR_WORDS = 390;
 
 interface ToolbarProps {
   isRail: boolean;
@@ -45,6 +48,7 @@ function Heading({ isRail, ...text }: { isRail: boolean } & ComponentProps<typeo
 
 export function Toolbar({ isRail, layout, drawings, onOpen }: ToolbarProps) {
   const t = useTexts(texts);
+  const isNarrow = useWindowDimensions().width < ROOM_FOR_WORDS;
   const { tool, chosen, selected } = drawings;
   const undo = (
     <IconButton icon="undo" label={t("drawings.undo")} disabled={!drawings.canUndo} onPress={drawings.undo} />
@@ -113,9 +117,13 @@ export function Toolbar({ isRail, layout, drawings, onOpen }: ToolbarProps) {
         onPress={() => onOpen("type")}
       />
       <Chip label={t("indicators.title")} onPress={() => onOpen("indicators")} />
-      <Chip label={t("drawings.title")} onPress={() => onOpen("tools")} />
-      <GlyphButton name="templates" label={t("templates.title")} onPress={() => onOpen("templates")} />
+      {isNarrow ? (
+        <IconButton icon="edit" label={t("drawings.title")} onPress={() => onOpen("tools")} />
+      ) : (
+        <Chip label={t("drawings.title")} onPress={() => onOpen("tools")} />
+      )}
       {drawings.canUndo && undo}
+      <GlyphButton name="templates" label={t("templates.title")} onPress={() => onOpen("templates")} />
     </Strip>
   );
 }

@@ -48,7 +48,8 @@ export function paintValueAxis(chart: Chart, pane: Pane, captions: Caption[], pe
     if (isAtEdge || Math.abs(y - previousY) < 2 * LABEL_HALF_HEIGHT) continue;
     previousY = y;
     const label = isPrices ? priceLabel(chart, value * PRICE_SCALE) : valueLabel(chart.wording, value);
-    const text = isPrices || Math.abs(value) >= 1 ? label : label.replace(/(?!^)0+$/, "");
+    // Zeros that say nothing would not fit: "0,50" becomes "0,5", and "100,0 mil" becomes "100 mil".
+    const text = isPrices ? label : label.replace(Math.abs(value) < 1 ? /(?!^)0+$/ : /[.,]0(?=\D)/, "");
     captions.push({ text, color: chart.colors.muted, x: chart.plotWidth + AXIS_INSET, y });
   }
 }

@@ -114,3 +114,12 @@ test("both of an oscillator's guides are named", () => {
 test("a colour is darkened only on a light ground", () => {
   expect([legible("#D9A514", "#0B0E14"), legible("#D9A514", "#FFFFFF")]).toEqual(["#D9A514", "#94700e"]);
 });
+
+test("an inferred aggressor is said only while figures by aggressor are on show", () => {
+  const { chart } = open(walk(100), []);
+  chart.wording.inferred = "inferred";
+  const isSaid = () => textsOf(chart).some(({ text }) => text === "inferred");
+  expect(isSaid()).toBe(false);
+  zoom(chart, 10, 100);
+  expect(isSaid()).toBe(true);
+});
