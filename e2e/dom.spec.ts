@@ -124,7 +124,7 @@ test("a cross needs confirming in the simulator, and is barred in Real", async (
 
   await page.getByRole("radio", { name: "Real" }).tap();
   await page.getByRole("dialog").getByRole("button").last().tap();
-  await expect(page.getByTestId("connection-banner")).toContainText("Nenhuma corretora conectada");
+  await expect(page.getByTestId("connection-banner")).toContainText("Sem corretora");
   await button(page, "Cross").tap();
   await expect(page.getByRole("dialog")).toContainText("Negociar consigo mesmo é proibido");
 });

@@ -109,7 +109,7 @@ test("a size and a half-typed order are kept, but a simulator's size never reach
   await expect(price).toHaveValue("37,40");
 
   await button(page, "Voltar").tap();
-  await button(page, /PETR4/).tap();
+  await button(page, "Adicionar PETR4").tap();
   await page.getByTestId("watchlist-PETR4").tap();
   await expect(qty).toHaveValue("5000");
   await page.getByRole("radio", { name: "Real" }).tap();

@@ -56,7 +56,7 @@ test("a daily loss limit set in Settings flattens, locks and says so", async ({
   await expect(button(page, "Limites do dia no simulador, Ativos")).toBeVisible();
   await place(user, { symbol: "WING27", qty: 1 });
   server.bridge.pin("WING27", 199_700, 199_705);
-  await expect(page.getByTestId("connection-banner")).toContainText("Novas entradas bloqueadas");
+  await expect(page.getByTestId("connection-banner")).toContainText("Entradas bloqueadas");
   await expect.poll(async () => (await user.get("/positions?mode=sim")).body).toMatchObject([{ qty: 0 }]);
 });
 

@@ -64,12 +64,12 @@ test("the app says when the broker's link is down or new risk is halted", async 
 }) => {
   const banner = page.getByTestId("connection-banner");
   broker.close();
-  await expect(banner).toContainText("Sem conexão com a corretora");
+  await expect(banner).toContainText("Corretora desconectada");
   broker.isClosed = false;
   await expect(banner).toHaveCount(0);
 
   await setHalted(server.services.db, true, server.clock);
-  await expect(banner).toContainText("Novas entradas suspensas");
+  await expect(banner).toContainText("Entradas suspensas");
   await order(page, /^Comprar Mkt/);
   await expect(page.getByTestId("toast")).toContainText("Novas entradas suspensas");
   expect(broker.exchange.requests).toEqual([]);

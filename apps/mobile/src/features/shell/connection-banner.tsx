@@ -6,7 +6,7 @@ import { describeProblem, ticketTexts, useAccount, useUnansweredTickets } from "
 import { texts } from "./texts";
 
 interface Trouble {
-  /** Short enough for one line of the smallest phone. */
+  /** Short enough to share the smallest phone's line with the account's name. */
   title: string;
   /** The whole story, for a screen reader. */
   explanation: string;
@@ -59,7 +59,7 @@ export function ConnectionBanner({ title, explanation, isGrave }: Trouble) {
 const useStyles = makeStyles(({ colours }) => ({
   banner: {
     flexShrink: 1,
-    paddingHorizontal: 8,
+    paddingHorizontal: 5,
     paddingVertical: 1,
     flexDirection: "row",
     alignItems: "center",

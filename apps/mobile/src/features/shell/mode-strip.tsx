@@ -7,11 +7,13 @@ import { makeStyles, margins, STRIP_HEIGHT, Text } from "../../ui";
 import { ConnectionBanner, useTrouble } from "./connection-banner";
 import { texts } from "./texts";
 
+const INKS = { sim: "onSimulator", real: "text", grave: "onFill" } as const;
+
 const needsLabel = (kind: FeedKind | undefined) => kind === "demo" || kind === "replay" || kind === "delayed";
 
 /**
- * Names the account, and any prices that are not live. Trouble is told in the same line, so it neither moves a
- * price from under the finger nor covers one.
+ * Always names the account, and any prices that are not live. Trouble is told in the same line, so it neither
+ * moves a price from under the finger nor covers one.
  */
 export function ModeStrip() {
   const t = useTexts(texts);
@@ -20,21 +22,13 @@ export function ModeStrip() {
   const feed = useConnection().source?.kind;
   const found = useTrouble();
   const trouble = useIsFocused() ? found : undefined;
+  const ground = trouble?.isGrave ? "grave" : mode;
   return (
-    <View testID="mode-strip" style={[styles.strip, styles[trouble?.isGrave ? "grave" : mode]]}>
-      {trouble ? (
-        <ConnectionBanner {...trouble} />
-      ) : (
-        <Text
-          size="label"
-          weight="bold"
-          colour={mode === "sim" ? "onSimulator" : "text"}
-          numberOfLines={1}
-          style={styles.words}
-        >
-          {t(`strip.${mode}`)}
-        </Text>
-      )}
+    <View testID="mode-strip" style={[styles.strip, styles[ground]]}>
+      <Text size="label" weight="bold" colour={INKS[ground]} numberOfLines={1} style={styles.words}>
+        {t(mode === "sim" && trouble ? "strip.simShort" : `strip.${mode}`)}
+      </Text>
+      {trouble && <ConnectionBanner {...trouble} />}
       {needsLabel(feed) && (
         <Text size="label" weight="bold" style={styles.feed}>
           {t(`data.${feed}`)}
@@ -57,7 +51,7 @@ const useStyles = makeStyles(({ colours }) => ({
   sim: { backgroundColor: colours.simulator },
   real: { backgroundColor: colours.raised },
   grave: { backgroundColor: colours.sell },
-  words: { flexShrink: 1, letterSpacing: 0.3 },
+  words: { letterSpacing: 0.3 },
   feed: {
     paddingHorizontal: 6,
     paddingVertical: 1,
