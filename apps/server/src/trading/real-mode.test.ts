@@ -94,6 +94,17 @@ describe("Real mode", () => {
     await becomes(trader, await trader.buy(100, "PETR4"), { status: "filled" });
   });
 
+  it("cancels an exit that outlives its position under a halt, and keeps one that still has some", async () => {
+    const { server, trader } = await startRealMode();
+    await becomes(trader, await trader.buy(200, "PETR4"), { status: "filled" });
+    await operate(server, "halt");
+    const target = await trader.sell(200, "PETR4", 38);
+    await becomes(trader, await trader.sell(100, "PETR4"), { status: "filled" });
+    await becomes(trader, target, { status: "open" });
+    await becomes(trader, await trader.sell(100, "PETR4"), { status: "filled" });
+    await becomes(trader, target, { status: "cancelled", reasonCode: "halted" });
+  });
+
   it("refuses to halt a folder where no server has run", async () => {
     const { code, stderr } = await runCli(["broker", "halt", "--data", "no-such-folder"]);
     expect([code, stderr]).toEqual([1, expect.stringContaining("No server has run in no-such-folder")]);

@@ -5,9 +5,10 @@ import { type Account, hasAnythingOpen, type Limits, type LockReason, type Order
 import { cancel } from "./commands";
 import type { Draft } from "./draft";
 import { canFlatten, startExit } from "./exits";
+import { sideSign } from "./order";
 import { Refusal } from "./outcome";
 import { openPnl, type Position } from "./position";
-import { onlyReduces } from "./risk";
+import { limitReason, onlyReduces } from "./risk";
 
 /** How long a flatten that the venue refused is left before it is tried again. */
 const FLATTEN_RETRY_MS = 5 * SECOND_MS;
@@ -82,6 +83,18 @@ function reachedLimit(draft: Draft): LockReason | undefined {
 /** An order that was an exit when it was placed may have outlived its position. */
 const addsRisk = (draft: Draft, order: OrderRecord): boolean =>
   !order.role && !(order.isExit && onlyReduces(draft, order));
+
+/** An exit skipped the halt and the cap, so it faces them once there is nothing left for it to close. */
+export function recheckOutlivedExits(draft: Draft): void {
+  if (draft.fills.length === 0) return;
+  for (const order of draft.workingOrders()) {
+    if (!order.isExit || order.role) continue;
+    const instrument = describeInstrument(order.symbol);
+    if (draft.position(instrument.positionSymbol).qty * sideSign(order.side) < 0) continue;
+    const reason = limitReason(draft, order, instrument);
+    if (reason) cancel(draft, order, reason);
+  }
+}
 
 /** Locks an account that has reached a limit, and keeps a locked one flat. */
 export function enforceLimits(draft: Draft): void {

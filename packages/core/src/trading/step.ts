@@ -4,7 +4,7 @@ import { cancelAll, cancelOne, cross, place } from "./commands";
 import { Draft } from "./draft";
 import { advanceExits, startExit } from "./exits";
 import type { AccountInput, ReportInput, StepContext } from "./inputs";
-import { enforceLimits, setLimits } from "./limits";
+import { enforceLimits, recheckOutlivedExits, setLimits } from "./limits";
 import { simulatedFill } from "./matching";
 import { modify } from "./modify";
 import type { Step } from "./outcome";
@@ -73,6 +73,7 @@ function take(draft: Draft, input: Exclude<AccountInput, { type: "exit" }>): Ord
 
 function advance(draft: Draft): void {
   enforceLimits(draft);
+  recheckOutlivedExits(draft);
   advanceBrackets(draft);
   const { exits } = draft.account;
   advanceExits(draft);
