@@ -116,6 +116,19 @@ describe("with a licence gateway", () => {
     expect((await signIn(local.cpf, local.password)).body.code).toBe("invalid_credentials");
   });
 
+  test("a broker account has one user, however its number is written", async () => {
+    const accounts = [7, "007"];
+    const { server, signIn } = await startedWithGateway((_request, response) =>
+      response.end(JSON.stringify({ name: "Trader", brokerAccount: accounts.shift() })),
+    );
+    await signIn(nextCpf(), "right");
+    const { user } = (await signIn(nextCpf(), "right")).body;
+    const holders = server.services.db.selectFrom("users").where("brokerAccount", "is not", null);
+    expect(await holders.select(["id", "brokerAccount"]).execute()).toEqual([
+      { id: user.id, brokerAccount: "7" },
+    ]);
+  });
+
   test.each([
     ["hangs", () => {}],
     ["fails", (_request, response) => response.writeHead(500).end()],

@@ -14,7 +14,9 @@ export const endOfDayField = z.iso.date().transform((date) => brasilia.instant(a
 
 export const brokerAccountField = z.coerce
   .string()
-  .regex(/^\d{1,10}$/, "A broker account is up to 10 digits");
+  .regex(/^\d{1,10}$/, "A broker account is up to 10 digits")
+  // To a broker, 007 and 7 are one account, which two users must not share.
+  .transform((digits) => String(Number(digits)));
 
 const verdictSchema = z.object({
   name: textField(200),

@@ -18,7 +18,6 @@ const MAX_SESSIONS_PER_QUERY = 500;
 export interface Caller {
   user: User;
   sessionId: string;
-  brokerAccount: string | null;
 }
 
 /** Reads the key that signs tokens, making it at first start. */
@@ -109,7 +108,6 @@ export class Sessions {
       .map((row) => ({
         user: describeUser(row, nowMs),
         sessionId: row.sessionId,
-        brokerAccount: row.brokerAccount,
       }));
   }
 

@@ -11,7 +11,7 @@ import { Simulator } from "../../trading/venues/simulator";
 import { mortalDatabase } from "./mortal-database";
 
 /** A token is the user's id. */
-const callerOf = (id: string) => ({ user: { id, isLicensed: true }, sessionId: id, brokerAccount: "1" });
+const callerOf = (id: string) => ({ user: { id, isLicensed: true }, sessionId: id });
 
 const identity = {
   sessions: { authenticate: async (token) => callerOf(token), callers: async (ids) => ids.map(callerOf) },
