@@ -1,22 +1,15 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
-import { DayTrades, type IsoDate, RoundTrips, type Side } from "@pregao/core";
+import { DayTrades, RoundTrips } from "@pregao/core";
 import { sql } from "kysely";
 import { LRUCache } from "lru-cache";
 import type { Database } from "../storage/database";
+import { FILLS_PER_PAGE, fillsAfter } from "./fill-pages";
 import { Summaries } from "./summaries";
 
-/** Orders and the relay get a turn after each page, so years of fills hold nobody up. */
-const FILLS_PER_PAGE = 2500;
 /** About 100 MB, over all accounts. */
 const MAX_KEPT_FILLS = 1_000_000;
 /** What an account weighs before its first fill. */
 const FILLS_PER_EMPTY_JOURNAL = 100;
-
-/** A page comes as one JSON text, because the driver takes several times longer to hand over its cells one by one. */
-const FILL_AS_TEXT = sql<string>`concat(
-  '["', symbol, '","', side, '","', day, '",', concat_ws(',', price, qty, "timeMs", fee, low, high), ']'
-)`;
-type FillCells = [string, Side, IsoDate, number, number, number, number, number, number];
 
 /** What an account's fills add up to, from its first: a round trip or a loss carried may begin before any period. */
 interface Journal {
@@ -66,28 +59,14 @@ export class Journals {
   /** Answers whether there may be more. */
   private async readPage(accountId: string, journal: Journal): Promise<boolean> {
     const { lastSerial } = journal;
-    const page = this.db
-      .selectFrom("fills")
-      .select(["serial", FILL_AS_TEXT.as("text")])
-      .where("accountId", "=", accountId)
-      .where("serial", ">", lastSerial)
-      .where("isBusted", "=", 0)
-      .orderBy("serial")
-      .limit(FILLS_PER_PAGE);
-    const { text, serial } = await this.db
-      .selectFrom(page.as("page"))
-      .select(({ fn }) => fn.max<string | null>("serial").as("serial"))
-      .select(sql<string | null>`string_agg(text, ',' order by serial)`.as("text"))
-      .executeTakeFirstOrThrow();
+    const fills = await fillsAfter(this.db, accountId, lastSerial);
     // Another call has read this page meanwhile.
     if (journal.lastSerial !== lastSerial) return true;
-    const fills: FillCells[] = JSON.parse(`[${text ?? ""}]`);
-    for (const [symbol, side, day, price, qty, time, fee, low, high] of fills) {
-      const fill = { symbol, side, day, price, qty, time, fee, low, high };
+    for (const fill of fills) {
       journal.roundTrips.add(fill);
       journal.dayTrades.add(fill);
     }
-    journal.lastSerial = serial ?? lastSerial;
+    journal.lastSerial = fills.at(-1)?.serial ?? lastSerial;
     journal.fillCount += fills.length;
     return fills.length === FILLS_PER_PAGE;
   }
