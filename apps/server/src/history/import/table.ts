@@ -37,10 +37,17 @@ function symbolFromName(name: string, { kind }: Layout): string | undefined {
   return (listed ?? (kind === "trades" ? undefined : instruments[0]))?.symbol;
 }
 
+const isVisibleAscii = (code: number): boolean => code > 32 && code < 127;
+
+/** Asking this is quicker than trimming a cell that needs none. */
+const isPlain = (cell: string): boolean =>
+  cell === "" || (isVisibleAscii(cell.charCodeAt(0)) && isVisibleAscii(cell.charCodeAt(cell.length - 1)));
+
 /** A table of a known layout, and the row of it that is being read. */
 export class Table {
   line = 0;
   private cells: string[] = [];
+  private rowSymbol: ReturnType<typeof this.instrumentOf> | undefined;
   private dateOrder: DateOrder | undefined;
 
   private readonly instrumentOf = remembering((text) => {
@@ -102,6 +109,7 @@ export class Table {
     this.format.dsv.parseRows(piece, (cells) => {
       this.line++;
       this.cells = cells;
+      this.rowSymbol = undefined;
       if (this.line < firstLine.number + Number(layout.hasHeader) || this.isFiller()) return undefined;
       if (cells.length > layout.width && cells.slice(layout.width).some((cell) => cell.trim() !== "")) {
         throw new FileError(
@@ -116,7 +124,8 @@ export class Table {
   }
 
   text(at: Place): string {
-    return at === undefined ? "" : (this.cells[at]?.trim() ?? "");
+    const cell = at === undefined ? "" : (this.cells[at] ?? "");
+    return isPlain(cell) ? cell : cell.trim();
   }
 
   get firstCell(): string {
@@ -145,7 +154,8 @@ export class Table {
 
   private symbolReader() {
     const { symbol } = this.layout.columns;
-    return this.instrumentOf(symbol === undefined ? this.fallbackSymbol : this.text(symbol));
+    this.rowSymbol ??= this.instrumentOf(symbol === undefined ? this.fallbackSymbol : this.text(symbol));
+    return this.rowSymbol;
   }
 
   private dateText(): string {

@@ -29,19 +29,22 @@ export interface TextFile {
 /** Told the share of the file that has been read, from 0 to 1. */
 export type OnProgress = (share: number) => void;
 
+/** A "\r" at the very end stays, since it may be half of a "\r\n". */
+const withPlainLineEnds = (text: string): string =>
+  text.includes("\r") ? text.replace(/\r\n|\r(?!$)/g, "\n") : text;
+
 async function* piecesOf(bytes: Readable, onBytes: (count: number) => void): AsyncGenerator<string> {
   const text = pipeline(bytes, new DecodeStream({ defaultEncoding: "utf-8" }), () => undefined);
   bytes.on("data", (chunk) => onBytes(chunk.length));
   let rest = "";
   for await (const chunk of text) {
-    const all = rest + chunk;
-    // A "\r" at the very end may be half of a "\r\n".
-    const end = Math.max(all.lastIndexOf("\n"), all.lastIndexOf("\r", all.length - 2)) + 1;
-    rest = all.slice(end);
+    const all = withPlainLineEnds(rest + chunk);
+    const end = all.lastIndexOf("\n");
+    rest = all.slice(end + 1);
     if (rest.length > MAX_LINE_LENGTH)
       throw new FileError("a line is over 64 KB long, so this is not a table of trades or bars");
-    const piece = all.slice(0, end);
-    if (piece !== "") yield piece.includes("\r") ? piece.replace(/\r\n?/g, "\n") : piece;
+    // Joining copies the slice into a string of its own, which is quicker to read a character at a time.
+    if (end >= 0) yield [all.slice(0, end), "\n"].join("");
   }
   if (rest !== "") yield `${rest.replace(/\r$/, "")}\n`;
 }

@@ -140,11 +140,11 @@ export class SpooledDay {
     }
   }
 
-  private ticksOf(rows: Int32Array, chosen: Float64Array): Tick[] {
+  private ticksOf(rows: Int32Array, chosen: Int32Array): Tick[] {
     const ticks: Tick[] = [];
-    for (const row of chosen) {
-      if (!this.cancelledIds.has(rows[row * ROW_WIDTH + TICK_WIDTH] ?? 0))
-        ticks.push(readTick(rows, row * ROW_WIDTH, this.midnightMs));
+    for (let turn = 0; turn < chosen.length; turn++) {
+      const at = (chosen[turn] ?? 0) * ROW_WIDTH;
+      if (!this.cancelledIds.has(rows[at + TICK_WIDTH] ?? 0)) ticks.push(readTick(rows, at, this.midnightMs));
     }
     return ticks;
   }
@@ -177,14 +177,15 @@ export class SpooledDay {
     }
   }
 
-  private timeOrder(rows: Int32Array): Float64Array {
+  private timeOrder(rows: Int32Array): Int32Array {
     const count = rows.length / ROW_WIDTH;
     const timeOf = (row: number) => rows[row * ROW_WIDTH] ?? 0;
     const idOf = (row: number) => rows[row * ROW_WIDTH + TICK_WIDTH] ?? 0;
-    const order = new Float64Array(count);
-    for (let row = 0; row < count; row++) order[row] = timeOf(row) * MAX_ROWS_PER_DAY + row;
-    if (!isAscending(order)) order.sort();
-    for (let at = 0; at < count; at++) order[at] = (order[at] ?? 0) & (MAX_ROWS_PER_DAY - 1);
+    const keys = new Float64Array(count);
+    for (let row = 0; row < count; row++) keys[row] = timeOf(row) * MAX_ROWS_PER_DAY + row;
+    if (!isAscending(keys)) keys.sort();
+    const order = new Int32Array(count);
+    for (let at = 0; at < count; at++) order[at] = (keys[at] ?? 0) & (MAX_ROWS_PER_DAY - 1);
 
     // With no ids, the way the file runs tells which of two ticks of one instant came first.
     const span = this.lastRowMs - (this.firstRowMs ?? 0);
