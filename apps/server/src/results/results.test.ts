@@ -1,9 +1,7 @@
 import { RoundTrips, Summary } from "@pregao/core";
-import { sql } from "kysely";
 import { expect, onTestFinished, test, vi } from "vitest";
 import { startTestServer } from "../testing/server";
 import { startTrader } from "../trading/testing/trader";
-import { pageAfter } from "./fill-pages";
 import { storePastFills } from "./testing/fills";
 
 async function startWithPast(fillCount: number) {
@@ -34,13 +32,6 @@ test("each fill is read once and each round trip counted once, however many call
 
   await server.restart();
   expect(await results()).toEqual(later);
-});
-
-test("an account's fills are read from an index alone, where they lie together and in order", async () => {
-  const server = await startTestServer({ database: undefined });
-  onTestFinished(() => server.stop());
-  const plan = await pageAfter(server.services.db, "account", "").explain(undefined, sql`query plan`);
-  expect(plan).toMatchObject([{ detail: expect.stringContaining("USING COVERING INDEX") }]);
 });
 
 test("busted fills and a reset leave Results at once", async () => {

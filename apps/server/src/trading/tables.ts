@@ -95,4 +95,16 @@ export const tradingMigrations: Migrations = {
         .execute();
     },
   },
+  // In the table an account's fills lie among everyone else's, a page of the disk each. Results reads them from here.
+  "0012-fills-in-order": {
+    async up({ schema }) {
+      await schema
+        .createIndex("fillsInOrder")
+        .on("fills")
+        .columns(["accountId", "serial", "isBusted", "symbol", "side", "day"])
+        .columns(["price", "qty", "timeMs", "fee", "low", "high"])
+        .execute();
+      await schema.dropIndex("fillsByAccount").execute();
+    },
+  },
 };
