@@ -48,8 +48,9 @@ export function createRoute(
       onRequest: access === "public" ? [] : [checkAccess],
       handler: async (request, reply) => {
         const caller = request.getDecorator<Caller | null>("caller");
-        const call = { params: request.params, query: request.query, body: request.body, request, reply };
-        const answer = await handler({ ...call, ...caller } as Parameters<typeof handler>[0]);
+        const { params, query, body } = request;
+        const call = { params, query, body, request, reply, ...caller };
+        const answer = await handler(call as Parameters<typeof handler>[0]);
         reply.headers(ANSWER_HEADERS);
         if (endpoint.textType) reply.type(`${endpoint.textType}; charset=utf-8`);
         return answer;

@@ -205,9 +205,9 @@ export class Desk {
   private eventsOf({ account: { mode }, orders, fills, positions, notices }: Step): AccountEvent[] {
     const fillsOf = ({ id }: OrderRecord) => fills.filter((fill) => fill.orderId === id && !fill.isBusted);
     return [
-      ...orders.map((order) => ({ ...order, t: "order" as const, fills: fillsOf(order) })),
-      ...positions.map((held) => ({ ...markPosition(this.market, held), t: "position" as const, mode })),
-      ...notices.map((notice) => ({ ...notice, t: "notice" as const, mode })),
+      ...orders.map((order) => ({ t: "order" as const, fills: fillsOf(order), ...order })),
+      ...positions.map((held) => ({ t: "position" as const, mode, ...markPosition(this.market, held) })),
+      ...notices.map((notice) => ({ t: "notice" as const, mode, ...notice })),
     ];
   }
 

@@ -59,7 +59,8 @@ export class Draft {
   }
 
   update(order: OrderRecord, facts: Partial<OrderRecord> = {}): OrderRecord {
-    const next = { ...order, ...facts, updatedAt: this.context.market.nowMs };
+    // V8 is slow to add fields to an object that a spread began.
+    const next = Object.assign({}, order, facts, { updatedAt: this.context.market.nowMs });
     next.revision = this.orders.get(order.id)?.revision ?? order.revision + 1;
     next.status = statusOf(next);
     next.avgFillPrice = next.filledQty > 0 ? next.filledValue / next.filledQty : undefined;
