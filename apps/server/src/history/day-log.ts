@@ -29,15 +29,20 @@ export class DayLog {
 
   /** A negative `qty` takes a cancelled trade back out. */
   add(trade: Trade): void {
+    this.unsaved.add(this.addToMinute(trade));
+    this.flow.addTrade(trade);
+    this.version++;
+  }
+
+  /** Enough where only the minutes will be read, as in an import. */
+  addToMinute(trade: Trade): FlowBar {
     const minute = this.minuteOf(trade);
     const { close, qty } = minute.bar;
     addTradeToBar(minute, trade);
     // A trade reported late counts, but it is not its minute's close.
     if (trade.timeMs < this.latestMs && qty > 0 && trade.qty > 0) minute.bar.close = close;
     this.latestMs = Math.max(this.latestMs, trade.timeMs);
-    this.flow.addTrade(trade);
-    this.unsaved.add(minute);
-    this.version++;
+    return minute;
   }
 
   /** Takes in what traded before this log began. */

@@ -36,11 +36,12 @@ export const readTick = (from: Int32Array, at: number, baseMs: EpochMs): Tick =>
 });
 
 export async function packTicks(ticks: readonly Tick[]) {
-  const firstMs = ticks.reduce(
-    (earliest, { timeMs }) => Math.min(earliest, timeMs),
-    Number.POSITIVE_INFINITY,
-  );
-  const lastMs = ticks.reduce((latest, { timeMs }) => Math.max(latest, timeMs), 0);
+  let firstMs = Number.POSITIVE_INFINITY;
+  let lastMs = 0;
+  for (const { timeMs } of ticks) {
+    firstMs = Math.min(firstMs, timeMs);
+    lastMs = Math.max(lastMs, timeMs);
+  }
   const numbers = new Int32Array(ticks.length * TICK_WIDTH);
   let at = 0;
   for (const tick of ticks) writeTick(numbers, at++ * TICK_WIDTH, tick, firstMs);

@@ -53,7 +53,7 @@ async function storeTicks(writer: ImportWriter, importId: string, spooled: Spool
   await writer.addDay(day);
   const log = new DayLog();
   for (const block of spooled.blocks()) {
-    for (const tick of block) if (tick.qty > 0) log.add(tick);
+    for (const tick of block) if (tick.qty > 0) log.addToMinute(tick);
     await writer.addTicks(day.id, block);
   }
   await writer.addDay({ ...day, ...log.total() }, log.minutes);

@@ -5,7 +5,7 @@ export function remembering<Value>(read: (text: string) => Value): (text: string
   const known = new Map<string, { text: string; value: Value }>();
   let latest: { text: string; value: Value } | undefined;
   return (text) => {
-    if (text !== latest?.text) latest = known.get(text);
+    if (!latest || text !== latest.text) latest = known.get(text);
     if (latest) return latest.value;
     if (known.size > MAX_REMEMBERED) known.clear();
     latest = { text, value: read(text) };

@@ -9,6 +9,8 @@ import yauzl from "yauzl";
 const MAX_UNZIPPED_BYTES = 8 * 2 ** 30;
 const MAX_ZIP_ENTRIES = 1000;
 const MAX_LINE_LENGTH = 64 * 1024;
+/** Fewer reads mean fewer waits, but V8 handles a string of 128 KB or more as a large object. */
+const BYTES_PER_READ = 120 * 1024;
 
 /** A fault in the user's file, at a line where one can be named. */
 export class FileError extends Error {
@@ -76,7 +78,10 @@ export async function* textFilesIn(path: string, onProgress: OnProgress): AsyncG
   if (!(await isZip(path))) {
     yield {
       name: basename(path),
-      pieces: piecesOf(createReadStream(path), progressOf((await stat(path)).size)),
+      pieces: piecesOf(
+        createReadStream(path, { highWaterMark: BYTES_PER_READ }),
+        progressOf((await stat(path)).size),
+      ),
     };
     return;
   }
