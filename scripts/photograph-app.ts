@@ -1,21 +1,21 @@
 // Trades the demo market by touch and saves the manual's pictures: npm run build && npx tsx scripts/photograph-app.ts
 import { writeFileSync } from "node:fs";
 import { extname } from "node:path";
-import { chromium, expect as expectSoon, type Page } from "@playwright/test";
+import { chromium, expect as expectSoon } from "@playwright/test";
 import { startTestServer } from "../apps/server/src/testing/server";
 import { findBrowser } from "../e2e/support/browser";
 import { button, sheetButton, tab } from "../e2e/support/trading";
+import { brasilia } from "../packages/core/src";
 import { inRoot } from "./steps.js";
 
 const PHONE = { width: 390, height: 800 };
 const MARGIN = 14;
-const REPLAYED_TRADES = 8;
 const expect = expectSoon.configure({ timeout: 120_000 });
 
 const server = await startTestServer({ feed: "demo", webRoot: inRoot("dist/web") });
 const browser = await chromium.launch({ executablePath: findBrowser() });
 
-/** A signed-in phone with a watchlist and a chart layout. Answers it with WIN's contract. */
+/** A signed-in phone with a watchlist and a chart layout. Answers it with its user and WIN's contract. */
 async function openPhone(locale: string) {
   const user = await server.addUser();
   const instruments = (await user.get("/instruments?q=")).body;
@@ -34,10 +34,13 @@ async function openPhone(locale: string) {
   page.setDefaultTimeout(30_000);
   await page.addInitScript((token) => localStorage.setItem("token", token), user.token);
   await page.goto(server.url);
-  return { page, win };
+  return { page, user, win };
 }
 
-async function trade(page: Page, win: string, say: <Word>(pt: Word, en: Word) => Word) {
+async function trade(
+  { page, user, win }: Awaited<ReturnType<typeof openPhone>>,
+  say: <Word>(pt: Word, en: Word) => Word,
+) {
   const shots: Record<string, Buffer> = {};
   async function shoot(name: string) {
     await expect(page.getByTestId("toast").or(page.getByRole("progressbar"))).toHaveCount(0);
@@ -83,8 +86,13 @@ async function trade(page: Page, win: string, say: <Word>(pt: Word, en: Word) =>
   await shoot("replay");
   await page.getByRole("radio", { name: "100×" }).tap();
   const flatten = button(page, say("Zerar", "Zero position"));
-  for (let count = 0; count < REPLAYED_TRADES; count++) {
-    await (count % 2 ? tap(/^Vender Mkt/, /^Sell Mkt/) : tap(/^Comprar Mkt/, /^Buy Mkt/));
+  async function isMorning() {
+    const { date, at } = (await user.get("/replay")).body.replay;
+    return Date.parse(at) < brasilia.instant(date, "12:00");
+  }
+  let trips = 0;
+  for (; await isMorning(); trips++) {
+    await (trips % 2 ? tap(/^Vender Mkt/, /^Sell Mkt/) : tap(/^Comprar Mkt/, /^Buy Mkt/));
     await expect(flatten).toContainText(/\d/);
     await expect(flatten).not.toContainText(/\d/);
   }
@@ -93,7 +101,8 @@ async function trade(page: Page, win: string, say: <Word>(pt: Word, en: Word) =>
   await shoot("replayed");
   await tap("Velocidade e horário", "Speed and time");
   await sheetButton(page, say("Sair do replay", "Leave the replay")).tap();
-  await expect(page.getByTestId("trip-row")).toHaveCount(REPLAYED_TRADES);
+  await expect(page.getByTestId("trip-row").first()).toBeVisible();
+  expect((await user.get("/results?mode=replay")).body.total.trips).toBe(trips);
   await shoot("results");
   return shots;
 }
@@ -117,9 +126,9 @@ async function saveSideBySide(file: string, shots: Buffer[]) {
 
 for (const language of ["pt", "en"]) {
   const say = (pt, en) => (language === "pt" ? pt : en);
-  const { page, win } = await openPhone(say("pt-BR", "en-US"));
-  const shots = await trade(page, win, say);
-  await page.close();
+  const phone = await openPhone(say("pt-BR", "en-US"));
+  const shots = await trade(phone, say);
+  await phone.page.close();
   const pictures = {
     [`instrument.${language}.webp`]: [shots.chart, shots.dom, shots.tape, shots.tradepad],
     [`protection.${language}.webp`]: [shots.protection, shots.orders, shots.position],
