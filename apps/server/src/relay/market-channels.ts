@@ -23,23 +23,26 @@ export function latestOnly(version: () => unknown, snapshot: () => Batch, close:
  * Holds a publisher's changes back until the next period begins. Every topic shares the periods, so that what they
  * send travels in one packet, and a change after a quiet spell waits for nothing.
  */
-function paced(publisher: Publisher): Publisher {
+function paced(wake: () => void, publisher: Publisher): Publisher {
   let sentPeriod = -1;
   return {
     ...publisher,
+    sleeps: true,
     takeChanges() {
       const period = Math.floor(performance.now() / PRICES_PERIOD_MS);
-      const changes = period === sentPeriod ? undefined : publisher.takeChanges();
+      if (period === sentPeriod) return void wake();
+      const changes = publisher.takeChanges();
       if (changes) sentPeriod = period;
       return changes;
     },
   };
 }
 
-const openQuotes: OpenChannel = (market, symbol) => {
+const openQuotes: OpenChannel = (market, symbol, wake) => {
   const source = pricedAs(symbol, market.tradingDay());
-  const close = market.watch(source);
+  const close = market.watch(source, { trade: wake, bust: wake, prices: wake });
   return paced(
+    wake,
     latestOnly(
       () => `${market.state(source)?.quoteVersion}${market.phase(source)}`,
       () => (format) => [
@@ -50,15 +53,15 @@ const openQuotes: OpenChannel = (market, symbol) => {
   );
 };
 
-const openBooks: OpenChannel = (market, symbol) => {
+const openBooks: OpenChannel = (market, symbol, wake) => {
   const source = pricedAs(symbol, market.tradingDay());
-  const close = market.watch(source);
+  const close = market.watch(source, { prices: wake });
   const current = () => market.state(source)?.book ?? EMPTY_BOOK;
   let sent = current();
   const since =
     (previous: Book): Batch =>
     (format) => [format === "compact" ? encodeBook(symbol, sent, previous) : plainBook(symbol, sent)];
-  return paced({
+  return paced(wake, {
     close,
     // The book last sent, since the next change is measured from that one.
     snapshot: () => since(EMPTY_BOOK),
@@ -70,14 +73,21 @@ const openBooks: OpenChannel = (market, symbol) => {
   });
 };
 
-const openTrades: OpenChannel = (market, symbol) => {
+const openTrades: OpenChannel = (market, symbol, wake) => {
   const source = pricedAs(symbol, market.tradingDay());
   let pending: Trade[] = [];
   let bustSeqs: number[] = [];
+  function add(trade: Trade): void {
+    pending.push(trade);
+    wake();
+  }
   const close = market.watch(source, {
-    trade: (trade) => pending.push(trade),
-    earlierTrade: (trade) => pending.push(trade),
-    bust: (seq) => bustSeqs.push(seq),
+    trade: add,
+    earlierTrade: add,
+    bust(seq) {
+      bustSeqs.push(seq);
+      wake();
+    },
   });
 
   function endingWithLatest(trades: Trade[]): Batch {
@@ -90,6 +100,7 @@ const openTrades: OpenChannel = (market, symbol) => {
 
   return {
     close,
+    sleeps: true,
     snapshot: () => endingWithLatest(market.state(source)?.recentTrades() ?? []),
     takeChanges() {
       if (pending.length + bustSeqs.length === 0) return undefined;

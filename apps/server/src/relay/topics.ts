@@ -8,11 +8,15 @@ import { openPulse } from "./pulse";
 import { PULSE_CHANNEL, type Subscriber, type TopicName, type TopicSource, topicKey } from "./source";
 
 const BATCH_INTERVAL_MS = 25;
+/** Sleeping topics are asked too at this pace, for what no trade or price announces: a phase, a roll, a refusal. */
+const BATCHES_PER_SWEEP = 10;
 
 interface Topic {
   name: TopicName;
   market: Market;
-  open: OpenChannel;
+  open(): Publisher;
+  /** Whether the next batch asks it for changes. */
+  isAwake: boolean;
   /** The trading day on which `publisher` was last known to follow the right contract. */
   day: IsoDate;
   publisher: Publisher;
@@ -36,7 +40,7 @@ function followRoll(topic: Topic): void {
   const { name, market, day } = topic;
   topic.day = market.tradingDay();
   if (topic.day === day || pricedAs(name.symbol, topic.day) === pricedAs(name.symbol, day)) return;
-  const next = topic.open(market, name.symbol);
+  const next = topic.open();
   topic.publisher.close();
   topic.publisher = next;
   topic.behind = new Set(topic.subscribers);
@@ -49,6 +53,7 @@ export class Topics implements TopicSource {
   private readonly timer = setInterval(() => this.endBatch(), BATCH_INTERVAL_MS);
   /** Those with changes queued for the next flush. */
   private readonly owed: Subscriber[] = [];
+  private batchCount = 0;
 
   constructor(
     private readonly market: Market,
@@ -89,13 +94,18 @@ export class Topics implements TopicSource {
   }
 
   private open(name: TopicName, market: Market, open: OpenChannel): Topic {
-    const publisher = open(market, name.symbol);
-    const topic: Topic = {
+    let topic: Topic | undefined;
+    const openPublisher = () =>
+      open(market, name.symbol, () => {
+        if (topic) topic.isAwake = true;
+      });
+    topic = {
       name,
       market,
-      open,
+      open: openPublisher,
+      isAwake: true,
       day: market.tradingDay(),
-      publisher,
+      publisher: openPublisher(),
       subscribers: new Set(),
       behind: new Set(),
     };
@@ -129,13 +139,17 @@ export class Topics implements TopicSource {
 
   /** Gives each subscriber one write, with all that changed in the topics that it follows. */
   private flush(): void {
-    for (const topic of this.topics.values()) this.collect(topic);
+    const isSweep = ++this.batchCount % BATCHES_PER_SWEEP === 0;
+    for (const topic of this.topics.values()) {
+      if (topic.isAwake || isSweep || topic.behind.size > 0) this.collect(topic);
+    }
     for (const subscriber of this.owed.splice(0)) subscriber.flush();
   }
 
   private collect(topic: Topic): void {
     try {
       followRoll(topic);
+      topic.isAwake = !topic.publisher.sleeps;
       const changes = topic.publisher.takeChanges();
       if (changes) this.queueChanges(topic, changes);
       if (topic.behind.size > 0) this.catchUp(topic);
