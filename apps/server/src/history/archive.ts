@@ -1,6 +1,5 @@
 import { type Bar, type EpochMs, Flow, type FlowBar, type IsoDate } from "@pregao/core";
 import { inChunks } from "../storage/in-chunks";
-import { nextId } from "../trading/ids";
 import type { DayRow, HistoryDatabase, HistoryTables } from "./tables";
 import { packTicks, type Tick, unpackTicks } from "./ticks";
 
@@ -17,6 +16,7 @@ const BAR_COLUMNS = [
   "tradeCount",
   "turnover",
 ] as const;
+const PACKED_COLUMNS = ["firstMs", "lastMs", "tickCount", "data"] as const;
 
 type Figures = [number, number, number, number, number];
 
@@ -138,10 +138,6 @@ export class Archive {
     );
   }
 
-  saveBars(dayId: string, bars: FlowBar[]): Promise<void> {
-    return this.saveBarsOfDays([{ dayId, bars }]);
-  }
-
   saveBarsOfDays(days: { dayId: string; bars: FlowBar[] }[]): Promise<void> {
     const rows = days.flatMap(({ dayId, bars }) =>
       bars.map(({ bar, flow }) => ({ dayId, flowJson: flow ? flowToJson(flow) : null, ...bar })),
@@ -165,13 +161,22 @@ export class Archive {
     return inChunks(blocks, (some) => this.db.insertInto("blocks").values(some));
   }
 
-  /** Given the `id` of a stored block, it replaces that one. */
-  async saveTicks(dayId: string, ticks: readonly Tick[], id = nextId()): Promise<void> {
-    const packed = await packTicks(ticks);
-    await this.db
-      .insertInto("blocks")
-      .values({ id, dayId, ...packed })
-      .onConflict((conflict) => conflict.column("id").doUpdateSet(packed))
-      .execute();
+  /** A block with the `id` of a stored one replaces it. */
+  async saveTicks(blocks: { id: string; dayId: string; ticks: readonly Tick[] }[]): Promise<void> {
+    const rows = await Promise.all(
+      blocks.map(async ({ id, dayId, ticks }) => ({ id, dayId, ...(await packTicks(ticks)) })),
+    );
+    await inChunks(rows, (some) =>
+      this.db
+        .insertInto("blocks")
+        .values(some)
+        .onConflict((conflict) =>
+          conflict
+            .column("id")
+            .doUpdateSet(({ ref }) =>
+              Object.fromEntries(PACKED_COLUMNS.map((name) => [name, ref(`excluded.${name}`)])),
+            ),
+        ),
+    );
   }
 }

@@ -273,6 +273,33 @@ test("relayed trades are stored while the server runs, once each, in few blocks"
   expect(await blocks()).toEqual([4096, 5]);
 });
 
+test("forty symbols are stored in two commits, each with its own trades", async () => {
+  const { server } = await started();
+  const commits = vi.spyOn(Archive.prototype, "saveDays");
+  onTestFinished(() => commits.mockRestore());
+  const trade = {
+    timeMs: OPEN_MARKET_MS,
+    price: 3750,
+    qty: 1,
+    buyBroker: 3,
+    sellBroker: 8,
+    aggressor: "buy",
+  };
+  const counts = Array.from({ length: 40 }, (_, at) => (at === 7 ? 9000 : at + 1));
+  for (const [at, count] of counts.entries())
+    for (let sent = 0; sent < count; sent++) server.services.market.trade(`SHARE${at + 10}`, trade);
+  await server.restart();
+  expect(commits).toHaveBeenCalledTimes(2);
+
+  const archive = new Archive(await openStore(historyStore, server.options));
+  onTestFinished(() => archive.db.destroy());
+  const days = await archive.days("live").selectAll().orderBy("symbol").execute();
+  expect(days.map(({ qty }) => qty)).toEqual(counts);
+  const stored = [];
+  for await (const ticks of archive.ticks(days, 0)) stored.push(...ticks);
+  expect(days.map((day) => stored.filter(({ symbol }) => symbol === day.symbol).length)).toEqual(counts);
+});
+
 test("the demo's order flow covers the minutes that nobody watched, and adds up to their bars", async () => {
   const nowMs = brasilia.instant("2027-01-06", "15:00");
   const { user, candles } = await started({ feed: "demo", clock: { nowMs: () => nowMs } });

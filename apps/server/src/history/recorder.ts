@@ -13,6 +13,8 @@ const RECORDED_TRADE_DAYS = 30;
 const SAVES_PER_BLOCK = 30;
 /** While storage fails, ticks beyond this are dropped from the recording. Bars still count them. */
 const MAX_UNSAVED_TICKS = 1_000_000;
+/** A commit for each would cost more than relaying them, and one for all would hold up the prices. */
+const DAYS_PER_COMMIT = 32;
 
 interface Entry {
   id: string;
@@ -28,6 +30,7 @@ interface Entry {
 }
 
 const newBlock = () => ({ id: nextId(), storedCount: 0 });
+const hasUnsaved = ({ log, ticks }: Entry) => log.unsaved.size + ticks.length > 0;
 
 /** Keeps the log of each day that a market trades, and stores it unless the market is itself a replay. */
 export class Recorder {
@@ -76,13 +79,15 @@ export class Recorder {
   async save(): Promise<void> {
     const isBlockDue = ++this.saveCount % SAVES_PER_BLOCK === 0;
     const today = brasilia.date(this.market.nowMs());
+    const unsaved = this.market.feed.earlierBars ? [] : [...this.entries.values()].filter(hasUnsaved);
+    for (let from = 0; from < unsaved.length; from += DAYS_PER_COMMIT) {
+      const some = unsaved.slice(from, from + DAYS_PER_COMMIT);
+      await this.saveBars(some);
+      await this.saveTicks(some, ({ date }) => isBlockDue || date !== today);
+    }
     for (const [key, entry] of this.entries) {
-      if (!this.market.feed.earlierBars) {
-        await this.saveBars(entry);
-        await this.saveTicks(entry, isBlockDue || entry.date !== today);
-      }
       const isUnused = entry.log.minutes.length === 0 && !this.market.state(entry.symbol);
-      const isSaved = this.market.feed.earlierBars || entry.log.unsaved.size + entry.ticks.length === 0;
+      const isSaved = this.market.feed.earlierBars || !hasUnsaved(entry);
       if (!isUnused && !(entry.date < today && isSaved)) continue;
       this.entries.delete(key);
       if (this.latestBySymbol.get(entry.symbol) === entry) this.latestBySymbol.delete(entry.symbol);
@@ -149,47 +154,61 @@ export class Recorder {
     return entry;
   }
 
-  private async saveBars({ id, symbol, date, log, ready }: Entry): Promise<void> {
-    await ready;
-    const minutes = [...log.unsaved];
-    const total = minutes.length > 0 && log.total();
-    if (total) {
-      log.unsaved.clear();
-      const hasTrades = this.market.id === LIVE_MARKET_ID ? 1 : 0;
-      const day = {
-        ...total,
-        id,
-        marketId: this.market.id,
-        importId: null,
-        symbol,
-        date,
-        barMinutes: 1,
-        hasTrades,
-      } as const;
-      try {
-        await this.archive.db.transaction().execute(async (trx) => {
-          const archive = new Archive(trx);
-          await archive.saveDays([{ ...day, aggressor: this.market.source.aggressor, book: "top" }]);
-          await archive.saveBars(id, minutes);
-        });
-      } catch (error) {
-        for (const minute of minutes) log.unsaved.add(minute);
-        throw error;
-      }
-      await new Promise(setImmediate);
+  private async saveBars(entries: Entry[]): Promise<void> {
+    await Promise.all(entries.map(({ ready }) => ready));
+    const { id: marketId, source } = this.market;
+    const hasTrades = marketId === LIVE_MARKET_ID ? 1 : 0;
+    const kind = {
+      marketId,
+      importId: null,
+      barMinutes: 1,
+      hasTrades,
+      aggressor: source.aggressor,
+      book: "top",
+    } as const;
+    const changed = entries.flatMap(({ id, symbol, date, log }) => {
+      const bars = [...log.unsaved];
+      const total = bars.length > 0 && log.total();
+      return total ? { log, dayId: id, bars, day: { id, symbol, date, ...total, ...kind } } : [];
+    });
+    if (changed.length === 0) return;
+    for (const { log } of changed) log.unsaved.clear();
+    try {
+      await this.archive.db.transaction().execute(async (trx) => {
+        const archive = new Archive(trx);
+        await archive.saveDays(changed.map(({ day }) => day));
+        await archive.saveBarsOfDays(changed);
+      });
+    } catch (error) {
+      for (const { log, bars } of changed) for (const bar of bars) log.unsaved.add(bar);
+      throw error;
     }
+    await new Promise(setImmediate);
   }
 
-  private async saveTicks(entry: Entry, isBlockDue: boolean): Promise<void> {
-    for (let isFull = true; isFull && entry.ticks.length > 0; ) {
-      const { block } = entry;
-      const ticks = entry.ticks.slice(0, TICKS_PER_BLOCK);
-      if (ticks.length > block.storedCount) await this.archive.saveTicks(entry.id, ticks, block.id);
-      block.storedCount = ticks.length;
-      isFull = ticks.length === TICKS_PER_BLOCK;
-      if (!isFull && !isBlockDue) return;
-      entry.ticks.splice(0, ticks.length);
-      entry.block = newBlock();
+  /** Each round stores the next block of every day that has one. */
+  private async saveTicks(entries: Entry[], isBlockDue: (entry: Entry) => boolean): Promise<void> {
+    for (let left = entries; left.length > 0; ) {
+      const blocks = left
+        .filter(({ ticks }) => ticks.length > 0)
+        .map((entry) => ({
+          entry,
+          id: entry.block.id,
+          dayId: entry.id,
+          ticks: entry.ticks.slice(0, TICKS_PER_BLOCK),
+        }));
+      await this.archive.saveTicks(
+        blocks.filter(({ entry, ticks }) => ticks.length > entry.block.storedCount),
+      );
+      left = [];
+      for (const { entry, ticks } of blocks) {
+        const isFull = ticks.length === TICKS_PER_BLOCK;
+        entry.block.storedCount = ticks.length;
+        if (isFull) left.push(entry);
+        if (!isFull && !isBlockDue(entry)) continue;
+        entry.ticks.splice(0, ticks.length);
+        entry.block = newBlock();
+      }
     }
   }
 }

@@ -1,5 +1,5 @@
 import { promisify } from "node:util";
-import { constants, deflateRaw, inflateRaw } from "node:zlib";
+import { constants, deflateRaw, deflateRawSync, inflateRaw } from "node:zlib";
 import { AGGRESSORS, type EpochMs, type Price, type Trade } from "@pregao/core";
 
 /** A trade with the best prices at that moment, or with a `qty` of 0 only those. A price of 0 is unknown. */
@@ -9,6 +9,8 @@ export interface Tick extends Trade {
 }
 
 export const TICKS_PER_BLOCK = 4096;
+/** Handing fewer than this to zlib's thread takes longer than packing them here. */
+const TICKS_WORTH_A_THREAD = 256;
 
 /** A tick is this many 32-bit integers, the first of which is its time since some base. */
 export const TICK_WIDTH = 8;
@@ -47,7 +49,10 @@ export async function packTicks(ticks: readonly Tick[]) {
   for (const tick of ticks) writeTick(numbers, at++ * TICK_WIDTH, tick, firstMs);
   // With room for all of its output, zlib finishes on its own thread instead of waiting for this one.
   const options = { level: constants.Z_BEST_SPEED, chunkSize: numbers.byteLength + constants.Z_MIN_CHUNK };
-  const data = await promisify(deflateRaw)(numbers, options);
+  const data =
+    ticks.length < TICKS_WORTH_A_THREAD
+      ? deflateRawSync(numbers, options)
+      : await promisify(deflateRaw)(numbers, options);
   return { firstMs, lastMs, tickCount: ticks.length, data };
 }
 
