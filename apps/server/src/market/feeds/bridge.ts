@@ -2,6 +2,7 @@ import type { Socket } from "node:net";
 import type { BookLevel, Clock, EpochMs, Price } from "@pregao/core";
 import { plainMessageSchema } from "@pregao/protocol";
 import type { Logger } from "pino";
+import { z } from "zod";
 import { type Feed, type FeedSink, LIVE_MARKET_ID, MAX_BOOK_LEVELS } from "../feed";
 import { FeedClock } from "../feed-clock";
 import type { ClockReading } from "../tables";
@@ -21,9 +22,12 @@ function bestFirst(levels: [Price, number, number?][], direction: 1 | -1): BookL
     .slice(0, MAX_BOOK_LEVELS);
 }
 
+/** Every level of every book passes through it, and compiled it is several times faster. */
+const messageSchema = z.compile(plainMessageSchema, { strict: true });
+
 function parseLine(line: string) {
   try {
-    return plainMessageSchema.parse(JSON.parse(line));
+    return messageSchema.parse(JSON.parse(line));
   } catch {
     return undefined;
   }

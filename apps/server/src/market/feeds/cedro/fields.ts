@@ -10,13 +10,46 @@ import {
   toPrice,
 } from "@pregao/core";
 
+/** As `line.split(":")`, which leaves compiled code for V8's runtime and took a third of the time to read a line. */
+export function fieldsOf(line: string): string[] {
+  const fields: string[] = [];
+  let start = 0;
+  for (let end = line.indexOf(":"); end >= 0; end = line.indexOf(":", start)) {
+    fields.push(line.slice(start, end));
+    start = end + 1;
+  }
+  fields.push(line.slice(start));
+  return fields;
+}
+
+const ZERO = "0".charCodeAt(0);
+const POINT = ".".charCodeAt(0);
+/** So many digits are exact in a double, which makes their division by a power of ten round as `Number` does. */
+const MAX_EXACT_DIGITS = 15;
+
+/** As `Number(text)`, which is several times slower on plain decimals. A line holds up to six. */
+export function numberOf(text: string): number {
+  if (text.length > MAX_EXACT_DIGITS) return Number(text);
+  let digits = 0;
+  let scale = 0;
+  for (let at = 0; at < text.length; at++) {
+    const code = text.charCodeAt(at);
+    if (code >= ZERO && code <= ZERO + 9) {
+      digits = digits * 10 + (code - ZERO);
+      scale *= 10;
+    } else if (code === POINT && scale === 0 && at > 0) scale = 1;
+    else return Number(text);
+  }
+  return scale === 0 ? digits : digits / scale;
+}
+
 // Each reader gives undefined for a field that is missing or is not what it should be.
 
 /** Stored trades keep their figures in 32 bits. */
 export const MAX_STORED_COUNT = 2 ** 31 - 1;
 
 function readNumber(text: string | undefined, max: number): number | undefined {
-  const value = text ? Number(text) : Number.NaN;
+  const value = text ? numberOf(text) : Number.NaN;
   return value >= 0 && value <= max ? value : undefined;
 }
 

@@ -18,7 +18,7 @@ import type { ClockReading } from "../../tables";
 import { BadLines } from "../bad-lines";
 import { Candles } from "./candles";
 import { handleError, type Parts } from "./errors";
-import { readInstant } from "./fields";
+import { fieldsOf, readInstant } from "./fields";
 import { Link } from "./link";
 import { Listings } from "./listings";
 import { Newsroom } from "./newsroom";
@@ -150,7 +150,7 @@ export class CedroFeed implements Feed {
     for (const untrimmed of lines) {
       const line = untrimmed.trim();
       const isQuote = line.startsWith("T:") && line.endsWith("!");
-      const fields = (isQuote ? line.slice(0, -1) : line).split(":");
+      const fields = fieldsOf(isQuote ? line.slice(0, -1) : line);
       if (!this.read(parts, fields)) this.badLines.add();
     }
     parts.subscriptions.flush();
