@@ -1,6 +1,5 @@
-import { useCallback } from "react";
-import { useTranslation } from "react-i18next";
-import { i18n, type Language } from "./language";
+import { useMemo } from "react";
+import { i18n, type Language, useLanguage } from "./language";
 
 interface TextTree {
   [key: string]: string | TextTree;
@@ -31,13 +30,17 @@ export function defineTexts<Tree extends TextTree>(texts: { pt: Tree; en: NoInfe
   return { ...texts, namespace };
 }
 
+/** Not react-i18next's hook, which rebuilds its options on every render, and so for every price at every tick. */
 export function useTexts<Defined extends Texts<TextTree>>(texts: Defined): Translate<Defined> {
-  const { t } = useTranslation(texts.namespace);
-  return useCallback((key: string, values = {}) => t(key, values), [t]);
+  const language = useLanguage();
+  return useMemo(() => translator(texts, language), [texts, language]);
 }
 
-/** For code outside React. It speaks whichever language is current when it is called. */
-export function translator<Defined extends Texts<TextTree>>(texts: Defined): Translate<Defined> {
-  const t = i18n.getFixedT(null, texts.namespace);
+/** For code outside React. Given no language, it speaks whichever is current when it is called. */
+export function translator<Defined extends Texts<TextTree>>(
+  texts: Defined,
+  language: Language | null = null,
+): Translate<Defined> {
+  const t = i18n.getFixedT(language, texts.namespace);
   return (key: string, values = {}) => t(key, values);
 }

@@ -1,8 +1,9 @@
 import "intl-pluralrules";
+import { Cell } from "@pregao/client";
 import { getLocales } from "expo-localization";
 import { createInstance } from "i18next";
-import { initReactI18next, useTranslation } from "react-i18next";
 import { declareLanguage } from "../platform/page-language";
+import { useCell } from "../state/cell";
 
 export type Language = "pt" | "en";
 
@@ -12,25 +13,25 @@ export const i18n = createInstance();
 
 i18n.on("languageChanged", (language) => declareLanguage(language === "pt" ? "pt-BR" : language));
 
-void i18n.use(initReactI18next).init({
+void i18n.init({
   lng: deviceLanguage(),
   fallbackLng: "pt",
   resources: {},
   initAsync: false,
   // React draws every string as text, so escaping would only garble it.
   interpolation: { escapeValue: false },
-  react: { useSuspense: false },
 });
 
-export const currentLanguage = (): Language => (i18n.language === "en" ? "en" : "pt");
+const spoken = new Cell(deviceLanguage());
+
+export const currentLanguage = spoken.get;
 
 /** With no language, follows the device. */
 export function setLanguage(language?: Language | null): void {
   const next = language ?? deviceLanguage();
-  if (next !== currentLanguage()) void i18n.changeLanguage(next);
+  if (next === currentLanguage()) return;
+  void i18n.changeLanguage(next);
+  spoken.set(next);
 }
 
-export function useLanguage(): Language {
-  useTranslation();
-  return currentLanguage();
-}
+export const useLanguage = (): Language => useCell(spoken);

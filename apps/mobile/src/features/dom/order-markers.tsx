@@ -1,5 +1,5 @@
 import type { Order, OrderTerms, Price } from "@pregao/core";
-import { useRef, useState } from "react";
+import { memo, useRef, useState } from "react";
 import { type GestureResponderEvent, View, type ViewStyle } from "react-native";
 import { useFormat, useTexts } from "../../i18n";
 import { haptics } from "../../platform";
@@ -120,7 +120,7 @@ function Marker({ group, topOf, disabled, onDragChange }: MarkersProps & { group
 }
 
 /** Tap one to cancel it, or drag it to another price. Stops are outlined. */
-export function OrderMarkers(props: MarkersProps) {
+export const OrderMarkers = memo(function OrderMarkers(props: MarkersProps) {
   const { traded } = useInstrument();
   const working = useWorkingOrders(traded.symbol);
   const unanswered = useUnansweredTickets().filter(({ symbol }) => symbol === traded.symbol);
@@ -137,7 +137,7 @@ export function OrderMarkers(props: MarkersProps) {
     groups.set(key, group);
   }
   return [...groups].map(([key, group]) => <Marker key={key} group={group} {...props} />);
-}
+});
 
 const useStyles = makeStyles(() => ({
   target: { position: "absolute", width: MARKER_WIDTH, height: ROW_HEIGHT, padding: 3, userSelect: "none" },

@@ -18,7 +18,10 @@ const SETTLE_MS = 200;
 export function useLadderScroll(centre: Price, tick: Price, height: number) {
   const scrollView = useRef<ComponentRef<typeof ScrollView>>(null);
   const [anchor, setAnchor] = useState(centre);
-  const rowOf = (price: Price) => REACH_ROWS + Math.round((anchor - price) / tick);
+  const rowOf = useCallback(
+    (price: Price) => REACH_ROWS + Math.round((anchor - price) / tick),
+    [anchor, tick],
+  );
   const priceOf = (row: number): Price => anchor + (REACH_ROWS - row) * tick;
   const visibleRows = Math.ceil(height / ROW_HEIGHT);
   const centredRow = (row: number) => row - Math.floor((height / ROW_HEIGHT - 1) / 2);
@@ -95,7 +98,7 @@ export function useLadderScroll(centre: Price, tick: Price, height: number) {
     scrollProps,
     contentHeight: (2 * REACH_ROWS + 1) * ROW_HEIGHT,
     prices,
-    topOf: (price: Price) => rowOf(price) * ROW_HEIGHT,
+    topOf: useCallback((price: Price) => rowOf(price) * ROW_HEIGHT, [rowOf]),
     isSettled: useCallback(() => performance.now() - motion.current.movedAt > SETTLE_MS, []),
     isFollowing,
     recentre,

@@ -1,5 +1,5 @@
 import type { Instrument } from "@pregao/core";
-import { useState } from "react";
+import { memo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useFormat, useTexts } from "../../i18n";
 import { useTerminal } from "../../session";
@@ -36,7 +36,7 @@ function Phase({ symbol }: { symbol: string }) {
   );
 }
 
-export function InstrumentTitle({ instrument }: { instrument: Instrument }) {
+export const InstrumentTitle = memo(function InstrumentTitle({ instrument }: { instrument: Instrument }) {
   const t = useTexts(texts);
   const [isChoosing, setChoosing] = useState(false);
   return (
@@ -59,7 +59,7 @@ export function InstrumentTitle({ instrument }: { instrument: Instrument }) {
       {isChoosing && <SymbolSheet onClose={() => setChoosing(false)} />}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   title: { flex: 1, minHeight: 44, justifyContent: "center" },

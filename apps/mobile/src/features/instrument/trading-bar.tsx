@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { memo, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useTexts } from "../../i18n";
 import { useMode } from "../../session";
@@ -20,7 +20,7 @@ interface TradingBarProps {
 }
 
 /** The same buttons in the same place under every tab. Their widths never depend on what they say. */
-export function TradingBar({ isOneRow, standsAside }: TradingBarProps) {
+export const TradingBar = memo(function TradingBar({ isOneRow, standsAside }: TradingBarProps) {
   const t = useTexts(texts);
   const trader = useTrader();
   const mode = useMode();
@@ -114,7 +114,7 @@ export function TradingBar({ isOneRow, standsAside }: TradingBarProps) {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   aside: { display: "none" },

@@ -7,20 +7,18 @@ import {
   parseContract,
   pricedAs,
 } from "@pregao/core";
-import { getSparkline } from "@pregao/protocol";
-import { useQuery } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
 import { useMemo } from "react";
 import { Pressable, type PressableProps, View } from "react-native";
 import { useFormat, useTexts } from "../../i18n";
-import { useApi, useConnection, useTerminal } from "../../session";
+import { useConnection, useTerminal } from "../../session";
 import { useCell, useCellWhile } from "../../state/cell";
-import { Chip, makeStyles, margins, Sparkline, signColour, Text, Touchable, tint, useTheme } from "../../ui";
+import { Chip, makeStyles, margins, signColour, Text, Touchable, tint, useTheme } from "../../ui";
 import { openInstrument } from "../shell/open-instrument";
 import { texts } from "./texts";
+import { Trend } from "./trend";
 
 export const ROW_HEIGHT = 68;
-const SPARKLINE_REFRESH_MS = 60_000;
 const ROOT_LENGTH = 3;
 
 interface QuoteRowProps extends Omit<PressableProps, "style"> {
@@ -72,18 +70,10 @@ function LiveRow({ instrument, standsFor, isInView, ...actions }: LiveRowProps) 
   const format = useFormat();
   const styles = useStyles();
   const { colours } = useTheme();
-  const api = useApi();
   const isVisible = useIsFocused() && isInView;
   const liveQuote = useTerminal().market.quote(symbol);
   const quote = useCellWhile(isVisible, liveQuote);
   const isFresh = useCell(liveQuote.isFresh);
-  const closes = useQuery({
-    queryKey: ["sparkline", symbol],
-    queryFn: () => api.call(getSparkline, { query: { symbol } }),
-    enabled: isVisible,
-    staleTime: SPARKLINE_REFRESH_MS,
-    refetchInterval: SPARKLINE_REFRESH_MS,
-  });
 
   const last = format.price(quote?.last, instrument);
   const changePct = quote?.last == null ? undefined : Number(quote.changePct.toFixed(2));
@@ -107,7 +97,7 @@ function LiveRow({ instrument, standsFor, isInView, ...actions }: LiveRowProps) 
         </Text>
       </View>
       <View style={styles.trend}>
-        <Sparkline values={closes.data} colour={colour} />
+        <Trend symbol={symbol} colour={colour} isWanted={isVisible && quote !== undefined} />
       </View>
       <View style={styles.right}>
         <Text size="price" weight="bold" colour={isFresh ? "text" : "muted"}>
