@@ -169,3 +169,12 @@ test("the ladder goes on following a price that creeps a tick at a time", async 
   }
   await expect(button(page, "Centralizar")).toHaveCount(0);
 });
+
+test("a ladder reopened on a shorter screen is centred and follows the price", async ({ page }) => {
+  await tab(page, "Boleta").tap();
+  await page.setViewportSize({ width: 360, height: 560 });
+  await tab(page, "DOM").tap();
+  await expect(button(page, "Vender a 37,52")).toBeInViewport({ ratio: 0.9 });
+  await expect(button(page, "Comprar a 37,51")).toBeInViewport({ ratio: 0.9 });
+  await expect(button(page, "Centralizar")).toHaveCount(0);
+});

@@ -31,6 +31,9 @@ test("prices need no Skia, a still ladder asks for no frames, and charts share o
   await expect(page.getByTestId("watchlist-PETR4")).toBeAttached();
   await expect.poll(() => page.evaluate(() => window.requestsInTenFrames())).toBe(0);
   expect(fetched.filter((url) => /wasm|Skia|loaded-chart/.test(url))).toEqual([]);
+  const script = await (await page.request.get(fetched.find((url) => url.includes("/entry-")))).text();
+  expect(script.slice(0, 40)).toContain("allFunctionsCalledOnLoad");
+  expect(script.includes("Ongeldige invoer"), "Zod's translations are bundled").toBe(false);
 
   await tab(page, "Gráfico").tap();
   const first = await page.locator("canvas").elementHandle();

@@ -1,15 +1,18 @@
+import { Cell } from "@pregao/client";
 import { roundToTick } from "@pregao/core";
-import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useTexts } from "../../i18n";
 import { useConnection, useTerminal } from "../../session";
-import { useKeptAlive, useSelected } from "../../state/cell";
+import { useCell, useKeptAlive, useSelected } from "../../state/cell";
 import { EmptyState, Loading, Text } from "../../ui";
 import { useInstrument } from "../instrument/context";
 import { PositionStrip } from "../instrument/position-strip";
 import { Ladder } from "./ladder";
 import { MARKER_WIDTH } from "./ladder-row";
 import { texts } from "./texts";
+
+/** It outlives the tab, so that the next ladder is drawn without waiting to be measured. */
+const ladderHeight = new Cell(0);
 
 function LadderOrReason({ height }: { height: number }) {
   const t = useTexts(texts);
@@ -25,7 +28,7 @@ function LadderOrReason({ height }: { height: number }) {
 export function DomTab() {
   const t = useTexts(texts);
   const book = useConnection().source?.book ?? "depth";
-  const [height, setHeight] = useState(0);
+  const height = useCell(ladderHeight);
   // Asked for now, so that they arrive with the quote and the ladder is first drawn complete.
   const { market } = useTerminal();
   const { symbol } = useInstrument().watched;
@@ -46,7 +49,7 @@ export function DomTab() {
           </Text>
         ))}
       </View>
-      <View style={styles.fill} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
+      <View style={styles.fill} onLayout={({ nativeEvent }) => ladderHeight.set(nativeEvent.layout.height)}>
         {height > 0 && <LadderOrReason height={height} />}
       </View>
     </>
