@@ -32,6 +32,8 @@ export function useLadderScroll(centre: Price, tick: Price, height: number) {
   const [isHeld, setHeld] = useState(false);
   const motion = useRef({
     offset: 0,
+    /** A phone may report the offset before the last `scrollTo` after it, which is no scroll by the user. */
+    formerOffset: Number.NaN,
     movedAt: Number.NEGATIVE_INFINITY,
     release: undefined as ReturnType<typeof setTimeout> | undefined,
   });
@@ -45,6 +47,7 @@ export function useLadderScroll(centre: Price, tick: Price, height: number) {
 
   const homeOffset = centredRow(REACH_ROWS) * ROW_HEIGHT;
   const goHome = useCallback(() => {
+    if (motion.current.offset !== homeOffset) motion.current.formerOffset = motion.current.offset;
     motion.current.offset = homeOffset;
     scrollView.current?.scrollTo({ y: homeOffset, animated: false });
   }, [homeOffset]);
@@ -73,8 +76,11 @@ export function useLadderScroll(centre: Price, tick: Price, height: number) {
     scrollEventThrottle: 16,
     onContentSizeChange: goHome,
     onScroll({ nativeEvent: { contentOffset } }: NativeSyntheticEvent<NativeScrollEvent>) {
+      const isAt = (offset: number) => Math.abs(contentOffset.y - offset) < 2;
+      if (isAt(motion.current.formerOffset) && !isAt(motion.current.offset)) return;
+      motion.current.formerOffset = Number.NaN;
       setTopRow(Math.round(contentOffset.y / ROW_HEIGHT));
-      if (Math.abs(contentOffset.y - motion.current.offset) < 2) return;
+      if (isAt(motion.current.offset)) return;
       motion.current.offset = contentOffset.y;
       motion.current.movedAt = performance.now();
       setFollowing(false);
