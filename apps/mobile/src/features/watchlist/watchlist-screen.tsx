@@ -125,7 +125,10 @@ export function WatchlistScreen() {
         <ListsSheet
           lists={query.data}
           chosenId={list.id}
-          onChoose={choose}
+          onChoose={(id) => {
+            setAdded(undefined);
+            choose(id);
+          }}
           onClose={() => setChoosingList(false)}
         />
       )}
