@@ -78,7 +78,7 @@ export function send(draft: Draft, order: OrderRecord): OrderRecord {
   return draft.update(order, { isHeld: false });
 }
 
-function admit(draft: Draft, order: OrderRecord, instrument: Instrument): OrderRecord {
+export function admit(draft: Draft, order: OrderRecord, instrument: Instrument): OrderRecord {
   const { blockedBy, market } = draft.context;
   const refusal =
     blockedBy ??

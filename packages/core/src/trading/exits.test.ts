@@ -29,6 +29,46 @@ describe("Zero position at a broker", () => {
     expect([ledger.legs(), ledger.account.brackets, ledger.requests]).toEqual([{}, {}, []]);
   });
 
+  describe.each(["flatten", "reverse"])("a %s that cancelled the user's own stop", (kind) => {
+    const stop = { side: "sell", type: "stop_limit", stopPrice: 199_900_00, price: 199_800_00 };
+
+    function closing() {
+      const ledger = holdingTwo({});
+      ledger.open("sell", 2, stop.price, stop);
+      ledger.open("sell", 2, 200_500_00);
+      ledger.exit(kind);
+      ledger.answerAll();
+      const [close] = ledger.account.working.values();
+      return { ledger, close, working: () => [...ledger.account.working.values()] };
+    }
+
+    test("puts it back when the close is refused", () => {
+      const { ledger, close, working } = closing();
+      ledger.report(close.id, { type: "rejected", reason: "venue" });
+      expect(working()).toMatchObject([{ ...stop, qty: 2, isSent: true }]);
+    });
+
+    test("puts it back for what a close left open", () => {
+      const { ledger, close, working } = closing();
+      ledger.fill(close.id, 1, 199_995_00);
+      ledger.report(close.id, { type: "cancelled" });
+      expect(working()).toMatchObject([{ ...stop, qty: 1 }]);
+    });
+
+    test("sends its limit if the trigger was passed meanwhile", () => {
+      const { ledger, close, working } = closing();
+      ledger.prices.last = 199_850_00;
+      ledger.report(close.id, { type: "rejected", reason: "venue" });
+      expect(working()).toMatchObject([{ type: "limit", price: stop.price, stopPrice: undefined, qty: 2 }]);
+    });
+
+    test("leaves it cancelled when the close fills", () => {
+      const { ledger, close, working } = closing();
+      ledger.fill(close.id, close.qty, 199_995_00);
+      expect(working()).toEqual([]);
+    });
+  });
+
   test("chases what a market order left resting, but not during an auction", () => {
     const ledger = holdingTwo({});
     const [first] = ledger.exit("flatten");
