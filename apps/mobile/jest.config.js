@@ -37,5 +37,7 @@ module.exports = {
   // The tests in deeper folders are of code that is the same on both.
   projects: [project("ios", "**/*.test.{ts,tsx}"), project("android", "*.test.tsx")],
   globalSetup: "../../scripts/set-up.js",
+  // Nearly all the time goes to compiling the app, once for each platform.
+  maxWorkers: 2,
   testTimeout: 120_000,
 };
