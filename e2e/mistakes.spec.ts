@@ -1,6 +1,14 @@
-import type { Locator } from "@playwright/test";
+import type { Locator, Page } from "@playwright/test";
 import { brasilia } from "@pregao/core";
 import { button, centreOf, expect, ordersOf, place, readyToTrade, sheetButton, tab, test } from "./support";
+
+/** Pausing at a later time would skip heartbeats, and the present has passed by the time it is asked for. */
+async function stopTimers(page: Page) {
+  const now = await page.evaluate(() => Date.now());
+  await page.clock.setFixedTime(now);
+  await page.clock.pauseAt(now);
+  await page.clock.setSystemTime(now);
+}
 
 test.beforeEach(async ({ server }) => {
   server.bridge.pin("PETR4", 37.51, 37.52);
@@ -45,7 +53,7 @@ test("a double tap on a confirmation does not reach the button under it", async 
   await centreOf(sheetButton(page, "Comprar"));
 
   // The page's timers stand still, so the second tap is a bounce however slow the machine is.
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 1000);
+  await stopTimers(page);
   await touch.tap(cancelAll);
   await expect(page.getByRole("dialog")).toHaveCount(0);
   await touch.tap(cancelAll);
@@ -67,7 +75,7 @@ test("a double tap asks about a cross, reverses or cancels only once", async ({
   /** Taps again as soon as the first tap has had its effect, with the page's timers stopped. */
   async function doubleTap(target: Locator, effect: Locator) {
     const spot = await centreOf(target);
-    await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 1000);
+    await stopTimers(page);
     await touch.tap(spot);
     await expect(effect).toBeAttached();
     await page.clock.runFor(200);
