@@ -1,4 +1,4 @@
-import { expect, readyToTrade, tab, test } from "./support";
+import { button, expect, readyToTrade, tab, test } from "./support";
 
 test("prices need no Skia, a still ladder asks for no frames, and charts share one context", async ({
   page,
@@ -41,4 +41,11 @@ test("prices need no Skia, a still ladder asks for no frames, and charts share o
   await first.waitForElementState("hidden");
   await tab(page, "Gráfico").tap();
   await expect.poll(() => first.evaluate((canvas) => canvas.isConnected)).toBe(true);
+
+  const candleFetches = () => fetched.filter((url) => /candles.*limit=600/.test(url)).length;
+  await expect.poll(candleFetches).toBe(2);
+  await button(page, /^Tipo de gráfico/).tap();
+  await page.getByRole("radio", { name: "Linha" }).tap();
+  await expect(button(page, "Tipo de gráfico, Linha")).toBeVisible();
+  expect(candleFetches(), "another type of chart reuses the bars").toBe(2);
 });

@@ -2,8 +2,9 @@ import type { ChartEvent, Seen } from "@pregao/chart";
 import { Cell } from "@pregao/client";
 import type { ChartContent } from "@pregao/protocol";
 import { useEffect, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { type LayoutChangeEvent, StyleSheet, View } from "react-native";
 import { haptics } from "../../platform";
+import { useCell } from "../../state/cell";
 import { ErrorState, Loading, useIsLandscape } from "../../ui";
 import { useInstrument } from "../instrument/context";
 import { ChartCanvas } from "./canvas/chart-canvas";
@@ -27,6 +28,15 @@ import { useScene } from "./use-scene";
 
 export { loadFonts } from "./canvas/load-fonts";
 
+/** It outlives the tab, so that the next chart is drawn without waiting to be measured. */
+const chartSize = new Cell({ width: 0, height: 0 });
+
+function measure({ nativeEvent }: LayoutChangeEvent) {
+  const { width, height } = nativeEvent.layout;
+  const known = chartSize.get();
+  if (width !== known.width || height !== known.height) chartSize.set({ width, height });
+}
+
 export function LoadedChart({ fonts }: { fonts: Fonts }) {
   const { query, layout, change } = useLayout(useInstrument().watched.symbol);
   if (layout) return <Workspace layout={layout} fonts={fonts} onChange={change} />;
@@ -45,7 +55,7 @@ function Workspace({
   const desk = useInstrument();
   const instrument = desk.watched;
   const [port, setPort] = useState<ChartPort>();
-  const [size, setSize] = useState({ width: 0, height: 0 });
+  const size = useCell(chartSize);
   const [canvasCount, setCanvasCount] = useState(0);
   const isLandscape = useIsLandscape();
   const [sheet, setSheet] = useState<SheetName>();
@@ -78,11 +88,7 @@ function Workspace({
   return (
     <View style={[styles.fill, isLandscape && styles.sideways]}>
       <Toolbar isRail={isLandscape} layout={layout} drawings={drawings} onOpen={setSheet} />
-      <View
-        testID="chart"
-        style={styles.fill}
-        onLayout={({ nativeEvent: { layout: box } }) => setSize({ width: box.width, height: box.height })}
-      >
+      <View testID="chart" style={styles.fill} onLayout={measure}>
         {size.height > 0 && (
           <ChartCanvas
             key={canvasCount}

@@ -1,7 +1,7 @@
 import { Cell } from "@pregao/client";
-import { SYMBOL_PATTERN } from "@pregao/core";
+import { describeInstrument, type Instrument, SYMBOL_PATTERN } from "@pregao/core";
 import { useIsFocused, useLocalSearchParams } from "expo-router";
-import { type ComponentType, useEffect, useState } from "react";
+import { type ComponentType, useEffect, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useTexts } from "../../i18n";
 import { useTerminal } from "../../session";
@@ -32,48 +32,38 @@ const SQUEEZED_HEIGHT = 330;
 /** The next instrument opens on the tab that was used last. */
 const lastTab = new Cell<TabName>("chart");
 
-function Instrument({ symbol, linkedTab }: { symbol: string; linkedTab: TabName | undefined }) {
+/** The tab and the trading bar. They are mounted anew for each symbol, so that no order being drafted survives. */
+function Desk({ watched, tab }: { watched: Instrument; tab: TabName }) {
   const t = useTexts(texts);
   const terminal = useTerminal();
   const isLandscape = useIsLandscape();
   const isFocused = useIsFocused();
-  const { desk, mini, isViaMini, setViaMini, crossMode, closeCross } = useDesk(symbol);
-  const { watched, traded, qty } = desk;
-  const [tab, setTab] = useState(linkedTab ?? lastTab.get());
+  const { desk, mini, isViaMini, setViaMini, crossMode, closeCross } = useDesk(watched);
+  const { traded, qty } = desk;
   const [isSqueezed, setSqueezed] = useState(false);
-  useEffect(() => lastTab.set(tab), [tab]);
 
   const Tab = TABS[tab];
-  const tabs = (
-    <Tabs
-      tabs={TAB_NAMES.map((value) => ({ value, label: t(`tab.${value}`) }))}
-      value={tab}
-      onChange={setTab}
-    />
-  );
   return (
     <InstrumentContext value={desk}>
-      <Screen back title={<InstrumentTitle instrument={watched} />} tabs={tabs}>
-        <View
-          style={styles.fill}
-          onLayout={({ nativeEvent }) => setSqueezed(nativeEvent.layout.height < SQUEEZED_HEIGHT)}
-        >
-          {isFocused && <RefusalNote symbol={symbol} />}
-          <View style={styles.tab}>
-            <TabBoundary key={`${tab} ${traded.symbol} ${terminal.id}`}>{isFocused && <Tab />}</TabBoundary>
-          </View>
-          {mini && (
-            <SwitchRow
-              label={t(isViaMini ? "viaOn" : "via", { symbol: mini })}
-              tabular
-              value={isViaMini}
-              onChange={setViaMini}
-              style={styles.via}
-            />
-          )}
-          <TradingBar isOneRow={isLandscape} standsAside={tab === "tradepad" && isSqueezed && !isLandscape} />
+      <View
+        style={styles.fill}
+        onLayout={({ nativeEvent }) => setSqueezed(nativeEvent.layout.height < SQUEEZED_HEIGHT)}
+      >
+        {isFocused && <RefusalNote symbol={watched.symbol} />}
+        <View style={styles.tab}>
+          <TabBoundary key={`${tab} ${traded.symbol} ${terminal.id}`}>{isFocused && <Tab />}</TabBoundary>
         </View>
-      </Screen>
+        {mini && (
+          <SwitchRow
+            label={t(isViaMini ? "viaOn" : "via", { symbol: mini })}
+            tabular
+            value={isViaMini}
+            onChange={setViaMini}
+            style={styles.via}
+          />
+        )}
+        <TradingBar isOneRow={isLandscape} standsAside={tab === "tradepad" && isSqueezed && !isLandscape} />
+      </View>
       {crossMode && (
         <CrossSheet
           mode={crossMode}
@@ -84,6 +74,29 @@ function Instrument({ symbol, linkedTab }: { symbol: string; linkedTab: TabName 
         />
       )}
     </InstrumentContext>
+  );
+}
+
+function TabbedInstrument({ symbol, linkedTab }: { symbol: string; linkedTab: TabName | undefined }) {
+  const t = useTexts(texts);
+  const watched = useMemo(() => describeInstrument(symbol), [symbol]);
+  const [tab, setTab] = useState(linkedTab ?? lastTab.get());
+  useEffect(() => lastTab.set(tab), [tab]);
+
+  const tabs = useMemo(
+    () => (
+      <Tabs
+        tabs={TAB_NAMES.map((value) => ({ value, label: t(`tab.${value}`) }))}
+        value={tab}
+        onChange={setTab}
+      />
+    ),
+    [t, tab],
+  );
+  return (
+    <Screen back title={<InstrumentTitle key={symbol} instrument={watched} />} tabs={tabs}>
+      <Desk key={symbol} watched={watched} tab={tab} />
+    </Screen>
   );
 }
 
@@ -98,8 +111,10 @@ export function InstrumentScreen() {
       </Screen>
     );
   }
+  const linkedTab = TAB_NAMES.find((name) => name === params.tab);
+  // A link that names a tab starts afresh on it.
   return (
-    <Instrument key={symbol} symbol={symbol} linkedTab={TAB_NAMES.find((name) => name === params.tab)} />
+    <TabbedInstrument key={linkedTab && `${symbol} ${linkedTab}`} symbol={symbol} linkedTab={linkedTab} />
   );
 }
 

@@ -1,19 +1,18 @@
 import { Cell } from "@pregao/client";
-import { describeInstrument, type Mode, miniContractFor } from "@pregao/core";
+import { describeInstrument, type Instrument, type Mode, miniContractFor } from "@pregao/core";
 import { useMemo, useState } from "react";
 import { useConnection, useMode, useSession, useSettings } from "../../session";
 import { useCell } from "../../state/cell";
 import type { InstrumentDesk } from "./context";
 
 /** What is watched, where its orders go and in what size. */
-export function useDesk(symbol: string) {
+export function useDesk(watched: Instrument) {
   const session = useSession();
   const { tradingDay } = useConnection();
   const { defaultQty } = useSettings();
   const [crossMode, setCrossMode] = useState<Mode>();
 
-  const watched = useMemo(() => describeInstrument(symbol), [symbol]);
-  const mini = tradingDay && miniContractFor(symbol, tradingDay);
+  const mini = tradingDay && miniContractFor(watched.symbol, tradingDay);
   const [isViaMini, setViaMini] = useState(!watched.tradable);
   const traded = useMemo(
     () => (mini && isViaMini ? describeInstrument(mini) : watched),

@@ -26,6 +26,7 @@ export class BarFeed {
   private waiting: Map<number, Bar> | undefined;
   private listener: Listener | undefined;
   private loads = 0;
+  private hasLoaded = false;
 
   constructor(
     readonly terminal: Terminal,
@@ -34,8 +35,7 @@ export class BarFeed {
   ) {}
 
   /** Answers how to stop. */
-  start(listener: Listener): () => void {
-    this.listener = listener;
+  start(): () => void {
     const { market, connection } = this.terminal;
     let snapshots = 0;
     const isLiveAtStart = connection.state.get().status === "live";
@@ -47,8 +47,16 @@ export class BarFeed {
     });
     return () => {
       unfollow();
-      this.listener = undefined;
       this.loads++;
+    };
+  }
+
+  /** The bars may arrive before there is a canvas to take them. Answers how to stop. */
+  listen(listener: Listener): () => void {
+    this.listener = listener;
+    if (this.hasLoaded) listener.onReset();
+    return () => {
+      this.listener = undefined;
     };
   }
 
@@ -92,6 +100,7 @@ export class BarFeed {
   }
 
   private reset(): void {
+    this.hasLoaded = true;
     this.status.set(this.bars.length > 0 ? "ready" : "empty");
     this.listener?.onReset();
   }

@@ -48,7 +48,7 @@ export class Plotter {
   /** Answers how to stop. */
   start(): () => void {
     this.port.clear();
-    return this.feed.start({
+    return this.feed.listen({
       onReset: () => {
         this.series = new Series(shapeOf(this.form), this.feed.bars);
         this.setIndicators(this.indicators);

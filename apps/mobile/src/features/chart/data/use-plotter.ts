@@ -32,12 +32,14 @@ export function usePlotter(
   const brokerName = useBrokerNames();
   const isInferred = useConnection().source?.aggressor === "inferred";
 
-  const { feed, plotter } = useMemo(() => {
-    const form = { chartType, timeframe, brick };
-    const feed = new BarFeed(terminal, symbol, sourceTimeframe(form));
-    return { feed, plotter: port && new Plotter(feed, form, port) };
-  }, [terminal, port, symbol, chartType, timeframe, brick]);
+  const source = sourceTimeframe(layout);
+  const feed = useMemo(() => new BarFeed(terminal, symbol, source), [terminal, symbol, source]);
+  useEffect(() => feed.start(), [feed]);
 
+  const plotter = useMemo(
+    () => port && new Plotter(feed, { chartType, timeframe, brick }, port),
+    [feed, port, chartType, timeframe, brick],
+  );
   useEffect(() => plotter?.start(), [plotter]);
 
   useEffect(() => {
