@@ -59,8 +59,6 @@ export interface Exit {
   isClosing: boolean;
   /** The exits that a reversal gives its new position, if it gets to `side`. */
   protection?: { terms: BracketTerms; side: OrderTerms["side"] };
-  /** The user's own stops that it cancelled, which go back if the close fails. */
-  stops?: OrderTerms[];
 }
 
 /** The exits of one entry, whose id it shares. `side` is the entry's. */

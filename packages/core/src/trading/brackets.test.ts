@@ -69,6 +69,15 @@ function refuse(ledger) {
   ledger.report(order.id, reports[type]);
 }
 
+function failToZeroOverOwnStop(ledger) {
+  ledger.fill(ledger.open("buy", 3), 3, 200_000_00);
+  ledger.open("sell", 3, 199_700_00, { type: "stop_limit", stopPrice: 199_800_00 });
+  ledger.answerAll();
+  ledger.exit("flatten");
+  ledger.answer();
+  refuse(ledger);
+}
+
 test("under any fills, gaps, refusals and races, what is held ends up under a stop, and never on the other side", () => {
   const event = fc.record({
     kind: fc.constantFrom(
@@ -86,10 +95,13 @@ test("under any fills, gaps, refusals and races, what is held ends up under a st
     pick: fc.nat(50),
     qty: fc.integer({ min: 1, max: 5 }),
   });
+  const story = fc.array(event, { minLength: 10, maxLength: 60 });
   fc.assert(
-    fc.property(fc.array(event, { minLength: 10, maxLength: 60 }), fc.boolean(), (events, trails) => {
+    fc.property(story, fc.boolean(), fc.boolean(), (events, trails, hasOwnStop) => {
       const ledger = openLedger();
-      // Any order that was ever sent may still fill, even after its cancel was confirmed.
+      if (hasOwnStop) failToZeroOverOwnStop(ledger);
+      for (const { id, end } of ledger.orders.values()) if (end) ledger.orders.delete(id);
+      // Any order that is sent from here on may still fill, even after its cancel was confirmed.
       const fillable = () =>
         [...ledger.orders.values()].filter((order) => order.isSent && order.filledQty < order.qty);
       for (const { kind, pick, qty } of events) {
@@ -123,7 +135,7 @@ test("under any fills, gaps, refusals and races, what is held ends up under a st
       }
       const heldQty = ledger.position()?.qty ?? 0;
       expect(heldQty).toBeGreaterThanOrEqual(0);
-      for (const role of ["target", "stop"]) {
+      for (const role of hasOwnStop ? ["stop"] : ["target", "stop"]) {
         const legs = [...ledger.account.working.values()].filter((order) => order.role === role);
         expect(legs.reduce((sum, { qty, filledQty }) => sum + qty - filledQty, 0)).toBe(heldQty);
       }

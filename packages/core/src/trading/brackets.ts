@@ -81,13 +81,13 @@ function shrink(draft: Draft, bracket: Bracket, cover: number): void {
   });
 }
 
-/** Brackets never cover more than is held. Where the position shrank some other way, the newest give way. */
+const urgency = ({ isClosing, stopPrice, isStopOff }: Bracket): number =>
+  isClosing ? 2 : Number(stopPrice !== undefined && !isStopOff);
+
+/** Brackets never cover more than is held. Those with no stop give way first, and then the newest. */
 function trimToPositions(draft: Draft): void {
   const covered = new Map<string, number>();
-  const closingFirst = Object.values(draft.account.brackets).sort(
-    (a, b) => Number(b.isClosing) - Number(a.isClosing),
-  );
-  for (const bracket of closingFirst) {
+  for (const bracket of Object.values(draft.account.brackets).sort((a, b) => urgency(b) - urgency(a))) {
     const symbol = positionSymbolOf(bracket.symbol);
     const key = `${symbol} ${bracket.side}`;
     const room = Math.max(0, draft.position(symbol).qty * sideSign(bracket.side) - (covered.get(key) ?? 0));

@@ -6,6 +6,7 @@ import type { InputOfType } from "./inputs";
 import { isWorking, type OrderReason, type OrderTerms, SIDES } from "./order";
 import { checkOrderRules } from "./order-rules";
 import { Refusal } from "./outcome";
+import { adoptStop } from "./protection";
 import { assertUnrestricted, breachRefusal } from "./reasons";
 import { limitReason, onlyReduces, ownOrdersInTheWay, riskReason, venueReason } from "./risk";
 
@@ -78,7 +79,7 @@ export function send(draft: Draft, order: OrderRecord): OrderRecord {
   return draft.update(order, { isHeld: false });
 }
 
-export function admit(draft: Draft, order: OrderRecord, instrument: Instrument): OrderRecord {
+function admit(draft: Draft, order: OrderRecord, instrument: Instrument): OrderRecord {
   const { blockedBy, market } = draft.context;
   const refusal =
     blockedBy ??
@@ -111,8 +112,14 @@ export function cross(draft: Draft, input: InputOfType<"cross">): OrderRecord[] 
   });
 }
 
+export function finishCancel(draft: Draft, order: OrderRecord, reasonCode?: OrderReason): OrderRecord {
+  const cancelled = draft.finish(order, "cancelled", reasonCode);
+  adoptStop(draft, cancelled);
+  return cancelled;
+}
+
 export function cancel(draft: Draft, order: OrderRecord, reasonCode?: OrderReason): OrderRecord {
-  if (!order.isSent) return draft.finish(order, "cancelled", reasonCode);
+  if (!order.isSent) return finishCancel(draft, order, reasonCode);
   if (order.isCancelling) return order;
   return draft.request("cancel", order, { isCancelling: true, nextAmendment: undefined, reasonCode });
 }

@@ -32,8 +32,8 @@ describe("Zero position at a broker", () => {
   describe.each(["flatten", "reverse"])("a %s that cancelled the user's own stop", (kind) => {
     const stop = { side: "sell", type: "stop_limit", stopPrice: 199_900_00, price: 199_800_00 };
 
-    function closing() {
-      const ledger = holdingTwo({});
+    function closing(entry = {}) {
+      const ledger = holdingTwo(entry);
       ledger.open("sell", 2, stop.price, stop);
       ledger.open("sell", 2, 200_500_00);
       ledger.exit(kind);
@@ -55,17 +55,42 @@ describe("Zero position at a broker", () => {
       expect(working()).toMatchObject([{ ...stop, qty: 1 }]);
     });
 
-    test("sends its limit if the trigger was passed meanwhile", () => {
+    test("closes at market if the trigger was passed meanwhile", () => {
       const { ledger, close, working } = closing();
       ledger.prices.last = 199_850_00;
       ledger.report(close.id, { type: "rejected", reason: "venue" });
-      expect(working()).toMatchObject([{ type: "limit", price: stop.price, stopPrice: undefined, qty: 2 }]);
+      expect(working()).toMatchObject([{ type: "market", side: "sell", qty: 2 }]);
+    });
+
+    test.each([{ targetTicks: 40 }, { stopTicks: 20 }])("leaves one stop beside a bracket of %o", (terms) => {
+      const { ledger, close, working } = closing({ bracket: terms });
+      ledger.report(close.id, { type: "rejected", reason: "venue" });
+      expect(working()).toMatchObject([{ stopPrice: stop.stopPrice, qty: 2 }]);
+    });
+
+    test("puts it back once an auction has ended", () => {
+      const { ledger, close, working } = closing();
+      ledger.prices.phase = "auction";
+      ledger.report(close.id, { type: "rejected", reason: "venue" });
+      expect(working()).toEqual([]);
+      ledger.prices.phase = "open";
+      ledger.wait(250);
+      expect(working()).toMatchObject([stop]);
+    });
+
+    test("cancels it again if the close fills after all", () => {
+      const { ledger, close, working } = closing();
+      ledger.report(close.id, { type: "cancelled" });
+      ledger.answerAll();
+      ledger.fill(close.id, close.qty, 199_995_00);
+      ledger.answerAll();
+      expect([working(), ledger.account.brackets]).toEqual([[], {}]);
     });
 
     test("leaves it cancelled when the close fills", () => {
       const { ledger, close, working } = closing();
       ledger.fill(close.id, close.qty, 199_995_00);
-      expect(working()).toEqual([]);
+      expect([working(), ledger.account.brackets]).toEqual([[], {}]);
     });
   });
 

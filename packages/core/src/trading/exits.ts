@@ -6,7 +6,6 @@ import { cancel, newOrder, send } from "./commands";
 import { type Draft, positionSymbolOf } from "./draft";
 import type { InputOfType } from "./inputs";
 import { type OrderReason, type OrderTerms, sideSign } from "./order";
-import { ownStopsOf, restoreStops } from "./own-stops";
 import { CHASE_INTERVAL_MS, splitIntoLots } from "./protection";
 import { assertUnrestricted } from "./reasons";
 import { onlyReduces, ownOrdersInTheWay, riskReason, venueReason } from "./risk";
@@ -57,8 +56,7 @@ export function startExit(draft: Draft, input: InputOfType<"exit">): string {
   }
   const side = draft.position(symbol).qty > 0 ? "sell" : "buy";
   const protection = input.bracket && ({ terms: input.bracket, side } as const);
-  const stops = running?.stops ?? ownStopsOf(draft, symbol).filter((stop) => stop.side === side);
-  const exit = joined ?? { clientId, kind, isClosing: false, stops, ...(protection && { protection }) };
+  const exit = joined ?? { clientId, kind, isClosing: false, ...(protection && { protection }) };
   draft.setExit(symbol, exit);
   for (const order of draft.workingOrders(symbol)) {
     if (order.clientId !== exit.clientId) cancel(draft, order, "flattened");
@@ -66,9 +64,8 @@ export function startExit(draft: Draft, input: InputOfType<"exit">): string {
   return exit.clientId;
 }
 
-function endExit(draft: Draft, symbol: string, { protection, stops = [] }: Exit): void {
+function endExit(draft: Draft, symbol: string, { protection }: Exit): void {
   draft.setExit(symbol, undefined);
-  restoreStops(draft, symbol, stops);
   if (!protection || draft.position(symbol).qty * sideSign(protection.side) <= 0) return;
   for (const bracket of bracketsForPosition(draft, symbol, protection.terms))
     draft.setBracket(bracket.id, bracket);

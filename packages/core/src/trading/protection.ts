@@ -2,7 +2,7 @@ import { describeInstrument } from "../exchange";
 import { SECOND_MS } from "../time";
 import type { Amendment, Bracket, FillRecord, OrderRecord } from "./account";
 import { type Draft, positionSymbolOf } from "./draft";
-import { type BracketTerms, type OrderTerms, sideSign } from "./order";
+import { type BracketTerms, type OrderTerms, oppositeSide, sideSign } from "./order";
 
 // How orders and fills tell brackets what has happened. `brackets.ts` acts on it.
 
@@ -65,6 +65,26 @@ export function countFill(draft: Draft, order: OrderRecord, { price, qty }: Fill
     const excess = openBracket(draft.context.newId(), { ...part, side: order.side, validity: "day" }, {});
     draft.setBracket(excess.id, { ...excess, enteredQty: part.qty, isClosing: true });
   }
+}
+
+/** The user's own stop, once Zero position or Reverse has cancelled it, lives on as a bracket in case the close fails. */
+export function adoptStop(draft: Draft, cancelled: OrderRecord): void {
+  const { type, role, reasonCode, stopPrice, price } = cancelled;
+  const symbol = positionSymbolOf(cancelled.symbol);
+  if (type !== "stop_limit" || role || reasonCode !== "flattened" || !draft.account.exits[symbol]) return;
+  const side = oppositeSide(cancelled.side);
+  const position = draft.position(symbol);
+  if (position.qty * sideSign(side) <= 0) return;
+  const qty = cancelled.qty - cancelled.filledQty;
+  const id = draft.context.newId();
+  draft.setBracket(id, {
+    ...openBracket(id, { ...cancelled, side }, {}),
+    enteredQty: qty,
+    enteredValue: (position.cost / position.qty) * qty,
+    pricedQty: qty,
+    stopPrice,
+    stopLimit: price,
+  });
 }
 
 /** The user has moved an exit, so it stays where they put it, and a trail starts afresh from here. */

@@ -2,6 +2,7 @@ import { describeInstrument, worth } from "../exchange";
 import { type Money, toMoney } from "../units";
 import type { BrokerNames, FillRecord, OrderRecord } from "./account";
 import { noteRefusal } from "./bracket-legs";
+import { finishCancel } from "./commands";
 import { type Draft, positionSymbolOf } from "./draft";
 import { closeAgain } from "./exits";
 import type { VenueReport } from "./inputs";
@@ -177,7 +178,7 @@ function applyToWorking(draft: Draft, order: OrderRecord, report: VenueReport): 
       draft.finish(order, "cancelled", "expired");
       break;
     case "cancelled":
-      if (order.isCancelling) draft.finish(order, "cancelled", order.reasonCode);
+      if (order.isCancelling) finishCancel(draft, order, order.reasonCode);
       else draft.finish(order, "cancelled", "venue", report.text);
       break;
     case "cancel_refused":
