@@ -26,6 +26,7 @@ async function openChart(options: object, timeframe) {
       clear: () => clearBars(chart),
     },
   );
+  onTestFinished(feed.start());
   onTestFinished(plotter.start());
   return { server, network, terminal, chart, feed, plotter };
 }
