@@ -131,10 +131,11 @@ test("a bust leaves the tape and the candle, once", async () => {
 });
 
 test("trades from before a subscription fill the tape, but fill no order and fire no alert", async () => {
-  const { user, watch } = await startOnCedro((cedro) => {
+  const { user, watch, settled } = await startOnCedro((cedro) => {
     cedro.trade("PETR4", 36, 100, "0:V:0", "175500");
     cedro.trade("PETR4", 36.5, 100, "0:V:0", "103000");
   });
+  await settled();
   await user.post("/alerts", { kind: "below", symbol: "PETR4", price: 37 });
   const order = await user.buy(100, "PETR4", 37);
   const stream = await watch("PETR4");
@@ -151,6 +152,7 @@ test("order flow counts the whole day of a symbol that is first watched halfway 
     for (let count = 0; count < 6000; count++) cedro.trade("PETR4", 36, 1, "0:V:0", "10:30:00.100");
     cedro.trade("PETR4", 37.5, 200, "0:A:0", "110000");
   });
+  await settled();
   const order = await user.buy(100, "PETR4", 37);
   const stream = await watch("PETR4", ["brokers", "aggression", "volumes"]);
   cedro.trade("PETR4", 37.51, 30, "0:A:0", "110001");
