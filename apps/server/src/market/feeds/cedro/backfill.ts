@@ -78,12 +78,13 @@ export class Backfill {
     this.page = undefined;
   }
 
-  /** Gives up on the symbol whose page is awaited. Answers whether there was one. */
-  abandon(): boolean {
-    const { page } = this;
-    if (page) this.end(page.reading.symbol);
+  /** Gives up on the symbol whose page is awaited, unless another is named. Answers whether it did. */
+  abandon(named?: string): boolean {
+    const symbol = this.page?.reading.symbol;
+    if (!symbol || (named && named !== symbol)) return false;
+    this.end(symbol);
     this.interrupt();
-    return page !== undefined;
+    return true;
   }
 
   /** Takes a `V` line if it answers a page, even one given up on, which must not pass for a live trade. */

@@ -32,9 +32,12 @@ function forbid({ subscriptions, candles, listings, newsroom }: Parts, command: 
   else if (command === "NEM") newsroom.isForbidden = true;
 }
 
-/** A refusal of `GQT` that no subscription is waiting for is about past trades, and must not cost the live ones. */
-const isAboutPastTrades = ({ subscriptions }: Parts, [command]: string[]): boolean =>
-  command === "GQT" && !subscriptions.awaits("GQT") && subscriptions.backfill.abandon();
+/**
+ * A page of past trades is asked for only while no subscription waits, so it is the first `GQT` to be answered.
+ * Its refusal must not cost the live trades.
+ */
+const isAboutPastTrades = ({ subscriptions }: Parts, [command, symbol]: string[]): boolean =>
+  command === "GQT" && subscriptions.backfill.abandon(symbol);
 
 /** Acts on `E:code[:detail…]`. Answers whether the code is a known one. */
 export function handleError(parts: Parts, [, code, ...detail]: string[]): boolean {

@@ -183,6 +183,22 @@ test.each(["E:17:GQT", "E:15:DATABASE ERROR"])("%s for past trades leaves the li
   expect(cedro.connectionCount).toBe(1);
 });
 
+test.each(["E:17:GQT", "E:3:GQT:PETR4"])(
+  "%s leaves them also when it crosses a new subscription",
+  async (error) => {
+    const { cedro, watch } = await startOnCedro((cedro) => {
+      cedro.trade("PETR4", 37, 100, "0:V:0", "103000");
+      cedro.list("VALE3", 60, 60.01);
+      cedro.replies = { "GQT PETR4 N": [], "GQT VALE3": [error, "V:VALE3:E"] };
+    });
+    const stream = await watch("PETR4");
+    await until(() => cedro.sent("GQT PETR4 N")).toHaveLength(1);
+    await watch("VALE3");
+    cedro.trade("PETR4", 37.51);
+    await until(() => stream.ofType("trade")).toMatchObject([{ p: 37 }, { p: 37.51 }]);
+  },
+);
+
 test("candles come from Cedro's history, which also completes a minute joined halfway", async () => {
   const { cedro, user, clock, watch, settled } = await startOnCedro();
   const bars = {
