@@ -52,12 +52,15 @@ test("trades read the same however the packets are cut", async () => {
   await watch("PETR4");
   const ids = Array.from({ length: 300 }, (_, at) => at + 1);
   let text = ids.map((id) => `V:PETR4:A:110001:37.52:3:72:${id}:${id}:0:A:0\r\nSYN\n`).join("");
+  // An answer to a ping would land in the middle of a line.
+  cedro.isMute = true;
   for (const length of fc.sample(fc.integer({ min: 1, max: 60 }), 600)) {
     cedro.write(text.slice(0, length));
     text = text.slice(length);
     await nextTurn();
   }
   cedro.write(text);
+  cedro.isMute = false;
   await settled();
   const trades = market.state("PETR4").recentTrades();
   expect(trades.map(({ qty }) => qty)).toEqual(ids);
